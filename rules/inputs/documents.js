@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.js';
+import { anyText, id, line, optional } from './fields.js';
+
+export const DOCUMENT_STATUSES = ['draft', 'sent', 'signed', 'void'];
+
+/** A document is written terms, an uploaded PDF, or both. */
+export const documentContent = {
+  terms: optional(anyText(LIMITS.termsLength)),
+  fileId: optional(id()),
+};
+
+export const signatureInput = z.object({
+  typedName: line('Type your full name.'),
+  imageId: id('Draw your signature.'),
+  consent: z.literal(true, 'Agree to sign electronically first.'),
+});

@@ -1,0 +1,83 @@
+import {
+  END_OF_TIME,
+  dayOfMonth,
+  daysBetween,
+  earlierOf,
+  laterOf,
+  monthStart,
+  monthsBetween,
+  plusDays,
+  plusMonths,
+  withDay,
+} from './calendar.js';
+import { shareOf } from './money.js';
+
+/** A month-to-month lease runs past `endOn` until the landlord ends it. */
+export const lastDayOf = (lease) => (lease.monthToMonth ? END_OF_TIME : lease.endOn);
+
+/** A lease that began over a month ago is taken to be paid up, so its past is not billed. */
+export const presetBillFrom = (startOn, today) =>
+  startOn < plusMonths(today, -1) ? today : startOn;
+
+/**
+ * Yields the lease's rent charges in order, as `{periodStart, periodEnd, dueOn, amountCents}`,
+ * leaving out periods that start on or before `after`. It is endless for a month-to-month lease.
+ */
+export function* rentSchedule(lease, after = null) {
+  const firstIndex = after ? Math.max(0, monthsBetween(lease.startOn, after)) : 0;
+  for (let index = firstIndex; ; index += 1) {
+    const period = periodAt(lease, index);
+    if (period.start > period.end) return;
+    const isNew = !after || period.start > after;
+    const rent = isNew && rentFor(lease, period);
+    if (rent && rent.dueOn >= (lease.billFrom ?? lease.startOn)) yield rent;
+  }
+}
+
+export const nextRent = (lease, after) => rentSchedule(lease, after).next().value ?? null;
+
+/** The first, usual and last charge, as the editor and the signed document show them. */
+export function rentOutline(lease) {
+  const charges = lease.monthToMonth ? [nextRent(lease)] : [...rentSchedule(lease)];
+  return {
+    first: charges[0] ?? null,
+    usualCents: lease.rentCents,
+    last: charges.length > 1 ? charges.at(-1) : null,
+  };
+}
+
+function periodAt(lease, index) {
+  const startsOnDueDay = dayOfMonth(lease.startOn) === lease.dueDay;
+  const anchor = startsOnDueDay ? lease.startOn : monthStart(lease.startOn);
+  const fullStart = plusMonths(anchor, index);
+  const fullEnd = plusDays(plusMonths(anchor, index + 1), -1);
+  return {
+    index,
+    fullStart,
+    fullEnd,
+    start: laterOf(fullStart, lease.startOn),
+    end: earlierOf(fullEnd, lastDayOf(lease)),
+  };
+}
+
+function rentFor(lease, period) {
+  const usualDueOn = withDay(period.fullStart, lease.dueDay);
+  const dueOn = earlierOf(laterOf(usualDueOn, period.start), period.end);
+  if (!lease.prorate && dueOn !== usualDueOn) return null;
+  const amountCents = lease.prorate ? proratedCents(lease, period) : lease.rentCents;
+  return { periodStart: period.start, periodEnd: period.end, dueOn, amountCents };
+}
+
+function proratedCents(lease, { index, start, end, fullStart, fullEnd }) {
+  if (start === fullStart && end === fullEnd) return lease.rentCents;
+  // The two part periods of a lease of whole months add up to exactly one rent.
+  if (index > 0 && runsWholeMonths(lease)) {
+    return lease.rentCents - proratedCents(lease, periodAt(lease, 0));
+  }
+  return shareOf(lease.rentCents, daysBetween(start, end) + 1, daysBetween(fullStart, fullEnd) + 1);
+}
+
+function runsWholeMonths({ startOn, endOn }) {
+  const dayAfter = plusDays(endOn, 1);
+  return plusMonths(startOn, monthsBetween(startOn, dayAfter)) === dayAfter;
+}
