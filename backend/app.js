@@ -1,0 +1,46 @@
+import cookie from '@fastify/cookie';
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@gablebook/rules/limits.js';
+import Fastify from 'fastify';
+import { userOfToken } from './features/accounts/sessions.js';
+import { readBodies } from './http/bodies.js';
+import { answerError } from './http/errors.js';
+import { addSecurityHeaders, forbidCaching } from './http/headers.js';
+import { describeRoutes } from './http/openapi.js';
+import { notFound } from './http/refusals.js';
+import { addRoutes } from './http/routes.js';
+import { routeTable } from './route-table.js';
+import { servePdfViewer } from './web/pdf-viewer.js';
+import { serveWebApp } from './web/web-app.js';
+
+/** Builds the server from `{database, clock, providers, settings, log}`, without listening. */
+export async function buildApp(services) {
+  const { settings, log } = services;
+  const server = Fastify({
+    loggerInstance: log,
+    bodyLimit: LIMITS.bodyBytes,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: answerError,
+  });
+  server.setErrorHandler(answerError);
+  await server.register(async (site) => {
+    await addSecurityHeaders(site, settings);
+    await site.register(serveApi, { prefix: '/api', services });
+    await site.register(servePdfViewer);
+    if (settings.webFolder) await site.register(serveWebApp, { folder: settings.webFolder });
+  });
+  return server;
+}
+
+async function serveApi(api, { services }) {
+  readBodies(api);
+  api.decorateRequest('ctx', null);
+  api.addHook('onRequest', forbidCaching);
+  await api.register(cookie);
+  await api.register(multipart, { limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 5 } });
+  await describeRoutes(api);
+  addRoutes(api, routeTable, { services, identify: userOfToken });
+  api.all('/*', { schema: { hide: true } }, () => {
+    throw notFound('address');
+  });
+}

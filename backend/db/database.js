@@ -1,0 +1,60 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { queriesOn } from './queries.js';
+
+const { builtins, getTypeParser } = pg.types;
+const parseInstant = getTypeParser(builtins.TIMESTAMPTZ);
+
+const PARSERS = {
+  [builtins.DATE]: (text) => text,
+  [builtins.INT8]: Number,
+  [builtins.NUMERIC]: Number,
+  [builtins.TIMESTAMPTZ]: (text) => parseInstant(text).toISOString(),
+};
+
+// As in psql, an address that names no user means the system's user.
+pg.defaults.user ??= userInfo().username;
+
+export function openPool(url, options) {
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 15_000, ...options });
+  // A cut connection fails the query that is using it, which is where it gets reported.
+  // Without these listeners it would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+export function openDatabase(url, { connections = 10 } = {}) {
+  const pool = openPool(url, {
+    max: connections,
+    // Compiling a query costs more than any of ours takes to run.
+    options: '-c jit=off -c datestyle=ISO',
+    types: { getTypeParser: (oid, format) => PARSERS[oid] ?? getTypeParser(oid, format) },
+  });
+  return {
+    url,
+    pool,
+    ...queriesOn(pool),
+    transaction: (work) => inTransaction(pool, 'begin', work),
+    /** Several reads that must agree with each other. */
+    snapshot: (work) =>
+      inTransaction(pool, 'begin isolation level repeatable read read only', work),
+    close: () => pool.end(),
+  };
+}
+
+async function inTransaction(pool, begin, work) {
+  const client = await pool.connect();
+  let broken;
+  try {
+    await client.query(begin);
+    const result = await work(queriesOn(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch((rollbackError) => (broken = rollbackError));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}

@@ -1,0 +1,58 @@
+create table transactions (
+  id uuid primary key default gen_random_uuid(),
+  seq bigint generated always as identity,
+  owner_id uuid not null references users,
+  property_id uuid references properties,
+  lease_id uuid references leases,
+  payment_id uuid,
+  work_order_id uuid,
+  type text not null check (type in ('income', 'expense')),
+  category text not null,
+  amount_cents bigint not null,
+  date date not null,
+  receipt_id uuid references media,
+  note text,
+  created_at timestamptz not null,
+  -- Only a payment that came back is booked below zero.
+  check (amount_cents > 0 or (amount_cents < 0 and payment_id is not null))
+);
+create index on transactions (owner_id, date, seq);
+create index on transactions (property_id, date, seq);
+create index on transactions (lease_id) where lease_id is not null;
+create index on transactions (receipt_id) where receipt_id is not null;
+create unique index on transactions (payment_id, category, (amount_cents > 0))
+  where payment_id is not null;
+
+create table daily_sums (
+  owner_id uuid not null,
+  date date not null,
+  category text not null,
+  amount_cents bigint not null,
+  entry_count integer not null,
+  primary key (owner_id, date, category)
+);
+
+-- Runs once per statement, which keeps a bulk write many times faster than once per row.
+-- Its argument is 1 for rows that came and -1 for rows that went.
+create function add_to_daily_sums() returns trigger language plpgsql as $$
+declare
+  direction integer := tg_argv[0];
+begin
+  insert into daily_sums
+  select owner_id, date, category, direction * sum(amount_cents), direction * count(*)
+  from changed
+  group by owner_id, date, category
+  on conflict (owner_id, date, category) do update
+  set amount_cents = daily_sums.amount_cents + excluded.amount_cents,
+      entry_count = daily_sums.entry_count + excluded.entry_count;
+  return null;
+end $$;
+
+create trigger sum_inserted after insert on transactions
+  referencing new table as changed for each statement execute function add_to_daily_sums('1');
+create trigger sum_deleted after delete on transactions
+  referencing old table as changed for each statement execute function add_to_daily_sums('-1');
+create trigger sum_updated_from after update on transactions
+  referencing old table as changed for each statement execute function add_to_daily_sums('-1');
+create trigger sum_updated_to after update on transactions
+  referencing new table as changed for each statement execute function add_to_daily_sums('1');

@@ -1,0 +1,25 @@
+import { sql } from '../../db/sql.js';
+import { refused } from '../../http/refusals.js';
+import { servicesSetUp } from '../../providers/calls.js';
+
+export const userWithEmail = ({ db, now }, email) =>
+  db.first(sql`
+    insert into users (email, created_at) values (${email}, ${now})
+    on conflict (email) do update set email = excluded.email
+    returning *`);
+
+export const presentUser = (ctx, user) => ({ ...user, services: servicesSetUp(ctx.providers) });
+
+export async function changeProfile(ctx, changes) {
+  const { db } = ctx;
+  const thisUser = sql`select * from users where id = ${ctx.user.id}`;
+  const { role } = await db.first(sql`${thisUser} for no key update`);
+  if (changes.role && role && role !== changes.role) {
+    throw refused(
+      'role_chosen',
+      "This is a tenant's account. Use another e-mail address to be a landlord.",
+    );
+  }
+  await db.update('users', ctx.user.id, changes);
+  return presentUser(ctx, await db.first(thisUser));
+}

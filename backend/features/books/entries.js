@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { transactionInput } from '@gablebook/rules/inputs/books.js';
+import { lockLandlord } from '../../db/locks.js';
+import { sql } from '../../db/sql.js';
+import { checked, refused } from '../../http/refusals.js';
+import { attachFiles, detachFiles } from '../media/attachments.js';
+import { getProperty } from '../properties/properties.js';
+import { getEntry } from './queries.js';
+
+export async function addEntry(ctx, input) {
+  const id = randomUUID();
+  await lockLandlord(ctx.db, ctx.user.id);
+  await linkPropertyAndReceipt(ctx, id, input);
+  await ctx.db.insert('transactions', { ...input, id, ownerId: ctx.user.id, createdAt: ctx.now });
+  return getEntry(ctx, id);
+}
+
+export async function changeEntry(ctx, id, changes) {
+  const entry = await lockManualEntry(ctx, id);
+  await linkPropertyAndReceipt(ctx, id, checked(transactionInput, { ...entry, ...changes }));
+  await ctx.db.update('transactions', id, changes);
+  return getEntry(ctx, id);
+}
+
+export async function deleteEntry(ctx, id) {
+  await lockManualEntry(ctx, id);
+  await ctx.db.run(sql`delete from transactions where id = ${id}`);
+  await detachFiles(ctx, id);
+}
+
+async function lockManualEntry(ctx, id) {
+  await lockLandlord(ctx.db, ctx.user.id);
+  const entry = await getEntry(ctx, id);
+  if (entry.paymentId) {
+    throw refused(
+      'booked_by_payment',
+      "A payment booked this entry. Correct the payment on the lease's ledger instead.",
+    );
+  }
+  return entry;
+}
+
+async function linkPropertyAndReceipt(ctx, id, { propertyId, receiptId }) {
+  if (propertyId) await getProperty(ctx, propertyId, { includeArchived: true });
+  await attachFiles(ctx, {
+    holderId: id,
+    fileIds: [receiptId],
+    audienceIds: [ctx.user.id],
+    field: 'receiptId',
+  });
+}

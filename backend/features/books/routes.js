@@ -1,0 +1,76 @@
+import { ENTRY_TYPES, transactionFields, transactionInput } from '@gablebook/rules/inputs/books.js';
+import { date, id } from '@gablebook/rules/inputs/fields.js';
+import * as z from 'zod';
+import { route } from '../../http/routes.js';
+import { centsOut, dateOut, idOut, listQuery, pageOut } from '../../http/shapes.js';
+import { addEntry, changeEntry, deleteEntry } from './entries.js';
+import { getEntry, listEntries } from './queries.js';
+
+const transactionOut = z
+  .object({
+    id: idOut,
+    ownerId: idOut,
+    type: z.enum(ENTRY_TYPES),
+    category: z.string(),
+    amountCents: centsOut,
+    date: dateOut,
+    note: z.string().nullable(),
+    propertyId: idOut.nullable(),
+    propertyName: z.string().nullable(),
+    receiptId: idOut.nullable(),
+    receiptUrl: z.string().nullable(),
+    paymentId: idOut.nullable(),
+    leaseId: idOut.nullable(),
+    unitLabel: z.string().nullable(),
+    tenantNames: z.string().nullable(),
+    workOrderId: idOut.nullable(),
+  })
+  .meta({ id: 'Transaction' });
+
+const { type, category } = transactionFields.shape;
+const filters = {
+  type,
+  category,
+  from: date(),
+  to: date(),
+  propertyId: id(),
+  leaseId: id(),
+  paymentId: id(),
+  workOrderId: id(),
+};
+
+export const bookRoutes = [
+  route('GET /transactions', {
+    summary: 'List income and expenses, latest first',
+    access: 'landlord',
+    query: listQuery(filters),
+    answer: pageOut(transactionOut),
+    run: (ctx, { query }) => listEntries(ctx, query),
+  }),
+  route('POST /transactions', {
+    summary: 'Add income or an expense',
+    access: 'landlord',
+    body: transactionInput,
+    status: 201,
+    answer: transactionOut,
+    run: (ctx, { body }) => addEntry(ctx, body),
+  }),
+  route('GET /transactions/:id', {
+    summary: 'Read an entry',
+    access: 'landlord',
+    answer: transactionOut,
+    run: (ctx, { params }) => getEntry(ctx, params.id),
+  }),
+  route('PATCH /transactions/:id', {
+    summary: 'Change an entry that no payment booked',
+    access: 'landlord',
+    body: transactionFields.partial(),
+    answer: transactionOut,
+    run: (ctx, { params, body }) => changeEntry(ctx, params.id, body),
+  }),
+  route('DELETE /transactions/:id', {
+    summary: 'Delete an entry that no payment booked',
+    access: 'landlord',
+    run: (ctx, { params }) => deleteEntry(ctx, params.id),
+  }),
+];

@@ -1,0 +1,66 @@
+import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
+import { matching, sql } from '../../db/sql.js';
+import { found } from '../../http/refusals.js';
+import { fileUrl } from '../media/files.js';
+
+const visibleDocuments = ({ user }) => sql`
+  select d.*, (
+    select coalesce(json_agg(json_build_object(
+      'id', s.id, 'userId', s.user_id, 'role', s.role, 'name', s.name,
+      'signatureId', g.id, 'typedName', g.typed_name, 'imageId', g.image_id, 'consent', g.consent,
+      'paperSignedOn', g.paper_signed_on, 'contentSha256', g.content_sha256, 'ip', g.ip,
+      'signedAt', g.signed_at) order by s.position), '[]')
+    from signers s left join signatures g on g.signer_id = s.id
+    where s.document_id = d.id) as signers
+  from documents d
+  where ${
+    user.role === 'landlord'
+      ? sql`d.owner_id = ${user.id}`
+      : sql`d.id in (select document_id from signers where user_id = ${user.id})`
+  }`;
+
+function present({ user }, document) {
+  const signers = document.signers.map((signer) => ({
+    ...signer,
+    signedAt: signer.signedAt && new Date(signer.signedAt).toISOString(),
+  }));
+  return {
+    ...document,
+    fileUrl: fileUrl(document.fileId),
+    signers,
+    signatures: signers
+      .filter(({ signedAt }) => signedAt)
+      .map((signer) => signatureOf(document, signer)),
+    awaitsMySignature:
+      document.status === 'sent' &&
+      signers.some(({ userId, signedAt }) => userId === user.id && !signedAt),
+  };
+}
+
+const signatureOf = (document, signer) => ({
+  ...signer,
+  id: signer.signatureId,
+  documentId: document.id,
+  signerId: signer.id,
+  imageUrl: fileUrl(signer.imageId),
+  onPaper: Boolean(signer.paperSignedOn),
+});
+
+export async function getDocument(ctx, id) {
+  const row = await ctx.db.first(sql`${visibleDocuments(ctx)} and d.id = ${id}`);
+  return present(ctx, found(row, 'document'));
+}
+
+export async function listDocuments(ctx, { leaseId, status, ...page }) {
+  const query = sql`${visibleDocuments(ctx)} ${matching('d', { leaseId, status })}`;
+  const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, page);
+  return { items: items.map((row) => present(ctx, row)), nextCursor };
+}
+
+export const documentsToSign = ({ db, user }) =>
+  db.all(sql`
+    select d.id, d.title, d.lease_id
+    from documents d join signers s on s.document_id = d.id and s.user_id = ${user.id}
+    where d.status = 'sent' ${matching('d', { ownerId: user.role === 'landlord' ? user.id : null })}
+      and not exists (select from signatures where signer_id = s.id)
+    order by d.seq limit 20`);

@@ -1,0 +1,77 @@
+import { plusDays } from '@gablebook/rules/calendar.js';
+import { formatDate } from '@gablebook/rules/date-text.js';
+import {
+  CHARGE_NOTICE_DAYS,
+  EARLY_RENT_DAYS,
+  hasMoneyOnIt,
+  isVoid,
+  unreservedCents,
+} from '@gablebook/rules/ledger/charge.js';
+import { formatMoney } from '@gablebook/rules/money.js';
+import { refused } from '../../http/refusals.js';
+import { lockLease } from '../leases/queries.js';
+import { comingRent, enterRent } from './catch-up.js';
+import { changeLedger } from './change.js';
+import { enterCharge, enterCredit, enterVoid } from './entries.js';
+import { tellOfCharge } from './notices.js';
+import { getCharge } from './queries.js';
+
+export async function addCharge(ctx, { leaseId, dueOn, ...fields }) {
+  const lease = await lockLease(ctx, leaseId);
+  const charge = await changeLedger(ctx, lease, (ledger) =>
+    enterCharge(ledger, { ...fields, dueOn: dueOn ?? plusDays(ledger.today, CHARGE_NOTICE_DAYS) }),
+  );
+  await tellOfCharge(ctx, lease, charge);
+  return getCharge(ctx, charge.id);
+}
+
+export async function raiseNextRent(ctx, leaseId) {
+  const charge = await changeLedger(ctx, await lockLease(ctx, leaseId), (ledger) => {
+    const rent = comingRent(ledger);
+    if (!rent) throw refused('no_more_rent', 'All rent of this lease is already charged.');
+    const opensOn = plusDays(rent.dueOn, -EARLY_RENT_DAYS);
+    if (ctx.user.role === 'tenant' && ledger.today < opensOn) {
+      throw refused('too_early', `The next rent can be paid from ${formatDate(opensOn)}.`);
+    }
+    return enterRent(ledger, rent);
+  });
+  return getCharge(ctx, charge.id);
+}
+
+export const voidCharge = (ctx, id) =>
+  changeCharge(ctx, id, (ledger, charge) => {
+    if (hasMoneyOnIt(charge)) {
+      throw refused(
+        'charge_has_payments',
+        'Money is paid or pending on this charge. Credit the rest, or undo the payment first.',
+      );
+    }
+    enterVoid(ledger, charge, 'by_landlord');
+  });
+
+export const creditCharge = (ctx, id, credit) =>
+  changeCharge(ctx, id, (ledger, charge) => {
+    const left = unreservedCents(charge);
+    if (credit.amountCents > left) {
+      throw refused(
+        'exceeds_balance',
+        `A credit can be at most the ${formatMoney(left)} that is neither paid nor pending.`,
+        'amountCents',
+      );
+    }
+    enterCredit(ledger, charge, credit);
+  });
+
+async function changeCharge(ctx, id, change) {
+  const lease = await lockLease(ctx, (await getCharge(ctx, id)).leaseId);
+  await changeLedger(ctx, lease, (ledger) => {
+    const charge = ledger.charges.find((candidate) => candidate.id === id);
+    if (isVoid(charge))
+      throw refused(
+        'charge_void',
+        'This charge is already void. Add a new charge if it is owed after all.',
+      );
+    change(ledger, charge);
+  });
+  return getCharge(ctx, id);
+}

@@ -1,0 +1,76 @@
+import { formatDate } from '@gablebook/rules/date-text.js';
+import { formatMoney } from '@gablebook/rules/money.js';
+import { placeName } from '@gablebook/rules/place.js';
+import { notify } from '../notices/notify.js';
+
+const KIND_NAMES = { rent: 'Rent', late_fee: 'Late fee', deposit: 'Deposit', other: 'Charge' };
+
+const describeCharge = ({ kind, note, dueOn, amountCents }) =>
+  `${KIND_NAMES[kind]}${note ? ` (${note})` : ''}, due ${formatDate(dueOn)}: ${formatMoney(amountCents)}`;
+
+const aboutLedger = (lease, userIds, subject, text) => ({
+  userIds,
+  topic: 'payments',
+  subject,
+  text,
+  link: `/ledger/${lease.id}`,
+});
+
+export const tellOfCharge = (ctx, lease, charge) =>
+  notify(
+    ctx,
+    aboutLedger(
+      lease,
+      lease.tenantIds,
+      `New charge of ${formatMoney(charge.amountCents)} for ${placeName(lease)}`,
+      `${describeCharge(charge)}.`,
+    ),
+  );
+
+const OUTCOMES = {
+  received: { subject: 'received', text: 'has been received.' },
+  declined: { subject: 'failed', text: 'did not go through, so that amount is still owed.' },
+  returned: { subject: 'returned', text: 'was returned, so that amount is owed again.' },
+  bounced: { subject: 'bounced', text: 'bounced, so that amount is owed again.' },
+  mistake: {
+    subject: 'removed',
+    text: 'was entered by mistake and has been removed from the ledger.',
+  },
+};
+
+export function tellOfPayment(ctx, lease, payment) {
+  const { amountCents, autopayDueOn, endReason, method, paidOn } = payment;
+  const outcome = OUTCOMES[endReason ?? 'received'];
+  const what = `${autopayDueOn ? 'Autopay payment' : 'Payment'} of ${formatMoney(amountCents)}`;
+  const autopayNote =
+    autopayDueOn && endReason ? ' Autopay stays on, and runs again on the next due date.' : '';
+  // A landlord needs no word of what they have just typed in, but a bounce is a record for both.
+  const tellsLandlord = method !== 'offline' || endReason === 'bounced';
+  return notify(
+    ctx,
+    aboutLedger(
+      lease,
+      tellsLandlord ? [lease.ownerId, ...lease.tenantIds] : lease.tenantIds,
+      `${what} ${outcome.subject}`,
+      `${what} for ${placeName(lease)}, dated ${formatDate(paidOn)}, ${outcome.text}${autopayNote}`,
+    ),
+  );
+}
+
+export function tellOfSettlement(ctx, lease, { heldCents, appliedCents, returnedCents, items }) {
+  const lines = [
+    `Deposit held: ${formatMoney(heldCents)}`,
+    ...items.map((item) => `- ${describeCharge(item)}`),
+    `Kept for charges: ${formatMoney(appliedCents)}`,
+    `Returned to you by your landlord: ${formatMoney(returnedCents)}`,
+  ];
+  return notify(
+    ctx,
+    aboutLedger(
+      lease,
+      lease.tenantIds,
+      `Your deposit for ${placeName(lease)} is settled`,
+      lines.join('\n'),
+    ),
+  );
+}

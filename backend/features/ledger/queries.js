@@ -1,0 +1,42 @@
+import { pageOf } from '../../db/pages.js';
+import { latestToday, matching, propertyToday, sql } from '../../db/sql.js';
+import { found } from '../../http/refusals.js';
+
+const isVisibleRow = ({ user }) =>
+  user.role === 'landlord'
+    ? sql`r.owner_id = ${user.id}`
+    : sql`r.lease_id in (select lease_id from lease_tenants where user_id = ${user.id})`;
+
+const visibleCharges = (ctx) => sql`select r.* from charges r where ${isVisibleRow(ctx)}`;
+
+const visiblePayments = (ctx) => sql`
+  select r.*, array(
+    select distinct charge_id from allocations where lease_id = r.lease_id and payment_id = r.id
+  ) as charge_ids
+  from payments r where ${isVisibleRow(ctx)}`;
+
+export const getCharge = async (ctx, id) =>
+  found(await ctx.db.first(sql`${visibleCharges(ctx)} and r.id = ${id}`), 'charge');
+
+export const getPayment = async (ctx, id) =>
+  found(await ctx.db.first(sql`${visiblePayments(ctx)} and r.id = ${id}`), 'payment');
+
+const listOf =
+  (visibleRows, dateField) =>
+  (ctx, { limit, cursor, ...filters }) => {
+    const order = { keys: { [dateField]: 'date', seq: 'bigint' }, descending: true };
+    return pageOf(ctx.db, sql`${visibleRows(ctx)} ${matching('r', filters)}`, order, {
+      limit,
+      cursor,
+    });
+  };
+
+export const listCharges = listOf(visibleCharges, 'dueOn');
+export const listPayments = listOf(visiblePayments, 'paidOn');
+
+/** The leases, of any landlord, whose ledger has work that is due. */
+export const ledgersWithWorkDue = ({ db, now }) =>
+  db.all(sql`
+    select o.id, o.owner_id
+    from ledger_outlooks o join properties p on p.id = o.property_id
+    where o.next_work_on <= ${latestToday(now)} and o.next_work_on <= ${propertyToday(now)}`);

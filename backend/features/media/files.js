@@ -1,0 +1,60 @@
+import { LIMITS } from '@gablebook/rules/limits.js';
+import { subDays } from 'date-fns/subDays';
+import { raw, sql } from '../../db/sql.js';
+import { Refusal } from '../../http/refusals.js';
+import { sha256 } from '../../http/secrets.js';
+
+// Longer than the app trusts an upload that sits in a draft.
+const LOOSE_DAYS = 7;
+
+export const fileUrl = (id) => (id ? `/api/media/${id}` : null);
+
+/** The same bytes from the same user are one file, so a repeated upload stores nothing more. */
+export async function storeFile({ db, now, user }, { contentType, content, thumbnail }) {
+  const digest = sha256(content);
+  const { usedBytes, sameId } = await db.first(sql`
+    select coalesce(sum(byte_count), 0) as used_bytes,
+      (select id from media where uploader_id = ${user.id} and sha256 = ${digest} limit 1) as same_id
+    from media where uploader_id = ${user.id}`);
+  if (sameId) {
+    await db.run(
+      sql`update media set loose_since = ${now} where id = ${sameId} and loose_since is not null`,
+    );
+    return { id: sameId, url: fileUrl(sameId), contentType };
+  }
+  if (usedBytes + content.length > LIMITS.accountFileBytes) {
+    throw new Refusal(
+      413,
+      'storage_full',
+      `This account has used its ${LIMITS.accountFileBytes / 1024 ** 3} GB of file storage.`,
+    );
+  }
+  const { id } = await db.insert('media', {
+    uploaderId: user.id,
+    contentType,
+    byteCount: content.length,
+    sha256: digest,
+    createdAt: now,
+    looseSince: now,
+  });
+  await db.run(sql`insert into media_bytes values (${id}, ${content}, ${thumbnail})`);
+  return { id, url: fileUrl(id), contentType };
+}
+
+/** The file's bytes, or null unless it is public, the reader's own upload, or attached for them. */
+export function readFile({ db }, id, { readerId = null, small = false }) {
+  return db.first(sql`
+    select m.content_type, ${raw(small ? 'coalesce(b.thumbnail, b.content)' : 'b.content')} as bytes
+    from media m join media_bytes b on b.media_id = m.id
+    where m.id = ${id} and (m.uploader_id = ${readerId} or exists (
+      select from attachments a
+      where a.media_id = m.id and (a.is_public or ${readerId} = any(a.audience_ids) or exists (
+        select from audience_members
+        where audience_id = any(a.audience_ids) and user_id = ${readerId}))))`);
+}
+
+export const digestOfFile = async ({ db }, id) =>
+  id ? (await db.first(sql`select sha256 from media where id = ${id}`)).sha256 : null;
+
+export const sweepLooseFiles = ({ db, now }) =>
+  db.run(sql`delete from media where loose_since < ${subDays(now, LOOSE_DAYS)}`);

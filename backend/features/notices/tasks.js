@@ -1,0 +1,18 @@
+import { sql } from '../../db/sql.js';
+import { sendEmail } from '../../providers/notifier.js';
+
+async function mailNotice(ctx, id) {
+  const notice = await ctx.db.first(sql`
+    select n.subject, n.text, n.link, u.email
+    from notices n join users u on u.id = n.user_id
+    where n.id = ${id} and n.mailed_at is null and u.email is not null`);
+  if (!notice) return;
+  await sendEmail(ctx, {
+    to: notice.email,
+    subject: notice.subject,
+    text: `${notice.text}\n\nOpen it in Gablebook: ${ctx.settings.publicUrl}${notice.link}`,
+  });
+  await ctx.db.update('notices', id, { mailedAt: ctx.now });
+}
+
+export const noticeTasks = { mailNotice };

@@ -1,0 +1,58 @@
+import { oneOf } from '@gablebook/rules/inputs/fields.js';
+import { SAVED_METHODS, methodSetupInput, paymentInput } from '@gablebook/rules/inputs/ledger.js';
+import * as z from 'zod';
+import { inTransaction } from '../../context.js';
+import { wrongRole } from '../../http/refusals.js';
+import { route } from '../../http/routes.js';
+import { idOut, listQuery, pageOut } from '../../http/shapes.js';
+import { verifiedCallback } from '../../providers/calls.js';
+import { gatewayEvent, gatewayOf } from '../../providers/payment-gateway.js';
+import { applyGatewayReport, recordOfflinePayment } from '../ledger/payments.js';
+import { paymentOut } from '../ledger/shapes.js';
+import { listMethods, saveMethod, startMethodSetup } from './methods.js';
+import { startOnlinePayment } from './online.js';
+
+const methodOut = z
+  .object({ id: idOut, method: z.enum(SAVED_METHODS), ref: z.string(), label: z.string() })
+  .meta({ id: 'PaymentMethod' });
+
+export const paymentRoutes = [
+  route('POST /payments', {
+    summary: 'A tenant pays by bank or card, or a landlord records an offline payment',
+    body: paymentInput,
+    status: 201,
+    answer: paymentOut,
+    run: (ctx, { body }) => {
+      const role = body.method === 'offline' ? 'landlord' : 'tenant';
+      if (ctx.user.role !== role) throw wrongRole(role);
+      return role === 'landlord' ? recordOfflinePayment(ctx, body) : startOnlinePayment(ctx, body);
+    },
+  }),
+  route('GET /payment-methods', {
+    summary: "List the user's saved bank accounts and cards, or their payout account",
+    query: listQuery({ method: oneOf(SAVED_METHODS) }),
+    answer: pageOut(methodOut),
+    run: (ctx, { query }) => listMethods(ctx, query),
+  }),
+  route('POST /payment-methods/setup', {
+    summary: "Get the address of the gateway's page for adding a method",
+    body: methodSetupInput,
+    answer: z.object({ url: z.string() }),
+    limits: (request, { user }) => [{ key: `method setups by ${user.id}`, max: 30, minutes: 15 }],
+    transaction: false,
+    run: (ctx, { body }) => startMethodSetup(ctx, body),
+  }),
+  route('POST /callbacks/payments', {
+    summary: "The gateway's callback, in its own format",
+    access: 'public',
+    answer: z.object({ received: z.boolean() }),
+    rawBody: true,
+    transaction: false,
+    run: async (ctx, request) => {
+      const event = await verifiedCallback(ctx, gatewayOf(ctx), gatewayEvent, request);
+      const apply = event?.type === 'method' ? saveMethod : applyGatewayReport;
+      if (event) await inTransaction(ctx, (tx) => apply(tx, event));
+      return { received: true };
+    },
+  }),
+];

@@ -1,0 +1,14 @@
+import { mailSignInCode } from '../features/accounts/sign-in.js';
+import { mailInvite } from '../features/leases/invites.js';
+import { noticeTasks } from '../features/notices/tasks.js';
+import { sendPaymentToGateway } from '../features/payments/online.js';
+import { runSchedule } from '../workflows/scheduled-run.js';
+
+/** Each task is `(ctx, id)`. It may run more than once, so it first checks that it is still needed. */
+export const tasks = {
+  mailSignInCode,
+  ...noticeTasks,
+  mailInvite,
+  sendPaymentToGateway,
+  runSchedule,
+};

@@ -1,0 +1,54 @@
+import { Refusal } from '../http/refusals.js';
+
+/** Long enough for a slow bank or mail server, short enough that a hung one frees its worker. */
+export const PROVIDER_TIMEOUT_MS = 30_000;
+
+/** Which of the optional services this server has, so that the app can say "not set up". */
+export const servicesSetUp = ({ notifier, paymentGateway, screeningProvider, creditReporter }) => ({
+  payments: Boolean(paymentGateway),
+  screening: Boolean(screeningProvider),
+  creditReporting: Boolean(creditReporter),
+  push: Boolean(notifier.sendPush),
+});
+
+export function required(provider, service) {
+  if (!provider) throw new Refusal(503, 'not_set_up', `${service} is not set up on this server.`);
+  return provider;
+}
+
+/** Calls a provider, outside any transaction. A timeout means that the outcome is unknown. */
+export async function callProvider({ settings }, call) {
+  let timer;
+  const timeout = new Promise((resolve, reject) => {
+    const giveUp = () =>
+      reject(Object.assign(new Error('The provider did not answer'), { code: 'ETIMEDOUT' }));
+    timer = setTimeout(giveUp, settings.providerTimeoutMs ?? PROVIDER_TIMEOUT_MS);
+  });
+  try {
+    return await Promise.race([call(), timeout]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** A callback is believed only once the provider's own `confirm` has verified it. */
+export async function verifiedCallback(ctx, provider, eventSchema, request) {
+  const callback = { headers: request.headers, body: request.body ?? Buffer.alloc(0) };
+  try {
+    return eventSchema.nullish().parse(await callProvider(ctx, () => provider.confirm(callback)));
+  } catch (error) {
+    ctx.log.warn({ err: error }, 'callback not verified');
+    throw new Refusal(400, 'unverified', 'The callback could not be verified.');
+  }
+}
+
+/** Like `callProvider`, while a person waits for the answer: any failure becomes a 503. */
+export const askProvider = (ctx, call) =>
+  callProvider(ctx, call).catch((error) => {
+    ctx.log.error({ err: error }, 'provider call failed');
+    throw new Refusal(
+      503,
+      'provider_unavailable',
+      'The provider is not answering. Try again shortly.',
+    );
+  });

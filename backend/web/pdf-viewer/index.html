@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Document</title>
+    <style>
+      body {
+        margin: 0;
+        background: #111827;
+        color: #f9fafb;
+        font:
+          16px system-ui,
+          sans-serif;
+      }
+      canvas {
+        display: block;
+        width: 100%;
+        margin-bottom: 8px;
+        background: white;
+      }
+      p {
+        margin: 24px;
+      }
+    </style>
+    <script type="module" src="viewer.js"></script>
+  </head>
+  <body>
+    <main></main>
+  </body>
+</html>

@@ -1,0 +1,53 @@
+// Each part of a landlord's Home is `{shape, load(ctx)}`, and adds its fields to the answer.
+import * as z from 'zod';
+import { sql } from '../../db/sql.js';
+import { expiringLeases } from '../../features/leases/queries.js';
+import { rentSummary } from '../../features/ledger/rent-summary.js';
+import { payoutAccountOf } from '../../features/payments/methods.js';
+import { centsOut, dateOut, idOut } from '../../http/shapes.js';
+
+export const rentPart = {
+  shape: {
+    today: dateOut,
+    rentDueCents: centsOut,
+    rentCollectedCents: centsOut,
+    rentPendingCents: centsOut,
+    rentOverdueCents: centsOut,
+    totalOverdueCents: centsOut,
+    overdueLeases: z.int(),
+  },
+  load: rentSummary,
+};
+
+export const setUpPart = {
+  shape: {
+    propertyCount: z.int(),
+    hasUnits: z.boolean(),
+    hasLeases: z.boolean(),
+    hasPayoutAccount: z.boolean(),
+  },
+  load: async (ctx) => ({
+    ...(await ctx.db.first(sql`
+      select (select count(*) from properties where owner_id = ${ctx.user.id} and archived_on is null) as property_count,
+        exists (select from units where owner_id = ${ctx.user.id} and archived_on is null) as has_units,
+        exists (select from leases where owner_id = ${ctx.user.id}) as has_leases`)),
+    hasPayoutAccount: Boolean(await payoutAccountOf(ctx, ctx.user.id)),
+  }),
+};
+
+export const expiringPart = {
+  shape: {
+    expiringLeases: z.array(
+      z.object({
+        id: idOut,
+        unitId: idOut,
+        propertyName: z.string(),
+        unitLabel: z.string(),
+        tenantNames: z.string(),
+        endOn: dateOut,
+        daysLeft: z.int(),
+      }),
+    ),
+  },
+  load: async (ctx) => ({ expiringLeases: await expiringLeases(ctx) }),
+};

@@ -1,0 +1,17 @@
+// Each part of a lease on a tenant's Home is `{shape, load(ctx, lease)}`.
+import * as z from 'zod';
+import { chargeOut, ledgerTotals } from '../../features/ledger/shapes.js';
+import { statementOf } from '../../features/ledger/statement.js';
+import { payoutAccountOf } from '../../features/payments/methods.js';
+
+export const balancePart = {
+  shape: { ...ledgerTotals, openCharges: z.array(chargeOut), hasPayoutAccount: z.boolean() },
+  load: async (ctx, lease) => {
+    const statement = await statementOf(ctx, lease);
+    return {
+      ...statement,
+      openCharges: statement.charges.filter(({ status }) => status === 'open'),
+      hasPayoutAccount: Boolean(await payoutAccountOf(ctx, lease.ownerId)),
+    };
+  },
+};

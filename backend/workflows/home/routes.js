@@ -1,0 +1,53 @@
+import { LIMITS } from '@gablebook/rules/limits.js';
+import * as z from 'zod';
+import { listLeases } from '../../features/leases/queries.js';
+import { leaseOut } from '../../features/leases/shapes.js';
+import { wrongRole } from '../../http/refusals.js';
+import { route } from '../../http/routes.js';
+import { LANDLORD_PARTS, SHARED_PARTS, TENANT_LEASE_PARTS } from './parts.js';
+
+const shapeOf = (parts) => Object.assign({}, ...parts.map(({ shape }) => shape));
+
+async function loadParts(parts, ...subject) {
+  const answer = {};
+  for (const { load } of parts) Object.assign(answer, await load(...subject));
+  return answer;
+}
+
+/** The lease that the tenant lives in comes first, then those to come, then past ones. */
+function rank({ status, startOn, today }) {
+  if (status === 'ended') return 2;
+  return status === 'active' && startOn <= today ? 0 : 1;
+}
+
+const leasesPart = {
+  shape: { leases: z.array(leaseOut.extend(shapeOf(TENANT_LEASE_PARTS))) },
+  load: async (ctx) => {
+    const { items } = await listLeases(ctx, { limit: LIMITS.pageSize });
+    const leases = [];
+    for (const lease of items.sort((a, b) => rank(a) - rank(b))) {
+      leases.push({ ...lease, ...(await loadParts(TENANT_LEASE_PARTS, ctx, lease)) });
+    }
+    return { leases };
+  },
+};
+
+const PARTS_BY_ROLE = {
+  landlord: [...SHARED_PARTS, ...LANDLORD_PARTS],
+  tenant: [...SHARED_PARTS, leasesPart],
+};
+
+export const homeRoute = route('GET /home', {
+  summary: "What the user's Home screen shows",
+  answer: z.discriminatedUnion(
+    'role',
+    Object.entries(PARTS_BY_ROLE).map(([role, parts]) =>
+      z.object({ role: z.literal(role), ...shapeOf(parts) }),
+    ),
+  ),
+  run: async (ctx) => {
+    const { role } = ctx.user;
+    if (!role) throw wrongRole('landlord or a tenant');
+    return { role, ...(await loadParts(PARTS_BY_ROLE[role], ctx)) };
+  },
+});

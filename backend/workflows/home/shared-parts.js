@@ -1,0 +1,11 @@
+import * as z from 'zod';
+import { documentsToSign } from '../../features/documents/queries.js';
+import { countUnreadNotices } from '../../features/notices/inbox.js';
+import { idOut } from '../../http/shapes.js';
+
+export const inboxPart = { shape: { unreadNotices: z.int() }, load: countUnreadNotices };
+
+export const signingPart = {
+  shape: { documentsToSign: z.array(z.object({ id: idOut, leaseId: idOut, title: z.string() })) },
+  load: async (ctx) => ({ documentsToSign: await documentsToSign(ctx) }),
+};

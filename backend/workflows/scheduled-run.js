@@ -1,0 +1,33 @@
+import { sweepSessions } from '../features/accounts/sessions.js';
+import { sweepSignInCodes } from '../features/accounts/sign-in.js';
+import { sweepLooseFiles } from '../features/media/files.js';
+import { resendUnsentPayments } from '../features/payments/online.js';
+import { sweepStoredAnswers } from '../http/idempotency.js';
+import { sweepRateLimits } from '../http/rate-limits.js';
+import { releaseAbandonedJobs } from '../jobs/queue.js';
+import { endLeases, runLedgers, startRenewals } from './lease-steps.js';
+
+// Renewals come before ledgers, so that autopay has moved over when the first new rent falls due.
+const STEPS = [
+  releaseAbandonedJobs,
+  resendUnsentPayments,
+  startRenewals,
+  runLedgers,
+  endLeases,
+  sweepSignInCodes,
+  sweepSessions,
+  sweepRateLimits,
+  sweepStoredAnswers,
+  sweepLooseFiles,
+];
+
+/** Does everything that is due by `ctx.now`. It is safe to run twice, late, or on two servers. */
+export async function runSchedule(ctx) {
+  for (const step of STEPS) {
+    try {
+      await step(ctx);
+    } catch (error) {
+      ctx.log.error({ err: error, step: step.name }, 'scheduled step failed');
+    }
+  }
+}

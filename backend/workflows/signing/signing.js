@@ -1,0 +1,34 @@
+import { getDocument } from '../../features/documents/queries.js';
+import { addSignature } from '../../features/documents/signatures.js';
+import { lockLease } from '../../features/leases/queries.js';
+import { notify } from '../../features/notices/notify.js';
+import { activateLease } from '../tenancy/activation.js';
+
+/** Signs a document. The last signature on a sent lease makes it active. */
+export async function signDocument(ctx, id, signature) {
+  const lease = await lockLease(ctx, (await getDocument(ctx, id)).leaseId);
+  const document = await getDocument(ctx, id);
+  const isLast = await addSignature(ctx, document, signature);
+  if (isLast && lease.status === 'sent' && lease.documentId === id) await activateLease(ctx, lease);
+
+  const signed = await getDocument(ctx, id);
+  await tellOtherParties(ctx, signed, signature.typedName);
+  return signed.signatures.find(({ userId }) => userId === ctx.user.id);
+}
+
+/** Everyone hears when it is complete. Until then, only the landlord follows each signature. */
+function tellOtherParties(ctx, document, signerName) {
+  const waiting = document.signers.filter(({ signedAt }) => !signedAt).map(({ name }) => name);
+  const userIds =
+    waiting.length > 0 ? [document.ownerId] : document.signers.map(({ userId }) => userId);
+  return notify(ctx, {
+    userIds: userIds.filter((userId) => userId !== ctx.user.id),
+    topic: 'leases',
+    subject: `${waiting.length > 0 ? signerName : 'Everyone has'} signed: ${document.title}`,
+    text:
+      waiting.length > 0
+        ? `Still to sign: ${waiting.join(', ')}.`
+        : 'The signed copy is on file for each party.',
+    link: `/documents/${document.id}`,
+  });
+}

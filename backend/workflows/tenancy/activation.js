@@ -1,0 +1,48 @@
+import { plusDays } from '@gablebook/rules/calendar.js';
+import { addPaperSignatures } from '../../features/documents/signatures.js';
+import { checkUnitIsFree } from '../../features/leases/availability.js';
+import { lockDraft } from '../../features/leases/drafts.js';
+import { issueLeaseDocument } from '../../features/leases/lease-document.js';
+import { getLease, leasesWithIds } from '../../features/leases/queries.js';
+import { catchUpLedgers } from '../../features/ledger/change.js';
+import { openLedger } from '../../features/ledger/opening.js';
+import { attachFiles } from '../../features/media/attachments.js';
+import { invalid } from '../../http/refusals.js';
+import { cutLeaseShort } from './ending.js';
+import { takeOver } from './takeover.js';
+
+/** Makes a lease active once everyone has signed it. The caller holds the landlord's lock. */
+export async function activateLease(ctx, lease) {
+  const [previous] = await leasesWithIds(ctx, [lease.previousLeaseId]);
+  if (previous) await catchUpLedgers(ctx, [previous]);
+  await checkUnitIsFree(ctx, lease);
+
+  const status = lease.lastDay < lease.today ? 'ended' : 'active';
+  const changes = { status, activatedOn: lease.today, awaitsTakeover: Boolean(previous) };
+  const shortened = previous && (await cutLeaseShort(ctx, previous, plusDays(lease.startOn, -1)));
+  await ctx.db.update('leases', lease.id, changes);
+  // Only now does the old ledger know that it is renewed, and so keeps an unpaid deposit owed.
+  if (shortened) await catchUpLedgers(ctx, [shortened]);
+
+  const active = { ...lease, ...changes };
+  if (previous && lease.startOn <= lease.today) await takeOver(ctx, [active]);
+  await openLedger(ctx, active);
+}
+
+export async function activatePaperLease(ctx, id, { fileId, signedOn }) {
+  const draft = await lockDraft(ctx, id);
+  if (signedOn > draft.today)
+    throw invalid({ signedOn: "The day it was signed can't be in the future." });
+  await attachFiles(ctx, {
+    holderId: id,
+    fileIds: [fileId],
+    audienceIds: [draft.ownerId],
+    field: 'fileId',
+  });
+  // The paper is the whole agreement, so terms typed into the draft were never signed.
+  const lease = { ...draft, fileId, terms: null };
+  await ctx.db.update('leases', id, { fileId });
+  await addPaperSignatures(ctx, await issueLeaseDocument(ctx, lease), signedOn);
+  await activateLease(ctx, lease);
+  return getLease(ctx, id);
+}

@@ -1,0 +1,2 @@
+/** What a renewal takes over, each as `(ctx, renewal)`. */
+export const HANDOVERS = [];

@@ -1,0 +1,23 @@
+import { latestToday, propertyToday, sql } from '../../db/sql.js';
+import { leasesWithIds } from '../../features/leases/queries.js';
+import { catchUpLedgers } from '../../features/ledger/change.js';
+import { HANDOVERS } from './handovers.js';
+
+export const renewalsStarting = ({ db, now }) =>
+  db.all(sql`
+    select l.id, l.owner_id from leases l join properties p on p.id = l.property_id
+    where l.awaits_takeover and l.start_on <= ${latestToday(now)} and l.start_on <= ${propertyToday(now)}
+    order by l.start_on`);
+
+/**
+ * On its first day a renewal takes over what was running on the lease before it. The deposit needs
+ * no step here: it follows from the leases' dates.
+ */
+export async function takeOver(ctx, renewals) {
+  const waiting = renewals.filter(({ awaitsTakeover }) => awaitsTakeover);
+  for (const renewal of waiting.sort((a, b) => a.startOn.localeCompare(b.startOn))) {
+    await catchUpLedgers(ctx, await leasesWithIds(ctx, [renewal.previousLeaseId]));
+    for (const handOver of HANDOVERS) await handOver(ctx, renewal);
+    await ctx.db.update('leases', renewal.id, { awaitsTakeover: false });
+  }
+}
