@@ -1,0 +1,37 @@
+import { createHmac, randomBytes, randomUUID } from 'node:crypto';
+
+// Long enough to see "pending" on the screen.
+const DELAY_MS = 1200;
+
+/** How stand-ins call back: signed, and through the server's real callback routes. */
+export function callbackLine({ store, inject }) {
+  const secret = randomBytes(32);
+  const signatureOf = (body) => createHmac('sha256', secret).update(body).digest('hex');
+
+  function send(route, event) {
+    const payload = JSON.stringify(event);
+    const headers = { 'content-type': 'application/json', 'x-signature': signatureOf(payload) };
+    return inject({ method: 'POST', url: `/api/callbacks/${route}`, headers, payload });
+  }
+
+  return {
+    send,
+    sendSoon: (route, event) =>
+      store.add('callbacks', { id: randomUUID(), route, event, dueAt: Date.now() + DELAY_MS }),
+    /** Sends what is due by `time`. Like a real provider, it may deliver a callback twice. */
+    async deliver(time) {
+      const due = (await store.list('callbacks')).filter(({ dueAt }) => dueAt <= time).reverse();
+      for (const { id, route, event } of due) {
+        const { statusCode } = await send(route, event);
+        if (statusCode < 500) await store.remove('callbacks', { id });
+      }
+    },
+    confirm({ headers, body }) {
+      if (headers['x-signature'] !== signatureOf(body)) throw new Error('Wrong signature');
+      return JSON.parse(body);
+    },
+  };
+}
+
+/** What a provider's switch says: `succeed`, `fail` or `hold`. */
+export const switchOf = async (store, name) => (await store.get(`switch ${name}`)) ?? 'succeed';

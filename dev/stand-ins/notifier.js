@@ -1,0 +1,7 @@
+/** Records what would have been sent. */
+export const recordingNotifier = ({ store, onMail }) => ({
+  async sendEmail({ to, subject, text }) {
+    await store.add('outbox', { to, channel: 'email', subject, text });
+    onMail?.({ to, subject, text });
+  },
+});

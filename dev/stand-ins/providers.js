@@ -1,0 +1,8 @@
+import { pretendGateway } from './gateway.js';
+import { recordingNotifier } from './notifier.js';
+
+/** The providers that development and tests hand to the server. */
+export const standInProviders = (kit) => ({
+  notifier: recordingNotifier(kit),
+  paymentGateway: pretendGateway(kit),
+});

@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { LIMITS } from '@gablebook/rules/limits.js';
+import sharp from 'sharp';
+import { captionedPicture, pdfWith } from '../../dev/acting/files.js';
+import { RUTH, leaseOut, vacantUnit } from '../support/rentals.js';
+import { worldFor } from '../support/world.js';
+
+const EXPENSE = { type: 'expense', category: 'repairs', amountCents: 30_000, date: '2027-02-10' };
+
+test('a photo is turned upright and loses its location', async (t) => {
+  const { landlord } = await vacantUnit(await worldFor(t));
+  const photo = await sharp(await captionedPicture('Sink'))
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '39/1 57/1 0/1' } })
+    .toBuffer();
+  const { bytes } = await landlord.send('GET', (await landlord.upload(photo)).url);
+  const { exif, width, height } = await sharp(bytes).metadata();
+  assert.deepEqual([exif, width, height], [undefined, 600, 800]);
+});
+
+test('a file is judged by its content and size, not by its name', async (t) => {
+  const { landlord } = await vacantUnit(await worldFor(t));
+  await assert.rejects(landlord.upload(Buffer.from('<html></html>'), 'photo.jpg'), { status: 415 });
+  await assert.rejects(landlord.upload((await captionedPicture('Cut')).subarray(0, 200)), {
+    status: 415,
+  });
+  await assert.rejects(landlord.upload(Buffer.alloc(LIMITS.fileBytes + 1)), { status: 413 });
+  assert.equal(
+    (await landlord.upload(pdfWith(['Lease']), 'scan.txt')).contentType,
+    'application/pdf',
+  );
+});
+
+test("a lease's file is for its parties, and a receipt for the landlord alone", async (t) => {
+  const world = await worldFor(t);
+  const rental = await vacantUnit(world);
+  const { landlord } = rental;
+  const [lease, receipt] = [
+    await landlord.upload(pdfWith(['Lease'])),
+    await landlord.upload(pdfWith(['Receipt'])),
+  ];
+  const { tenant } = await leaseOut(world, rental, { fileId: lease.id });
+  await landlord.post('/transactions', { ...EXPENSE, receiptId: receipt.id });
+  const { landlord: stranger } = await vacantUnit(world, { owner: RUTH });
+
+  const statuses = ({ url }) =>
+    Promise.all(
+      [landlord, tenant, stranger, world.visitor].map(
+        async (reader) => (await reader.send('GET', url)).status,
+      ),
+    );
+  assert.deepEqual(await statuses(lease), [200, 200, 404, 401]);
+  assert.deepEqual(await statuses(receipt), [200, 404, 404, 401]);
+  await assert.rejects(stranger.post('/transactions', { ...EXPENSE, receiptId: receipt.id }), {
+    status: 404,
+  });
+});
+
+test('uploads that nothing holds are swept, and attached ones stay', async (t) => {
+  const world = await worldFor(t);
+  const { landlord } = await vacantUnit(world);
+  const [loose, kept] = [
+    await landlord.upload(pdfWith(['Loose'])),
+    await landlord.upload(pdfWith(['Kept'])),
+  ];
+  await landlord.post('/transactions', { ...EXPENSE, receiptId: kept.id });
+  await world.travelTo('2027-03-20');
+  assert.equal((await landlord.send('GET', loose.url)).status, 404);
+  assert.equal((await landlord.send('GET', kept.url)).status, 200);
+});

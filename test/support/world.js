@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { createLog } from '../../backend/log.js';
+import { clientOf, signedIn } from '../../dev/acting/client.js';
+import { finishAllWork, moveClock, outboxOf } from '../../dev/controls.js';
+import { openSite } from '../../dev/site.js';
+import { freshDatabase } from './databases.js';
+
+/** A date means that day's late morning, which is the same day all over the mainland. */
+const instantOf = (when) => (when.length === 10 ? `${when}T16:00:00Z` : when);
+
+/**
+ * The real server on a database of its own, with the stand-ins, at the time `now`. Closing it
+ * fails if the server logged an error, unless the test has taken it out of `loggedErrors`.
+ */
+export async function openWorld({ now = '2027-02-20', ...options } = {}) {
+  const database = await freshDatabase();
+  const loggedErrors = [];
+  const log = createLog('error', { write: (line) => loggedErrors.push(JSON.parse(line)) });
+  const site = await openSite({
+    databaseUrl: database.url,
+    log,
+    worker: { crontab: '' },
+    ...options,
+  });
+  await site.clock.set(instantOf(now));
+  const visitor = clientOf(site);
+
+  return {
+    ...site,
+    loggedErrors,
+    visitor,
+    signIn: (email) => signedIn(site, email),
+    travelTo: (when) => moveClock(site, instantOf(when)),
+    finishWork: () => finishAllWork(site),
+    mailTo: (email) => outboxOf(site, email),
+    setProviders: (positions) => visitor.put('/dev/providers', positions),
+    gatewayReports: (payment, status) => visitor.post(`/dev/payments/${payment.id}`, { status }),
+    async close() {
+      await site.close();
+      await database.drop();
+      for (const { err } of loggedErrors) console.error(err?.stack);
+      assert.deepEqual(loggedErrors, []);
+    },
+  };
+}
+
+/** A world that closes when the `node:test` test `t` ends. */
+export async function worldFor(t, options) {
+  const world = await openWorld(options);
+  t.after(world.close);
+  return world;
+}
