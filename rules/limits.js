@@ -10,6 +10,7 @@ export const LIMITS = {
   tenantsPerLease: 12,
   leaseYears: 30,
   backBilledYears: 10,
+  rangeYears: 20,
   pageSize: 200,
   firstDate: '1900-01-01',
   lastDate: '2099-12-31',

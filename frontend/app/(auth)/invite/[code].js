@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import AuthScreen from '@/components/auth/AuthScreen';
+import InviteForm from '@/components/auth/InviteForm';
+import SwitchAccountButton from '@/components/auth/SwitchAccountButton';
+import { Button } from '@/components/ui';
+import { goBack } from '@/services/navigation';
+
+export default function InviteScreen() {
+  const { t } = useTranslation('auth');
+  const { code } = useLocalSearchParams();
+  return (
+    <AuthScreen title={t('invite.title')} text={t('invite.text')}>
+      <InviteForm defaultCode={code} />
+      <Button variant="secondary" label={t('invite.skip')} onPress={() => goBack()} />
+      <SwitchAccountButton />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui';
+import { useFilePreview } from '@/hooks/useFile';
+import styles from './styles';
+
+/** A square preview of a form file, or of `{url}` for an uploaded file. */
+export default function Thumbnail({ file }) {
+  const { uri, isPdf } = useFilePreview(file);
+  return (
+    <View style={styles.container}>
+      {uri && !isPdf ? (
+        <Image source={uri} alt="" cachePolicy="memory" style={styles.image} />
+      ) : (
+        <Icon name={isPdf ? 'document-text-outline' : 'image-outline'} size={26} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { DATE_RANGE_PRESETS } from '@gablebook/rules/date-ranges.js';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '@/components/modals';
+import { Chip } from '@/components/ui';
+import { useSheet } from '@/hooks/useSheet';
+import { formatDateRange } from '@/services/formatting';
+import CustomRangeSheet from './CustomRangeSheet';
+
+const UNBOUNDED_PRESET = { allDates: () => ({ from: undefined, to: undefined }) };
+
+/** Selects the `{from, to}` range `value` by preset or by typing. `allowUnbounded` adds "All dates". */
+export default function DateRangeChip({ value, today, allowUnbounded, onChange }) {
+  const { t } = useTranslation('filters');
+  const sheet = useSheet();
+  const presets = { ...(allowUnbounded && UNBOUNDED_PRESET), ...DATE_RANGE_PRESETS };
+  const isSelected = ({ from, to }) => from === value.from && to === value.to;
+  const presetName = Object.keys(presets).find((name) => isSelected(presets[name](today)));
+  const label = presetName ? t(`presets.${presetName}`) : formatDateRange(value);
+
+  const openPresets = () =>
+    sheet.open(OptionSheet, {
+      title: t('dates'),
+      options: [...Object.keys(presets), 'custom'].map((name) => ({
+        value: name,
+        label: t(`presets.${name}`),
+      })),
+      value: presetName ?? 'custom',
+      onChange: (name) =>
+        name === 'custom'
+          ? sheet.open(CustomRangeSheet, { value, onChange })
+          : onChange(presets[name](today)),
+    });
+
+  return (
+    <>
+      <Chip
+        label={label}
+        aria-label={`${t('dates')}: ${label}`}
+        icon="chevron-down"
+        onPress={openPresets}
+      />
+      {sheet.element}
+    </>
+  );
+}

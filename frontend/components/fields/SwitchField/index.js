@@ -1,0 +1,15 @@
+import { SwitchRow, Text } from '@/components/ui';
+import { useField } from '../useField';
+
+/** A row for a `RowGroup`, with the props of a `Row`. */
+export default function SwitchField({ name, detail, ...row }) {
+  const { value, onChange, error } = useField(name);
+  const detailOrError = error ? (
+    <Text variant="caption" tone="danger" role="alert">
+      {error}
+    </Text>
+  ) : (
+    detail
+  );
+  return <SwitchRow value={value} onChange={onChange} detail={detailOrError} {...row} />;
+}

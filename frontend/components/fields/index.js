@@ -1,0 +1,13 @@
+export { default as CodeField } from './CodeField';
+export { default as DateField } from './DateField';
+export { default as Form } from './Form';
+export { default as FormButtons } from './FormButtons';
+export { default as FieldLayout } from './FieldLayout';
+export { default as MoneyField } from './MoneyField';
+export { default as NumberField } from './NumberField';
+export { default as ParsedField } from './ParsedField';
+export { default as SegmentsField } from './SegmentsField';
+export { default as SelectField } from './SelectField';
+export { default as SwitchField } from './SwitchField';
+export { EMAIL_INPUT_PROPS, default as TextField } from './TextField';
+export { useField } from './useField';

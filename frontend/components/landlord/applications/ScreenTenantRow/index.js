@@ -1,0 +1,3 @@
+export default function ScreenTenantRow() {
+  return null;
+}

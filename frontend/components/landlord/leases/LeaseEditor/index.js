@@ -1,0 +1,72 @@
+import { leaseInput } from '@gablebook/rules/inputs/leases.js';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import FileField from '@/components/common/FileField';
+import { Form, FormButtons, SelectField, TextField } from '@/components/fields';
+import { Screen } from '@/components/ui';
+import { useInputForm } from '@/hooks/useInputForm';
+import { joinParts } from '@/services/formatting';
+import { goBack } from '@/services/navigation';
+import { createLease, updateLease } from '@/store/endpoints/leases';
+import { toLeaseInput } from './form-values';
+import LateFeeFields from './LateFeeFields';
+import RentFields from './RentFields';
+import TenantFields from './TenantFields';
+import TermFields from './TermFields';
+import TermsPreview from './TermsPreview';
+
+/** Edits the draft lease `leaseId`, or without it creates a draft. Sending is a separate step. */
+export default function LeaseEditor({ title, leaseId, units, defaultValues, draftKey }) {
+  const { t } = useTranslation('leases');
+  const form = useInputForm({
+    schema: leaseInput,
+    defaultValues,
+    draftKey,
+    toInput: toLeaseInput,
+    async onSubmit(input, mutate) {
+      const lease = await (leaseId
+        ? mutate(updateLease, { id: leaseId, ...input })
+        : mutate(createLease, input));
+      const navigate = leaseId ? goBack : router.replace;
+      navigate(`/leases/${lease.id}`);
+    },
+  });
+  const findUnit = (unitId) => units.find(({ id }) => id === unitId);
+  const { today } = findUnit(form.watch('unitId')) ?? units[0];
+  const unitOptions = units.map(({ id, propertyName, label }) => ({
+    value: id,
+    label: joinParts(propertyName, label),
+  }));
+
+  function copyUnitAmounts(unitId) {
+    for (const name of ['rentCents', 'depositCents']) {
+      if (unitId && !form.getFieldState(name).isTouched)
+        form.setValue(name, findUnit(unitId)[name]);
+    }
+  }
+
+  return (
+    <Screen
+      narrow
+      back="/leases"
+      title={title}
+      footer={<FormButtons form={form} label={t('editor.submit')} />}
+    >
+      <Form form={form}>
+        <SelectField
+          name="unitId"
+          label={t('units:unit')}
+          options={unitOptions}
+          onValueChange={copyUnitAmounts}
+        />
+        <TenantFields form={form} />
+        <TermFields form={form} today={today} />
+        <RentFields />
+        <LateFeeFields form={form} />
+        <TextField name="terms" label={t('editor.terms')} hint={t('editor.termsHint')} multiline />
+        <FileField name="fileId" label={t('editor.pdf')} sources={['pdf']} />
+        <TermsPreview form={form} today={today} />
+      </Form>
+    </Screen>
+  );
+}

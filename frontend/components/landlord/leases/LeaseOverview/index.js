@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import ThreadLinkRow from '@/components/common/messages/ThreadLinkRow';
+import { Row, RowGroup } from '@/components/ui';
+import ScreenTenantRow from '../../applications/ScreenTenantRow';
+import LeaseStatusPill from '../LeaseStatusPill';
+import LedgerLinkRow from '../LedgerLinkRow';
+
+/** The lease's status, and links to the screens that belong to it. */
+export default function LeaseOverview({ lease }) {
+  const { t } = useTranslation('leases');
+  const hasJoinedTenant = lease.tenantIds.length > 0;
+  return (
+    <RowGroup>
+      <Row
+        icon="document-text-outline"
+        title={lease.tenantNames}
+        detail={t(`statusDetail.${lease.status}`)}
+        lines={3}
+      >
+        <LeaseStatusPill status={lease.status} />
+      </Row>
+      {Boolean(lease.activatedOn) && <LedgerLinkRow lease={lease} />}
+      {hasJoinedTenant && <ThreadLinkRow lease={lease} />}
+      {hasJoinedTenant && lease.status === 'active' && <ScreenTenantRow lease={lease} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,32 @@
+import { DarkTheme, ThemeProvider } from '@react-navigation/native';
+import { Stack, useSegments } from 'expo-router';
+import { View } from 'react-native';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useUser } from '@/hooks/useUser';
+import { color } from '@/styles/theme';
+import AccessGuard from '../AccessGuard';
+import Sidebar from '../Sidebar';
+import styles from './styles';
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: color.accent, background: color.page },
+};
+
+const renderGuardedScreen = ({ route, children }) => (
+  <AccessGuard routeName={route.name}>{children}</AccessGuard>
+);
+
+export default function AppNavigator() {
+  const role = useUser()?.role;
+  const isPublicRoute = useSegments()[0] === '(public)';
+  const hasSidebar = useIsWide() && Boolean(role) && !isPublicRoute;
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <View style={styles.container}>
+        {hasSidebar && <Sidebar userRole={role} />}
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen} />
+      </View>
+    </ThemeProvider>
+  );
+}

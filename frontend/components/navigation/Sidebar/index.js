@@ -1,0 +1,44 @@
+import { usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge, Icon, Text, Touchable, Wordmark } from '@/components/ui';
+import { goToTab } from '@/services/navigation';
+import { SECTIONS_BY_ROLE } from '../sections';
+import { useBadgeCounts } from '../useBadgeCounts';
+import styles from './styles';
+
+export default function Sidebar({ userRole }) {
+  const { t } = useTranslation('navigation');
+  const { top } = useSafeAreaInsets();
+  const badgeCounts = useBadgeCounts();
+  const firstSegment = usePathname().split('/')[1];
+
+  return (
+    <View role="navigation" aria-label={t('label')} style={[styles.sidebar, { paddingTop: top }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Wordmark style={styles.wordmark} />
+        {SECTIONS_BY_ROLE[userRole].map(({ name, icon, badgeField, childSegments = [] }) => {
+          const isSelected = [name, ...childSegments].includes(firstSegment);
+          const tone = isSelected ? 'good' : 'secondary';
+          return (
+            <Touchable
+              key={name}
+              href={`/${name}`}
+              navigate={goToTab}
+              aria-current={isSelected ? 'page' : undefined}
+              accessibilityState={{ selected: isSelected }}
+              style={[styles.link, isSelected && styles.selected]}
+            >
+              <Icon name={`${icon}-outline`} tone={tone} />
+              <Text variant="strong" tone={tone} style={styles.label}>
+                {t(name)}
+              </Text>
+              <Badge count={badgeCounts[badgeField]} />
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import Icon from '../Icon';
+import Row from '../Row';
+
+const ICONS = {
+  radio: ['radio-button-off', 'radio-button-on'],
+  checkbox: ['square-outline', 'checkbox'],
+};
+
+/** A `Row` that acts as a radio button or, with `role="checkbox"`, as a checkbox. */
+export default function ChoiceRow({ selected, role = 'radio', ...row }) {
+  return (
+    <Row role={role} aria-checked={selected} {...row}>
+      <Icon name={ICONS[role][Number(selected)]} size={24} tone={selected ? 'good' : 'secondary'} />
+    </Row>
+  );
+}

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { space } from '@/styles/theme';
+import styles from './styles';
+
+/** A flex container with a gap: vertical by default, horizontal with `row`. */
+export default function Stack({ gap = 'ms', row, wrap, spread, center, grow, style, ...rest }) {
+  return (
+    <View
+      style={[
+        { gap: space[gap] },
+        row && styles.row,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        center && styles.center,
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

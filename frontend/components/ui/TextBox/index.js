@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { color } from '@/styles/theme';
+import styles from './styles';
+
+/** A styled text input with optional `before` and `after` adornments. */
+export default function TextBox({
+  as: Input = TextInput,
+  before,
+  after,
+  invalid,
+  onBlur,
+  style,
+  ...input
+}) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        before && styles.withPrefix,
+        focused && styles.focused,
+        invalid && styles.invalid,
+      ]}
+    >
+      {before}
+      <Input
+        aria-invalid={invalid}
+        placeholderTextColor={color.muted}
+        selectionColor={color.accent}
+        keyboardAppearance="dark"
+        style={[
+          styles.input,
+          before && styles.withPrefixInput,
+          input.multiline && styles.multiline,
+          style,
+        ]}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        {...input}
+      />
+      {after}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+// These hooks return a query: `{data, error, isStale, cachedAt, refetch}`. `isStale` means `data`
+// belongs to the previous input, and `cachedAt` is set when it came from the offline cache.
+// A query runs only while its screen is focused, and refetches when the screen regains focus.
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+function toQuery({ data, currentData, error, isError, isFetching, isUninitialized, refetch }) {
+  // After an error, neither a deleted resource nor the previous input's data may be rendered.
+  const isDataValid = !isError || (currentData && error.status !== 404);
+  return {
+    data: isDataValid ? data : undefined,
+    error: isError ? error : undefined,
+    isStale: isFetching && currentData === undefined,
+    refetch: async () => isUninitialized || refetch(),
+  };
+}
+
+function useQueryOptions(options) {
+  const isFocused = useIsFocused();
+  return { skipPollingIfUnfocused: true, ...options, skip: !isFocused || options?.skip };
+}
+
+/** `options` are RTK Query's, such as `skip` and `pollingInterval`. */
+export function useScreenQuery(endpoint, input, options) {
+  const query = toQuery(endpoint.useQuery(input, useQueryOptions(options)));
+  return { ...query, cachedAt: query.data?.cachedAt };
+}
+
+/** `data` holds the items of all loaded pages, and `firstPage` the first response body. */
+export function usePagedQuery(endpoint, input, options) {
+  const result = endpoint.useInfiniteQuery(input, useQueryOptions(options));
+  const query = toQuery(result);
+  const pages = query.data?.pages;
+  const canFetchNextPage = result.hasNextPage && !result.isFetching && !result.isUninitialized;
+  return {
+    ...query,
+    data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    firstPage: pages?.[0],
+    cachedAt: pages?.[0].cachedAt,
+    hasNextPage: result.hasNextPage,
+    fetchNextPage: () => canFetchNextPage && result.fetchNextPage(),
+  };
+}
+
+/** Returns one query whose `data` is the array of all `queries`' data, once each has loaded. */
+export const combineQueries = (...queries) => ({
+  data: queries.every(({ data }) => data !== undefined)
+    ? queries.map(({ data }) => data)
+    : undefined,
+  error: queries.find(({ error }) => error)?.error,
+  isStale: queries.some(({ isStale }) => isStale),
+  cachedAt: queries.find(({ cachedAt }) => cachedAt)?.cachedAt,
+  refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
+});

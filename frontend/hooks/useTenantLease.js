@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import { getHome } from '@/store/endpoints/home';
+import { useScreenQuery } from './useScreenQuery';
+
+/** Returns the tenant's Home `query`, and the `lease` named by the `leaseId` parameter or else the current one. */
+export function useTenantLease() {
+  const { leaseId } = useLocalSearchParams();
+  const query = useScreenQuery(getHome);
+  const leases = query.data?.leases ?? [];
+  const lease = leaseId ? leases.find(({ id }) => id === leaseId) : leases[0];
+  return { query, leases, lease };
+}

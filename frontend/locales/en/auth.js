@@ -1,0 +1,37 @@
+export default {
+  email: {
+    title: 'Sign in',
+    text: 'Rentals, rent and repairs in one place. Free for landlords and their tenants.',
+    label: 'E-mail',
+    hint: 'New here? The same code opens your account.',
+    submit: 'Send me a code',
+  },
+  code: {
+    title: 'Check your e-mail',
+    text: 'We sent a six-digit code to {{email}}.',
+    label: 'Sign-in code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeEmail: 'Use another address',
+  },
+  role: {
+    title: 'Welcome',
+    text: 'How will you use Gablebook?',
+    landlord: { title: "I'm a landlord", detail: 'I own or manage rentals' },
+    tenant: { title: "I'm a tenant", detail: 'I have an invite code' },
+    name: 'Your name',
+    nameHint: 'Tenants see it on leases and messages.',
+    submit: 'Get started',
+  },
+  invite: {
+    title: 'Join your home',
+    text: 'Accept the invite to sign your lease, pay rent and report repairs.',
+    label: 'Invite code',
+    hint: "Eight letters and digits, from your landlord's e-mail.",
+    submit: 'Accept invite',
+    skip: 'Not now',
+  },
+  signedInAs: 'Signed in as {{email}}',
+  switchAccount: 'Switch account',
+};

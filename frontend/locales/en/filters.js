@@ -1,0 +1,21 @@
+export default {
+  dates: 'Dates',
+  from: 'From',
+  to: 'To',
+  apply: 'Apply',
+  range: '{{from}} to {{to}}',
+  rangeFrom: 'From {{from}}',
+  rangeTo: 'Up to {{to}}',
+  presets: {
+    allDates: 'All dates',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    yearToDate: 'Year to date',
+    last12Months: 'Last 12 full months',
+    lastYear: 'Last year',
+    custom: 'Custom dates',
+  },
+  property: 'Property',
+  allProperties: 'All properties',
+  archived: 'Deleted, with its history kept',
+};

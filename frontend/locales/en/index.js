@@ -1,0 +1,26 @@
+// One i18next namespace per file.
+export { default as accounting } from './accounting';
+export { default as applications } from './applications';
+export { default as auth } from './auth';
+export { default as autopay } from './autopay';
+export { default as categories } from './categories';
+export { default as common } from './common';
+export { default as documents } from './documents';
+export { default as files } from './files';
+export { default as filters } from './filters';
+export { default as home } from './home';
+export { default as inbox } from './inbox';
+export { default as leases } from './leases';
+export { default as ledger } from './ledger';
+export { default as listings } from './listings';
+export { default as messages } from './messages';
+export { default as navigation } from './navigation';
+export { default as payments } from './payments';
+export { default as portal } from './portal';
+export { default as properties } from './properties';
+export { default as repairs } from './repairs';
+export { default as reports } from './reports';
+export { default as settings } from './settings';
+export { default as tenancy } from './tenancy';
+export { default as units } from './units';
+export { default as workOrders } from './work-orders';

@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+const STORAGE_KEY = 'deviceCredential';
+
+/** The `keepIn` value of `POST /auth/verify`: a phone stores the credential in its keychain. */
+export const CREDENTIAL_STORAGE = 'app';
+
+export const readCredential = () => SecureStore.getItemAsync(STORAGE_KEY);
+
+export const saveCredential = (credential) => SecureStore.setItemAsync(STORAGE_KEY, credential);
+
+export const deleteCredential = () => SecureStore.deleteItemAsync(STORAGE_KEY);

@@ -1,0 +1,24 @@
+// Picked files are copied to the document directory, because the OS may purge the cache directory.
+import { Directory, File, Paths } from 'expo-file-system';
+
+const getDirectory = () => new Directory(Paths.document, 'draft-files');
+const getFile = (key) => new File(getDirectory(), key);
+
+export async function saveDraftFile(key, sourceUri) {
+  getDirectory().create({ idempotent: true });
+  new File(sourceUri).copy(getFile(key));
+}
+
+export const getDraftFileUri = async (key) => getFile(key).uri;
+
+/** Returns the `FormData` part for the file, or null if it no longer exists. */
+export const getDraftFilePart = async ({ key, name, type }) =>
+  getFile(key).exists ? { uri: getFile(key).uri, name, type } : null;
+
+export async function deleteDraftFile(key) {
+  if (getFile(key).exists) getFile(key).delete();
+}
+
+export async function deleteAllDraftFiles() {
+  if (getDirectory().exists) getDirectory().delete();
+}

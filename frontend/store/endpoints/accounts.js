@@ -1,0 +1,5 @@
+import { defineMutation } from '../define-endpoint';
+
+export const requestSignInCode = defineMutation('POST /auth/request');
+export const updateOwnProfile = defineMutation('PATCH /me');
+export const redeemInvite = defineMutation('POST /invites/redeem');

@@ -1,0 +1,3 @@
+import { defineQuery } from '../define-endpoint';
+
+export const getHome = defineQuery('/home');
