@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  return executablePath;
+}
+
+/** Returns Playwright's launch options for the installed Chromium. */
+export const getLaunchOptions = () => ({
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+});

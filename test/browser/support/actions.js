@@ -1,0 +1,63 @@
+import { installSession } from '../../../dev/browser-session.js';
+import { expect } from './fixtures.js';
+
+/** Opens `path` signed in as `account`, an API client such as `rental.landlord`. */
+export async function openAs(page, server, account, path = '/') {
+  await installSession(page, server.url, account);
+  await page.goto(path);
+}
+
+// Screens lower in the navigation stack, and inactive tabs, stay in the DOM with `aria-hidden`.
+// Role locators skip them already; text and label locators need this filter.
+const onActiveScreen = (page, locator) =>
+  locator.and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
+export const getText = (page, text) => onActiveScreen(page, page.getByText(text));
+
+export const getField = (page, label) =>
+  onActiveScreen(page, page.getByLabel(label, { exact: true }));
+
+export const pressButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click();
+
+export const followLink = (scope, name) => scope.getByRole('link', { name }).click();
+
+export const openTab = (page, name) => followLink(page.getByRole('navigation'), name);
+
+/** Fills text fields from `valuesByLabel`, in order. */
+export async function fillFields(page, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await getField(page, label).fill(value);
+}
+
+/** Presses `buttonName` and answers the file dialog with `files`, each `{name, mimeType, buffer}`. */
+export async function attachFiles(page, buttonName, files) {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooserPromise).setFiles(files);
+}
+
+/** Completes the sign-in form on the current page with the e-mailed code. */
+export async function signInWithCode(page, server, email) {
+  await fillFields(page, { 'E-mail': email });
+  await pressButton(page, 'Send me a code');
+  await expect(getField(page, 'Sign-in code')).toBeVisible();
+  const [latestMail] = await server.mailTo(email.trim().toLowerCase());
+  await fillFields(page, { 'Sign-in code': /\d{6}/.exec(latestMail.text)[0] });
+}
+
+/** Signs the open document with `typedName` and a drawn stroke. */
+export async function signOpenDocument(page, typedName) {
+  await pressButton(page, 'Sign');
+  await fillFields(page, { 'Type your full name': typedName });
+  const signaturePad = page.getByRole('img', { name: 'Draw your signature' });
+  await signaturePad.hover({ position: { x: 30, y: 100 } });
+  const { x, y } = await signaturePad.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 90, y + 30, { steps: 4 });
+  await page.mouse.move(x + 220, y + 110, { steps: 4 });
+  await page.mouse.up();
+  await page.getByRole('switch', { name: /I agree to sign/ }).click();
+  await pressButton(page, 'Sign document');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

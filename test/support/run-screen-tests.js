@@ -1,0 +1,15 @@
+// Runs Jest against one real server. Each test creates its own accounts, and none moves the clock.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { openWorld } from './world.js';
+
+const jestPath = createRequire(import.meta.url).resolve('jest/bin/jest');
+const server = await openWorld({ now: '2027-03-01' });
+const jestProcess = spawn(process.execPath, [jestPath, ...process.argv.slice(2)], {
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_PUBLIC_API_URL: await server.listen() },
+});
+const [exitCode] = await once(jestProcess, 'exit');
+await server.close();
+process.exitCode = exitCode ?? 1;
