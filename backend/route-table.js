@@ -1,12 +1,18 @@
 import { accountRoutes } from './features/accounts/routes.js';
+import { applicationRoutes } from './features/applications/routes.js';
 import { bookRoutes } from './features/books/routes.js';
+import { creditRoutes } from './features/credit/routes.js';
 import { documentRoutes } from './features/documents/routes.js';
 import { leaseRoutes } from './features/leases/routes.js';
 import { ledgerRoutes } from './features/ledger/routes.js';
+import { listingRoutes } from './features/listings/routes.js';
 import { mediaRoutes } from './features/media/routes.js';
+import { messageRoutes } from './features/messages/routes.js';
 import { noticeRoutes } from './features/notices/routes.js';
 import { paymentRoutes } from './features/payments/routes.js';
 import { propertyRoutes } from './features/properties/routes.js';
+import { reportRoutes } from './features/reports/routes.js';
+import { workOrderRoutes } from './features/work-orders/routes.js';
 import { healthRoute } from './http/health.js';
 import { openApiRoute } from './http/openapi.js';
 import { homeRoute } from './workflows/home/routes.js';
@@ -27,6 +33,12 @@ export const routeTable = [
   ...bookRoutes,
   ...ledgerRoutes,
   ...paymentRoutes,
+  ...listingRoutes,
+  ...applicationRoutes,
+  ...creditRoutes,
+  ...workOrderRoutes,
+  ...messageRoutes,
+  ...reportRoutes,
   ...propertyRemovalRoutes,
   ...signingRoutes,
   ...tenancyRoutes,

@@ -1,4 +1,5 @@
 import { mailSignInCode } from '../features/accounts/sign-in.js';
+import { applicationTasks } from '../features/applications/tasks.js';
 import { mailInvite } from '../features/leases/invites.js';
 import { noticeTasks } from '../features/notices/tasks.js';
 import { sendPaymentToGateway } from '../features/payments/online.js';
@@ -9,6 +10,7 @@ export const tasks = {
   mailSignInCode,
   ...noticeTasks,
   mailInvite,
+  ...applicationTasks,
   sendPaymentToGateway,
   runSchedule,
 };

@@ -1,7 +1,9 @@
 import { sweepSessions } from '../features/accounts/sessions.js';
 import { sweepSignInCodes } from '../features/accounts/sign-in.js';
+import { applicationSteps } from '../features/applications/scheduled-steps.js';
 import { sweepLooseFiles } from '../features/media/files.js';
 import { resendUnsentPayments } from '../features/payments/online.js';
+import { workOrderSteps } from '../features/work-orders/scheduled-steps.js';
 import { sweepStoredAnswers } from '../http/idempotency.js';
 import { sweepRateLimits } from '../http/rate-limits.js';
 import { releaseAbandonedJobs } from '../jobs/queue.js';
@@ -14,6 +16,8 @@ const STEPS = [
   startRenewals,
   runLedgers,
   endLeases,
+  ...applicationSteps,
+  ...workOrderSteps,
   sweepSignInCodes,
   sweepSessions,
   sweepRateLimits,

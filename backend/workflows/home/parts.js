@@ -1,9 +1,19 @@
+import { applicationParts } from './application-parts.js';
 import { expiringPart, rentPart, setUpPart } from './landlord-parts.js';
 import { balancePart } from './lease-parts.js';
+import { messageParts } from './message-parts.js';
+import { repairParts } from './repair-parts.js';
 import { inboxPart, signingPart } from './shared-parts.js';
+import { workOrderParts } from './work-order-parts.js';
 
-export const SHARED_PARTS = [inboxPart, signingPart];
+export const SHARED_PARTS = [inboxPart, ...messageParts, signingPart];
 
-export const LANDLORD_PARTS = [rentPart, setUpPart, expiringPart];
+export const LANDLORD_PARTS = [
+  rentPart,
+  setUpPart,
+  ...workOrderParts,
+  ...applicationParts,
+  expiringPart,
+];
 
-export const TENANT_LEASE_PARTS = [balancePart];
+export const TENANT_LEASE_PARTS = [balancePart, ...repairParts];

@@ -1,2 +1,3 @@
+import { transferOpenWorkOrders } from '../../features/work-orders/renewal.js';
 /** What a renewal takes over, each as `(ctx, renewal)`. */
-export const HANDOVERS = [];
+export const HANDOVERS = [transferOpenWorkOrders];
