@@ -4,6 +4,9 @@ import { anyText, cents, date, id, oneOf, optional } from './fields.js';
 
 export const ENTRY_TYPES = Object.keys(CATEGORIES_BY_TYPE);
 
+/** The `propertyId` filter value that selects the entries without a property. */
+export const NO_PROPERTY = 'none';
+
 export const transactionFields = z.object({
   type: oneOf(ENTRY_TYPES),
   category: oneOf(Object.values(CATEGORIES_BY_TYPE).flat(), 'Choose a category.'),

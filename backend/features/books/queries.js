@@ -1,26 +1,31 @@
 import { pageOf } from '../../db/pages.js';
-import { empty, matching, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
+import { buildEntryConditions } from './filters.js';
+import { getEntryTotals } from './totals.js';
 
-const ownEntries = ({ user }) => sql`
+const LATEST_FIRST = { keys: { date: 'date', seq: 'bigint' }, descending: true };
+
+/** Returns the unordered query for the user's entries, aliased `t`, that match `filters`. */
+export const selectEntries = (ctx, filters = {}) => sql`
   select t.*, p.name as property_name, u.label as unit_label, l.tenant_names
   from transactions t
   left join properties p on p.id = t.property_id
   left join leases l on l.id = t.lease_id
   left join units u on u.id = l.unit_id
-  where t.owner_id = ${user.id}`;
+  where t.owner_id = ${ctx.user.id} ${buildEntryConditions(ctx, filters)}`;
 
-const present = (entry) => ({ ...entry, receiptUrl: fileUrl(entry.receiptId) });
+const addReceiptUrl = (entry) => ({ ...entry, receiptUrl: fileUrl(entry.receiptId) });
 
 export const getEntry = async (ctx, id) =>
-  present(found(await ctx.db.first(sql`${ownEntries(ctx)} and t.id = ${id}`), 'entry'));
+  addReceiptUrl(found(await ctx.db.first(sql`${selectEntries(ctx)} and t.id = ${id}`), 'entry'));
 
-export async function listEntries(ctx, { limit, cursor, from, to, ...filters }) {
-  const query = sql`
-    ${ownEntries(ctx)} ${matching('t', filters)}
-    ${from ? sql`and t.date >= ${from}` : empty} ${to ? sql`and t.date <= ${to}` : empty}`;
-  const order = { keys: { date: 'date', seq: 'bigint' }, descending: true };
-  const { items, nextCursor } = await pageOf(ctx.db, query, order, { limit, cursor });
-  return { items: items.map(present), nextCursor };
+/** Returns one page of entries. `totals` covers all pages, and is null after the first. */
+export async function listEntries(ctx, { limit, cursor, ...filters }) {
+  const totals = cursor ? null : await getEntryTotals(ctx, filters);
+  // Without a match, the page query would scan all of the user's entries.
+  if (totals?.entryCount === 0) return { items: [], nextCursor: null, totals };
+  const page = await pageOf(ctx.db, selectEntries(ctx, filters), LATEST_FIRST, { limit, cursor });
+  return { ...page, items: page.items.map(addReceiptUrl), totals };
 }

@@ -1,9 +1,10 @@
 import { ENTRY_TYPES, transactionFields, transactionInput } from '@gablebook/rules/inputs/books.js';
-import { date, id } from '@gablebook/rules/inputs/fields.js';
+import { checkDateRange } from '@gablebook/rules/inputs/date-range.js';
 import * as z from 'zod';
 import { route } from '../../http/routes.js';
 import { centsOut, dateOut, idOut, listQuery, pageOut } from '../../http/shapes.js';
 import { addEntry, changeEntry, deleteEntry } from './entries.js';
+import { entryFilters } from './filters.js';
 import { getEntry, listEntries } from './queries.js';
 
 const transactionOut = z
@@ -27,24 +28,20 @@ const transactionOut = z
   })
   .meta({ id: 'Transaction' });
 
-const { type, category } = transactionFields.shape;
-const filters = {
-  type,
-  category,
-  from: date(),
-  to: date(),
-  propertyId: id(),
-  leaseId: id(),
-  paymentId: id(),
-  workOrderId: id(),
-};
+const totalsOut = z.object({
+  incomeCents: centsOut,
+  expenseCents: centsOut,
+  netCents: centsOut,
+  belowNet: z.array(z.object({ category: z.string(), amountCents: centsOut })),
+  entryCount: z.int(),
+});
 
 export const bookRoutes = [
   route('GET /transactions', {
-    summary: 'List income and expenses, latest first',
+    summary: 'List income and expenses, latest first. The first page has the totals of all pages',
     access: 'landlord',
-    query: listQuery(filters),
-    answer: pageOut(transactionOut),
+    query: listQuery(entryFilters).superRefine(checkDateRange),
+    answer: pageOut(transactionOut).extend({ totals: totalsOut.nullable() }),
     run: (ctx, { query }) => listEntries(ctx, query),
   }),
   route('POST /transactions', {

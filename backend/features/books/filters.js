@@ -1,0 +1,67 @@
+import { BELOW_NET_CATEGORIES, CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
+import { NO_PROPERTY, transactionFields } from '@gablebook/rules/inputs/books.js';
+import { anyLine, date, id } from '@gablebook/rules/inputs/fields.js';
+import { MAX_CENTS, readAmount } from '@gablebook/rules/money.js';
+import * as z from 'zod';
+import { empty, join, matching, sql } from '../../db/sql.js';
+import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
+import { queryFlag } from '../../http/shapes.js';
+
+/** The filter fields of an entry list, for `listQuery` or `filterQuery`. */
+export const entryFilters = {
+  type: transactionFields.shape.type,
+  category: transactionFields.shape.category,
+  inNetIncome: queryFlag(),
+  from: date(),
+  to: date(),
+  propertyId: z.union([z.literal(NO_PROPERTY), id()], `Give a property's id, or ${NO_PROPERTY}.`),
+  leaseId: id(),
+  paymentId: id(),
+  workOrderId: id(),
+  search: anyLine(100),
+};
+
+/** Returns `and …` conditions on `t.date` and `t.category`, which `daily_sums` has too. */
+export function buildSummaryConditions({ from, to, type, category, inNetIncome }) {
+  const isInNetIncome = sql`(t.category <> all(${BELOW_NET_CATEGORIES}))`;
+  return sql`
+    ${matching('t', { category })}
+    ${from ? sql`and t.date >= ${from}` : empty}
+    ${to ? sql`and t.date <= ${to}` : empty}
+    ${type ? sql`and t.category = any(${CATEGORIES_BY_TYPE[type]})` : empty}
+    ${typeof inNetIncome === 'boolean' ? sql`and ${isInNetIncome} = ${inNetIncome}` : empty}`;
+}
+
+/** Returns true if `filters` needs a column that `daily_sums` lacks. */
+export const hasEntryLevelFilter = ({ propertyId, leaseId, paymentId, workOrderId, search }) =>
+  Boolean(propertyId || leaseId || paymentId || workOrderId || search);
+
+/** Returns the `and …` conditions of all `filters`, on `transactions` aliased `t`. */
+export function buildEntryConditions(ctx, filters) {
+  const { propertyId, leaseId, paymentId, workOrderId, search } = filters;
+  const termConditions = splitSearchTerms(search).map((term) => buildTermCondition(ctx, term));
+  return sql`
+    ${buildSummaryConditions(filters)}
+    ${propertyId === NO_PROPERTY ? sql`and t.property_id is null` : matching('t', { propertyId })}
+    ${matching('t', { leaseId, paymentId, workOrderId })}
+    ${join([empty, ...termConditions], ' ')}`;
+}
+
+/** A term matches the note, category, property, unit, tenants or exact amount of an entry. */
+function buildTermCondition({ user }, term) {
+  const pattern = toContainsPattern(term);
+  const categories = Object.values(CATEGORIES_BY_TYPE)
+    .flat()
+    .filter((category) => category.split('_').some((word) => word.startsWith(term.toLowerCase())));
+  const { cents } = readAmount(term);
+  return sql`and (
+    t.category = any(${categories})
+    or t.note ilike ${pattern}
+    ${cents <= MAX_CENTS ? sql`or abs(t.amount_cents) = ${cents}` : empty}
+    or t.property_id in (
+      select id from properties where owner_id = ${user.id} and name ilike ${pattern})
+    or t.lease_id in (
+      select leases.id from leases join units on units.id = leases.unit_id
+      where leases.owner_id = ${user.id}
+        and (leases.tenant_names ilike ${pattern} or lower(units.label) = lower(${term}))))`;
+}

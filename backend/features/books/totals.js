@@ -1,0 +1,36 @@
+import { BELOW_NET_CATEGORIES, CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
+import { sumCents } from '@gablebook/rules/money.js';
+import { sql } from '../../db/sql.js';
+import { buildEntryConditions, buildSummaryConditions, hasEntryLevelFilter } from './filters.js';
+
+/** Returns the totals of the filtered entries. As in the income report, `belowNet` is kept apart. */
+export async function getEntryTotals(ctx, filters) {
+  const sums = await ctx.db.all(selectCategorySums(ctx, filters));
+  const isBelowNet = ({ category }) => BELOW_NET_CATEGORIES.includes(category);
+  const sumType = (type) =>
+    sumCents(
+      sums.filter((sum) => CATEGORIES_BY_TYPE[type].includes(sum.category) && !isBelowNet(sum)),
+    );
+  const incomeCents = sumType('income');
+  const expenseCents = sumType('expense');
+  return {
+    incomeCents,
+    expenseCents,
+    netCents: incomeCents - expenseCents,
+    belowNet: sums.filter(isBelowNet),
+    entryCount: sums.reduce((count, { entryCount }) => count + entryCount, 0),
+  };
+}
+
+function selectCategorySums(ctx, filters) {
+  if (hasEntryLevelFilter(filters)) {
+    return sql`
+      select category, sum(amount_cents) as amount_cents, count(*) as entry_count
+      from transactions t where owner_id = ${ctx.user.id} ${buildEntryConditions(ctx, filters)}
+      group by category order by category`;
+  }
+  return sql`
+    select category, sum(amount_cents) as amount_cents, sum(entry_count) as entry_count
+    from daily_sums t where owner_id = ${ctx.user.id} ${buildSummaryConditions(filters)}
+    group by category having sum(entry_count) > 0 order by category`;
+}
