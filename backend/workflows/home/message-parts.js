@@ -1,1 +1,4 @@
-export const messageParts = [];
+import * as z from 'zod';
+import { countUnreadMessages } from '../../features/messages/threads.js';
+
+export const messageParts = [{ shape: { unreadMessages: z.int() }, load: countUnreadMessages }];
