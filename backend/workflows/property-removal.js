@@ -2,6 +2,7 @@
 import { lockLandlord } from '../db/locks.js';
 import { identifier, sql } from '../db/sql.js';
 import { discardUnsignedLease } from '../features/leases/drafts.js';
+import { retireUnitListings } from '../features/listings/listings.js';
 import { getProperty } from '../features/properties/properties.js';
 import { getUnit } from '../features/properties/units.js';
 import { refused } from '../http/refusals.js';
@@ -39,6 +40,7 @@ async function removeUnits(ctx, unitIds, today) {
       `Unit ${active.label} has an active lease. It can be deleted once that lease has ended.`,
     );
   for (const lease of leases) await discardUnsignedLease(ctx, lease.id);
+  await retireUnitListings(ctx, unitIds);
   for (const id of unitIds) await deleteOrArchive(ctx, 'units', id, today);
 }
 

@@ -1,1 +1,28 @@
-export const applicationSteps = [];
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
+import { inTransaction } from '../../context.js';
+import { sql } from '../../db/sql.js';
+import { queueJobs } from '../../jobs/queue.js';
+import { applyScreeningEvent } from './screening.js';
+
+// A manual search of court records can take days, so only a much longer silence is a failure.
+const REPORT_TIMEOUT_DAYS = 14;
+
+/** Fails the reports whose callback never arrived, so that the landlord can retry. */
+async function failTimedOutReports(ctx) {
+  const reports = await ctx.db.all(sql`
+    select id from screening_reports
+    where status = 'pending' and created_at < ${subDays(ctx.now, REPORT_TIMEOUT_DAYS)}`);
+  for (const { id } of reports)
+    await inTransaction(ctx, (tx) => applyScreeningEvent(tx, { reportId: id, status: 'failed' }));
+}
+
+async function requeueUnacknowledgedRequests(ctx) {
+  const reports = await ctx.db.all(sql`
+    select id from screening_reports
+    where status = 'pending' and provider_ref is null and created_at < ${subMinutes(ctx.now, 2)}`);
+  const reportIds = reports.map(({ id }) => id);
+  await queueJobs(ctx, 'sendScreeningRequest', reportIds);
+}
+
+export const applicationSteps = [failTimedOutReports, requeueUnacknowledgedRequests];

@@ -1,1 +1,4 @@
-export const applicationTasks = {};
+import { sendApplicantMail } from './notifications.js';
+import { sendScreeningRequest } from './screening.js';
+
+export const applicationTasks = { sendApplicantMail, sendScreeningRequest };

@@ -6,6 +6,7 @@ import { issueLeaseDocument } from '../../features/leases/lease-document.js';
 import { getLease, leasesWithIds } from '../../features/leases/queries.js';
 import { catchUpLedgers } from '../../features/ledger/change.js';
 import { openLedger } from '../../features/ledger/opening.js';
+import { closeUnitListings } from '../../features/listings/listings.js';
 import { attachFiles } from '../../features/media/attachments.js';
 import { invalid } from '../../http/refusals.js';
 import { cutLeaseShort } from './ending.js';
@@ -27,6 +28,7 @@ export async function activateLease(ctx, lease) {
   const active = { ...lease, ...changes };
   if (previous && lease.startOn <= lease.today) await takeOver(ctx, [active]);
   await openLedger(ctx, active);
+  if (status === 'active') await closeUnitListings(ctx, lease.unitId);
 }
 
 export async function activatePaperLease(ctx, id, { fileId, signedOn }) {

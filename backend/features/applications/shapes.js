@@ -1,0 +1,61 @@
+import { APPLICATION_STATUSES, SCREENING_STATUSES } from '@gablebook/rules/inputs/applications.js';
+import * as z from 'zod';
+import { centsOut, dateOut, idOut, instantOut } from '../../http/shapes.js';
+
+const screeningReportOut = z
+  .object({
+    id: idOut,
+    applicationId: idOut,
+    providerRef: z.string().nullable(),
+    status: z.enum(SCREENING_STATUSES),
+    creditScore: z.int().nullable(),
+    evictionsCount: z.int().nullable(),
+    criminalRecordsCount: z.int().nullable(),
+    reportUrl: z.string().nullable(),
+    agency: z.object({ name: z.string(), address: z.string(), phone: z.string() }).nullable(),
+    createdAt: instantOut,
+    completedAt: instantOut.nullable(),
+  })
+  .meta({ id: 'ScreeningReport' });
+
+const commonFields = {
+  id: idOut,
+  listingId: idOut.nullable().describe('Null for the screening of a current tenant.'),
+  status: z.enum(APPLICATION_STATUSES),
+  fullName: z.string(),
+  propertyName: z.string(),
+  unitLabel: z.string(),
+  consentAt: instantOut.nullable(),
+  createdAt: instantOut,
+};
+
+export const applicationSummaryOut = z
+  .object({
+    ...commonFields,
+    screening: z.object({ status: z.enum(SCREENING_STATUSES) }).nullable(),
+  })
+  .meta({ id: 'ApplicationSummary' });
+
+// The address is unverified, so after a typo the link reaches a stranger. It shows no answers.
+export const publicApplicationOut = z
+  .object({ ...commonFields, applicantEmail: z.string(), landlordName: z.string() })
+  .meta({ id: 'PublicApplication' });
+
+export const applicationOut = z
+  .object({
+    ...commonFields,
+    unitId: idOut,
+    leaseId: idOut.nullable(),
+    tenantId: idOut.nullable(),
+    applicantEmail: z.string(),
+    dob: dateOut.nullable(),
+    monthlyIncomeCents: centsOut.nullable(),
+    employer: z.string().nullable(),
+    priorAddress: z.string().nullable(),
+    rentCents: centsOut.describe("The listing's rent, or the lease's for a current tenant."),
+    availableOn: dateOut.nullable(),
+    today: dateOut,
+    decidedAt: instantOut.nullable(),
+    screening: screeningReportOut.nullable(),
+  })
+  .meta({ id: 'Application' });
