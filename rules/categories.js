@@ -39,3 +39,26 @@ export const INCOME_CATEGORY_OF_CHARGE = {
   deposit: 'security_deposit',
   other: 'other_income',
 };
+
+export const CATEGORY_NAMES = {
+  rent: 'Rent',
+  late_fee: 'Late fees',
+  other_income: 'Other income',
+  security_deposit: 'Security deposits',
+  advertising: 'Advertising',
+  travel: 'Auto and travel',
+  cleaning_maintenance: 'Cleaning and maintenance',
+  commissions: 'Commissions',
+  insurance: 'Insurance',
+  professional_fees: 'Legal and professional fees',
+  management_fees: 'Management fees',
+  mortgage_interest: 'Mortgage interest',
+  other_interest: 'Other interest',
+  repairs: 'Repairs',
+  supplies: 'Supplies',
+  taxes: 'Taxes',
+  utilities: 'Utilities',
+  other_expense: 'Other expenses',
+  capital_improvement: 'Capital improvements',
+  mortgage_principal: 'Mortgage principal',
+};

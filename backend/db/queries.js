@@ -29,7 +29,8 @@ const givenEntries = (row) => Object.entries(row).filter(([, value]) => value !=
 
 /** What actions call `db`: queries on a pool or on one connection, with camelCase rows. */
 export function queriesOn(connection) {
-  const send = ({ text, values }) => connection.query({ text, values, rowMode: 'array' });
+  const send = ({ name, text, values }) =>
+    connection.query({ name, text, values, rowMode: 'array' });
   const all = async (query) => toObjects(await send(query));
   const first = async (query) => (await all(query))[0] ?? null;
   /** Answers how many rows the statement touched. */

@@ -20,3 +20,15 @@ export const propertyToday = (now) => sql`(${now}::timestamptz at time zone p.ti
 
 /** No zone is a full day ahead of UTC, so this bound lets an index narrow a search by local date. */
 export const latestToday = (now) => sql`((${now}::timestamptz at time zone 'UTC')::date + 1)`;
+
+const statementNames = new Map();
+
+/**
+ * Returns `query` as a named statement, which each connection parses and plans only once. The
+ * cached plan assumes an average landlord, so use it only where every table is read by a fixed
+ * index. A join that the planner may reorder can become quadratic for a large landlord.
+ */
+export function prepareStatement({ text, values }) {
+  if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+  return { name: statementNames.get(text), text, values };
+}

@@ -12,6 +12,8 @@ import { errorOut } from './shapes.js';
  * - `summary`: one line for the OpenAPI document.
  * - `access`: `user` (anyone signed in, the default), `landlord`, `tenant` or `public`.
  * - `body`, `query`: input schemas. `answer`: the schema of the answer, or `produces`: its type.
+ * - `validatesResponse: false` serializes what `run` returns as it is, which halves the time of a
+ *   large response. `run` must then return exactly the fields of `answer`.
  * - `limits(request, ctx)`: the rate limits that a call counts against.
  * - `run(ctx, request, reply)`: a write runs in one transaction and a read in one snapshot,
  *   unless `transaction` is false, as it must be to call a provider or to stream.
@@ -19,7 +21,15 @@ import { errorOut } from './shapes.js';
 export function route(line, options) {
   const [method, url] = line.split(' ');
   const status = options.answer || options.produces ? 200 : 204;
-  return { method, url, access: 'user', status, transaction: true, ...options };
+  return {
+    method,
+    url,
+    access: 'user',
+    status,
+    transaction: true,
+    validatesResponse: true,
+    ...options,
+  };
 }
 
 /** `identify(ctx, token)` answers the user whom a bearer token belongs to, or null. */
@@ -29,6 +39,7 @@ export function addRoutes(server, routes, { services, identify }) {
       method: definition.method,
       url: definition.url,
       schema: schemaOf(definition),
+      ...(!definition.validatesResponse && { serializerCompiler: () => JSON.stringify }),
       config: { rawBody: definition.rawBody },
       // Before the body is read, so that a stranger can't make the server parse anything.
       onRequest: async (request) => {

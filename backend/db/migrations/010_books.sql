@@ -16,8 +16,8 @@ create table transactions (
   -- Only a payment that came back is booked below zero.
   check (amount_cents > 0 or (amount_cents < 0 and payment_id is not null))
 );
-create index on transactions (owner_id, date, seq);
-create index on transactions (property_id, date, seq);
+create index on transactions (owner_id, date, seq) include (property_id, category, amount_cents);
+create index on transactions (property_id, date, seq) include (category, amount_cents);
 create index on transactions (lease_id) where lease_id is not null;
 create index on transactions (receipt_id) where receipt_id is not null;
 create unique index on transactions (payment_id, category, (amount_cents > 0))
@@ -32,27 +32,37 @@ create table daily_sums (
   primary key (owner_id, date, category)
 );
 
--- Runs once per statement, which keeps a bulk write many times faster than once per row.
--- Its argument is 1 for rows that came and -1 for rows that went.
-create function add_to_daily_sums() returns trigger language plpgsql as $$
+-- `date` is the first day of the month.
+create table monthly_sums (like daily_sums including all);
+
+-- A statement-level trigger, which is many times faster on a bulk write than a row-level one.
+-- Its argument is 1 for new rows and -1 for old rows.
+create function update_entry_sums() returns trigger language plpgsql as $$
 declare
   direction integer := tg_argv[0];
 begin
-  insert into daily_sums
+  insert into daily_sums as sums
   select owner_id, date, category, direction * sum(amount_cents), direction * count(*)
-  from changed
-  group by owner_id, date, category
+  from changed group by 1, 2, 3 order by 1, 2, 3
   on conflict (owner_id, date, category) do update
-  set amount_cents = daily_sums.amount_cents + excluded.amount_cents,
-      entry_count = daily_sums.entry_count + excluded.entry_count;
+  set amount_cents = sums.amount_cents + excluded.amount_cents,
+      entry_count = sums.entry_count + excluded.entry_count;
+
+  insert into monthly_sums as sums
+  select owner_id, date_trunc('month', date::timestamp)::date, category,
+    direction * sum(amount_cents), direction * count(*)
+  from changed group by 1, 2, 3 order by 1, 2, 3
+  on conflict (owner_id, date, category) do update
+  set amount_cents = sums.amount_cents + excluded.amount_cents,
+      entry_count = sums.entry_count + excluded.entry_count;
   return null;
 end $$;
 
 create trigger sum_inserted after insert on transactions
-  referencing new table as changed for each statement execute function add_to_daily_sums('1');
+  referencing new table as changed for each statement execute function update_entry_sums('1');
 create trigger sum_deleted after delete on transactions
-  referencing old table as changed for each statement execute function add_to_daily_sums('-1');
+  referencing old table as changed for each statement execute function update_entry_sums('-1');
 create trigger sum_updated_from after update on transactions
-  referencing old table as changed for each statement execute function add_to_daily_sums('-1');
+  referencing old table as changed for each statement execute function update_entry_sums('-1');
 create trigger sum_updated_to after update on transactions
-  referencing new table as changed for each statement execute function add_to_daily_sums('1');
+  referencing new table as changed for each statement execute function update_entry_sums('1');

@@ -29,7 +29,8 @@ create table charges (
   unique (lease_id, period_start)
 );
 create unique index on charges (rent_charge_id) where rent_charge_id is not null and void_reason is null;
-create index on charges (owner_id, due_on, seq);
+create index on charges (owner_id, due_on, seq) include (property_id, unit_id, amount_cents, void_reason);
+create index on charges (owner_id, due_on) where credited_cents > 0;
 create index on charges (owner_id, lease_id) where status = 'open';
 create index on charges (work_order_id) where work_order_id is not null;
 
@@ -60,6 +61,9 @@ create table payments (
   unique (lease_id, autopay_due_on)
 );
 create index on payments (owner_id, paid_on, seq);
+create index on payments (lease_id, paid_on, seq) include (amount_cents, ended_on)
+  where status in ('succeeded', 'refunded');
+create index on payments (lease_id) where status = 'pending';
 create index on payments (created_at) where status = 'pending' and processor_ref is null;
 
 alter table transactions add foreign key (payment_id) references payments;
@@ -151,6 +155,8 @@ create index unpaid_stretches_by_end on unpaid_stretches (owner_id, until_on, fr
 create table deposit_stretches (
   lease_id uuid not null,
   owner_id uuid not null,
+  property_id uuid not null,
+  unit_id uuid not null,
   from_on date not null,
   until_on date not null check (until_on > from_on),
   cents bigint not null check (cents > 0),

@@ -2,6 +2,7 @@ import { heldDepositStretches } from '@gablebook/rules/ledger/deposit.js';
 import { groupBy } from '@gablebook/rules/lists.js';
 import { sumCents } from '@gablebook/rules/money.js';
 import { sql } from '../../db/sql.js';
+import { placeOf } from './rows.js';
 
 /** Every dated change to the deposits of some tenancies: payments, returns and settlements. */
 const depositMovements = ({ db }, tenancyIds) =>
@@ -19,13 +20,13 @@ export async function rebuildHeldDeposits(ctx, tenancyIds) {
   if (tenancyIds.length === 0) return;
   const { db } = ctx;
   const leases = await db.all(sql`
-    select id, owner_id, tenancy_id, start_on from leases
+    select id, owner_id, property_id, unit_id, tenancy_id, start_on from leases
     where tenancy_id = any(${tenancyIds}) and activated_on is not null order by start_on`);
   const byTenancy = (row) => row.tenancyId;
   const movements = groupBy(await depositMovements(ctx, tenancyIds), byTenancy);
   const rows = [...groupBy(leases, byTenancy)]
     .flatMap(([tenancyId, chain]) => heldDepositStretches(chain, movements.get(tenancyId) ?? []))
-    .map(({ lease, ...held }) => ({ ...held, leaseId: lease.id, ownerId: lease.ownerId }));
+    .map(({ lease, ...held }) => ({ ...held, ...placeOf({ lease }) }));
   await db.run(
     sql`delete from deposit_stretches where lease_id = any(${leases.map(({ id }) => id)})`,
   );

@@ -1,22 +1,2 @@
-export default {
-  rent: 'Rent',
-  late_fee: 'Late fees',
-  other_income: 'Other income',
-  security_deposit: 'Security deposits',
-  advertising: 'Advertising',
-  travel: 'Auto and travel',
-  cleaning_maintenance: 'Cleaning and maintenance',
-  commissions: 'Commissions',
-  insurance: 'Insurance',
-  professional_fees: 'Legal and professional fees',
-  management_fees: 'Management fees',
-  mortgage_interest: 'Mortgage interest',
-  other_interest: 'Other interest',
-  repairs: 'Repairs',
-  supplies: 'Supplies',
-  taxes: 'Taxes',
-  utilities: 'Utilities',
-  other_expense: 'Other expenses',
-  capital_improvement: 'Capital improvements',
-  mortgage_principal: 'Mortgage principal',
-};
+// The server's CSV files use the same names.
+export { CATEGORY_NAMES as default } from '@gablebook/rules/categories.js';

@@ -10,6 +10,7 @@ export default {
     allDates: 'All dates',
     thisMonth: 'This month',
     lastMonth: 'Last month',
+    last6Months: 'Last 6 months',
     yearToDate: 'Year to date',
     last12Months: 'Last 12 full months',
     lastYear: 'Last year',
