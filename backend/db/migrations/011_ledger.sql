@@ -99,11 +99,11 @@ create table deposit_entries (
   seq bigint generated always as identity,
   owner_id uuid not null,
   lease_id uuid not null references leases,
-  kind text not null check (kind in ('already_held', 'applied', 'returned')),
+  kind text not null check (kind in ('already_held', 'applied', 'returned', 'settlement_undone')),
   amount_cents bigint not null,
   entered_on date not null,
   created_at timestamptz not null,
-  check (amount_cents <> 0 and (amount_cents > 0) = (kind = 'already_held'))
+  check (amount_cents <> 0 and (amount_cents < 0) = (kind in ('applied', 'returned')))
 );
 create index on deposit_entries (lease_id);
 
