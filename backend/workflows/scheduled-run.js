@@ -2,6 +2,7 @@ import { sweepSessions } from '../features/accounts/sessions.js';
 import { sweepSignInCodes } from '../features/accounts/sign-in.js';
 import { applicationSteps } from '../features/applications/scheduled-steps.js';
 import { sweepLooseFiles } from '../features/media/files.js';
+import { sendDeferredMessageNotices } from '../features/messages/notices.js';
 import { resendUnsentPayments } from '../features/payments/online.js';
 import { workOrderSteps } from '../features/work-orders/scheduled-steps.js';
 import { sweepStoredAnswers } from '../http/idempotency.js';
@@ -18,6 +19,7 @@ const STEPS = [
   endLeases,
   ...applicationSteps,
   ...workOrderSteps,
+  sendDeferredMessageNotices,
   sweepSignInCodes,
   sweepSessions,
   sweepRateLimits,

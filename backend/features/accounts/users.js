@@ -23,3 +23,16 @@ export async function changeProfile(ctx, changes) {
   await db.update('users', ctx.user.id, changes);
   return presentUser(ctx, await db.first(thisUser));
 }
+
+/** Reads the row again, because a deletion request may have committed since `ctx.user` was loaded. */
+export async function assertNoPendingDeletion({ db, user }) {
+  const { deletionRequestedAt } = await db.first(
+    sql`select deletion_requested_at from users where id = ${user.id}`,
+  );
+  if (deletionRequestedAt) {
+    throw refused(
+      'deletion_pending',
+      'You have asked for your data to be deleted. Withdraw that in Settings first.',
+    );
+  }
+}

@@ -4,7 +4,7 @@ import { earlierOf, laterOf, plusDays } from '@gablebook/rules/calendar.js';
 import { balanceOf } from '@gablebook/rules/ledger/allocation.js';
 import { isScheduledRent, isVoid } from '@gablebook/rules/ledger/charge.js';
 import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
-import { nextRent } from '@gablebook/rules/rent-schedule.js';
+import { lastDayOf, rentSchedule } from '@gablebook/rules/rent-schedule.js';
 import { enterCharge, enterPayment } from './entries.js';
 import { addLateFees, comingFeeDates, dropUnearnedFees } from './late-fees.js';
 import { creditUnpaidDeposit, depositCreditDate, dropRentAfterEnd } from './lease-end.js';
@@ -26,16 +26,36 @@ export function nextWorkDay(ledger) {
   const days = [
     comingRent(ledger)?.dueOn,
     depositCreditDate(ledger),
-    autopayDate(ledger),
+    getAutopayDate(ledger),
     ...comingFeeDates(ledger),
   ].filter(Boolean);
   return days.length > 0 ? days.reduce(earlierOf) : null;
 }
 
-/** The next rent that is not yet a charge. */
-export function comingRent({ lease, charges }) {
-  const raised = charges.filter(isScheduledRent).map(({ periodStart }) => periodStart);
-  return nextRent(lease, raised.length > 0 ? raised.reduce(laterOf) : null);
+/** Returns an iterator over the scheduled rents that are not charges yet. It may be infinite. */
+export function iterateUnchargedRents({ lease, charges }) {
+  const periodStarts = charges.filter(isScheduledRent).map(({ periodStart }) => periodStart);
+  return rentSchedule(lease, periodStarts.length > 0 ? periodStarts.reduce(laterOf) : null);
+}
+
+/** Returns the next rent that is not a charge yet, or null. */
+export const comingRent = (ledger) => iterateUnchargedRents(ledger).next().value ?? null;
+
+/** Returns the scheduled rent charges that are not void and not for a period after the lease's end. */
+export const listRentCharges = ({ lease, charges }) =>
+  charges
+    .filter(isScheduledRent)
+    .filter((rent) => !isVoid(rent) && rent.periodStart <= lastDayOf(lease));
+
+const findRentCharge = (ledger, fromOn) =>
+  listRentCharges(ledger).find(({ dueOn }) => dueOn >= fromOn);
+
+/** Returns the first rent due date on or after `fromOn`, charged yet or not, or null. */
+export function findNextRentDate(ledger, fromOn) {
+  const charge = findRentCharge(ledger, fromOn);
+  if (charge) return charge.dueOn;
+  for (const { dueOn } of iterateUnchargedRents(ledger)) if (dueOn >= fromOn) return dueOn;
+  return null;
 }
 
 export const enterRent = (ledger, rent) => enterCharge(ledger, { kind: 'rent', ...rent });
@@ -45,16 +65,14 @@ function raiseRent(ledger, day) {
   if (rent && rent.dueOn <= day) enterRent(ledger, rent);
 }
 
-/** The due date of the first raised rent that autopay has yet to run for. */
-export function autopayDate({ autopay, charges }) {
-  if (!autopay?.active) return null;
-  const isWaiting = (charge) =>
-    isScheduledRent(charge) && !isVoid(charge) && charge.dueOn >= autopay.fromOn;
-  return charges.find(isWaiting)?.dueOn ?? null;
+/** Returns the due date of the first rent charge that autopay has not run for, or null. */
+function getAutopayDate(ledger) {
+  if (!ledger.autopay?.active) return null;
+  return findRentCharge(ledger, ledger.autopay.fromOn)?.dueOn ?? null;
 }
 
 function runAutopay(ledger, day) {
-  const dueOn = autopayDate(ledger);
+  const dueOn = getAutopayDate(ledger);
   if (!dueOn || dueOn > day) return;
   const { autopay } = ledger;
   autopay.fromOn = plusDays(dueOn, 1);

@@ -7,7 +7,11 @@ import { gatewayOf } from '../../providers/payment-gateway.js';
 export const listMethods = ({ db, user }, { method, ...page }) =>
   pageOf(
     db,
-    sql`select * from payment_methods m where user_id = ${user.id} ${matching('m', { method })}`,
+    sql`
+      select m.*, exists (
+        select from autopays where tenant_id = m.user_id and payment_method_ref = m.ref and active
+      ) as is_used_by_autopay
+      from payment_methods m where user_id = ${user.id} ${matching('m', { method })}`,
     NEWEST_FIRST,
     page,
   );

@@ -1,20 +1,22 @@
 import { oneOf } from '@gablebook/rules/inputs/fields.js';
 import { SAVED_METHODS, methodSetupInput, paymentInput } from '@gablebook/rules/inputs/ledger.js';
+import { autopayInput } from '@gablebook/rules/inputs/rent-options.js';
 import * as z from 'zod';
 import { inTransaction } from '../../context.js';
 import { wrongRole } from '../../http/refusals.js';
 import { route } from '../../http/routes.js';
-import { idOut, listQuery, pageOut } from '../../http/shapes.js';
+import { listQuery, pageOut } from '../../http/shapes.js';
 import { verifiedCallback } from '../../providers/calls.js';
 import { gatewayEvent, gatewayOf } from '../../providers/payment-gateway.js';
+import { getLease } from '../leases/queries.js';
 import { applyGatewayReport, recordOfflinePayment } from '../ledger/payments.js';
 import { paymentOut } from '../ledger/shapes.js';
+import { getAutopayState } from './autopay-state.js';
+import { setAutopay } from './autopay.js';
+import { removeMethod } from './method-removal.js';
 import { listMethods, saveMethod, startMethodSetup } from './methods.js';
 import { startOnlinePayment } from './online.js';
-
-const methodOut = z
-  .object({ id: idOut, method: z.enum(SAVED_METHODS), ref: z.string(), label: z.string() })
-  .meta({ id: 'PaymentMethod' });
+import { autopayOut, methodOut } from './shapes.js';
 
 export const paymentRoutes = [
   route('POST /payments', {
@@ -41,6 +43,23 @@ export const paymentRoutes = [
     limits: (request, { user }) => [{ key: `method setups by ${user.id}`, max: 30, minutes: 15 }],
     transaction: false,
     run: (ctx, { body }) => startMethodSetup(ctx, body),
+  }),
+  route('DELETE /payment-methods/:id', {
+    summary: 'Remove a bank account or card, and turn off any autopay that uses it',
+    access: 'tenant',
+    run: (ctx, { params }) => removeMethod(ctx, params.id),
+  }),
+  route('GET /leases/:id/autopay', {
+    summary: "Read a lease's autopay",
+    answer: autopayOut,
+    run: async (ctx, { params }) => getAutopayState(ctx, await getLease(ctx, params.id)),
+  }),
+  route('PUT /leases/:id/autopay', {
+    summary: 'Turn autopay on or off, or change its payment method',
+    access: 'tenant',
+    body: autopayInput,
+    answer: autopayOut,
+    run: (ctx, { params, body }) => setAutopay(ctx, params.id, body),
   }),
   route('POST /callbacks/payments', {
     summary: "The gateway's callback, in its own format",

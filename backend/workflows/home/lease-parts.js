@@ -2,7 +2,9 @@
 import * as z from 'zod';
 import { chargeOut, ledgerTotals } from '../../features/ledger/shapes.js';
 import { statementOf } from '../../features/ledger/statement.js';
+import { getAutopayState } from '../../features/payments/autopay-state.js';
 import { payoutAccountOf } from '../../features/payments/methods.js';
+import { autopayOut } from '../../features/payments/shapes.js';
 
 export const balancePart = {
   shape: { ...ledgerTotals, openCharges: z.array(chargeOut), hasPayoutAccount: z.boolean() },
@@ -14,4 +16,9 @@ export const balancePart = {
       hasPayoutAccount: Boolean(await payoutAccountOf(ctx, lease.ownerId)),
     };
   },
+};
+
+export const autopayPart = {
+  shape: { autopay: autopayOut },
+  load: async (ctx, lease) => ({ autopay: await getAutopayState(ctx, lease) }),
 };

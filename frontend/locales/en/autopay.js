@@ -1,1 +1,24 @@
-export default {};
+export default {
+  title: 'Autopay',
+  status: {
+    off: 'Pays your balance from {{date}}',
+    on: 'Next on {{date}}, from {{methodLabel}}',
+    onWithoutRent: 'No more rent is due. It carries over if you renew.',
+    roommate: '{{tenantName}} has autopay on',
+    noGateway: 'Online payment is not set up',
+    noPayoutAccount: "Your landlord can't be paid online yet",
+    noRent: 'No more rent is due on this lease',
+  },
+  setup: {
+    text: 'On each due date, starting {{date}}, autopay takes your rent and anything else that is due by then. We tell you the amount 3 days before, and you can turn it off at any time.',
+    dueNow: '{{amount}} is already due. Pay it yourself now, since autopay waits for that date.',
+    action: 'Turn on autopay',
+    save: 'Save autopay',
+  },
+  turnOff: {
+    title: 'Turn off autopay?',
+    text: 'You will need to pay each rent yourself. A payment that has already started still goes through.',
+    changeMethod: 'Use another account or card',
+    action: 'Turn off autopay',
+  },
+};

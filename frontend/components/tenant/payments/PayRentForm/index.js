@@ -9,9 +9,11 @@ import {
   getPayableCharges,
 } from '@/components/common/ledger/charge-amounts';
 import { Form, FormButtons, MoneyField } from '@/components/fields';
-import { Screen } from '@/components/ui';
+import { RowGroup, Screen } from '@/components/ui';
 import { useInputForm } from '@/hooks/useInputForm';
 import { createPayment } from '@/store/endpoints/payments';
+import AutopayRow from '../AutopayRow';
+import { findSelectedMethod } from '../payment-methods';
 import PaymentMethodField from '../PaymentMethodField';
 
 export default function PayRentForm({ lease, methods }) {
@@ -59,11 +61,10 @@ export default function PayRentForm({ lease, methods }) {
           methods={methods}
           selectedMethod={findSelectedMethod(methods, paymentMethodRef)}
         />
+        <RowGroup>
+          <AutopayRow lease={lease} defaultMethodRef={paymentMethodRef} />
+        </RowGroup>
       </Form>
     </Screen>
   );
 }
-
-/** Until the user picks a method, the most recently added one is selected. */
-const findSelectedMethod = (methods, selectedRef) =>
-  methods.find(({ ref }) => ref === selectedRef) ?? methods[0];

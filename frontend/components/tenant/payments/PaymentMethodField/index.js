@@ -1,20 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FieldLayout, useField } from '@/components/fields';
-import { Button, ChoiceRow, RowGroup, Stack } from '@/components/ui';
-import { useMethodSetup } from '@/hooks/useMethodSetup';
-
-const METHOD_ICONS = { ach: 'business-outline', card: 'card-outline' };
+import { ChoiceRow, RowGroup } from '@/components/ui';
+import AddMethodButtons from '../AddMethodButtons';
+import { METHOD_ICONS } from '../payment-methods';
 
 export default function PaymentMethodField({ name, methods, selectedMethod }) {
   const { t } = useTranslation('payments');
   const { onChange, error } = useField(name);
-  const methodSetup = useMethodSetup();
-
-  function addMethod(method) {
-    onChange(null);
-    methodSetup.run(method);
-  }
-
   return (
     <FieldLayout label={t('payWith')} error={error}>
       {methods.length > 0 && (
@@ -32,19 +24,7 @@ export default function PaymentMethodField({ name, methods, selectedMethod }) {
           ))}
         </RowGroup>
       )}
-      <Stack row wrap gap="sm">
-        {Object.keys(METHOD_ICONS).map((method) => (
-          <Button
-            key={method}
-            grow
-            compact
-            variant="secondary"
-            label={t(`addMethod.${method}`)}
-            disabled={methodSetup.isPending}
-            onPress={() => addMethod(method)}
-          />
-        ))}
-      </Stack>
+      <AddMethodButtons onStart={() => onChange(null)} />
     </FieldLayout>
   );
 }

@@ -1,3 +1,10 @@
-export default function RentOptions() {
-  return null;
+import { RowGroup } from '@/components/ui';
+import AutopayRow from '../AutopayRow';
+
+export default function RentOptions({ lease }) {
+  return (
+    <RowGroup>
+      <AutopayRow lease={lease} />
+    </RowGroup>
+  );
 }
