@@ -15,8 +15,16 @@ export async function addEntry(ctx, input) {
   return getEntry(ctx, id);
 }
 
+/** Inserts validated `expenses` for the signed-in landlord, whose lock the caller holds. */
+export const insertExpenses = ({ db, now, user }, expenses) =>
+  db.insertMany(
+    'transactions',
+    expenses.map((expense) => ({ ...expense, type: 'expense', ownerId: user.id, createdAt: now })),
+  );
+
 export async function changeEntry(ctx, id, changes) {
   const entry = await lockManualEntry(ctx, id);
+  if (entry.workOrderId) checkWorkOrderExpense(entry, changes);
   await linkPropertyAndReceipt(ctx, id, checked(transactionInput, { ...entry, ...changes }));
   await ctx.db.update('transactions', id, changes);
   return getEntry(ctx, id);
@@ -38,6 +46,19 @@ async function lockManualEntry(ctx, id) {
     );
   }
   return entry;
+}
+
+/** A work order's expense is also its cost line, so it stays an expense of the order's property. */
+function checkWorkOrderExpense(entry, { type = entry.type, propertyId = entry.propertyId }) {
+  if (type !== entry.type)
+    throw refused('work_order_expense', "A work order's cost is always an expense.", 'type');
+  if (propertyId !== entry.propertyId) {
+    throw refused(
+      'work_order_expense',
+      "This expense stays with its work order's property.",
+      'propertyId',
+    );
+  }
 }
 
 async function linkPropertyAndReceipt(ctx, id, { propertyId, receiptId }) {

@@ -31,6 +31,12 @@ export async function attachFiles(
 
 export const detachFiles = (ctx, holderId) => attachFiles(ctx, { holderId, fileIds: [] });
 
+/** Replaces who may read the files that are already attached to `holderIds`. */
+export const replaceFileAudience = ({ db }, holderIds, audienceIds) =>
+  db.run(
+    sql`update attachments set audience_ids = ${audienceIds} where holder_id = any(${holderIds})`,
+  );
+
 async function checkFiles({ db, user }, ids, { holderId, field, imagesOnly }) {
   const files = await db.all(sql`
     select content_type from media m

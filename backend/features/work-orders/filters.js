@@ -1,0 +1,55 @@
+import { join, matching, propertyToday, sql } from '../../db/sql.js';
+import { buildVisibilityCondition } from './queries.js';
+
+// A trigram index cannot look up a shorter substring.
+const MIN_SUBSTRING_LENGTH = 3;
+
+/** Returns the SQL condition on the alias `w` for the visible orders that match the list's filters. */
+export function buildFilterCondition(
+  ctx,
+  { search, vendorName, active, overdue, unposted, ...columns },
+) {
+  const isActive = sql`w.closed_on is null`;
+  const isOverdue = sql`${isActive} and w.target_on <
+    (select ${propertyToday(ctx.now)} from properties p where p.id = w.property_id)`;
+  // Scoped to the user's own costs, so the filter reveals nothing to a tenant.
+  const hasUnpostedCosts = sql`w.id in
+    (select work_order_id from unposted_costs where owner_id = ${ctx.user.id})`;
+  const conditions = [
+    buildVisibilityCondition(ctx),
+    search && buildSearchCondition(search),
+    vendorName && sql`lower(w.vendor_name) = lower(${vendorName})`,
+    applyFlag(active, isActive),
+    applyFlag(overdue, isOverdue),
+    applyFlag(unposted, hasUnpostedCosts),
+  ];
+  return sql`${join(conditions.filter(Boolean), ' and ')} ${matching('w', columns)}`;
+}
+
+function applyFlag(flag, condition) {
+  if (typeof flag !== 'boolean') return null;
+  return flag ? condition : sql`not (${condition})`;
+}
+
+/** `#12` matches only that order number. Otherwise every term must match, in any order. */
+function buildSearchCondition(search) {
+  const orderNumber = /^# ?(\d{1,9})$/.exec(search)?.[1];
+  if (orderNumber) return sql`w.number = ${orderNumber}`;
+  const terms = search
+    .normalize()
+    .split(' ')
+    .filter((term) => /[\p{L}\p{N}]/u.test(term));
+  if (terms.length === 0) return sql`false`;
+  return join(
+    terms.map((term) => sql`w.search_text like ${buildTermPattern(term)}`),
+    ' and ',
+  );
+}
+
+/** Digits match a whole word, a short term the start of a word, and a longer term any substring. */
+function buildTermPattern(term) {
+  const words = sql`normalize_search_words(${term})`;
+  if (/^#?\d+$/.test(term)) return sql`('% ' || ${words} || ' %')`;
+  if (term.length < MIN_SUBSTRING_LENGTH) return sql`('% ' || ${words} || '%')`;
+  return sql`('%' || ${words} || '%')`;
+}
