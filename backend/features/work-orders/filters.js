@@ -1,4 +1,5 @@
 import { join, matching, propertyToday, sql } from '../../db/sql.js';
+import { splitSearchTerms } from '../../db/text-search.js';
 import { buildVisibilityCondition } from './queries.js';
 
 // A trigram index cannot look up a shorter substring.
@@ -35,10 +36,7 @@ function applyFlag(flag, condition) {
 function buildSearchCondition(search) {
   const orderNumber = /^# ?(\d{1,9})$/.exec(search)?.[1];
   if (orderNumber) return sql`w.number = ${orderNumber}`;
-  const terms = search
-    .normalize()
-    .split(' ')
-    .filter((term) => /[\p{L}\p{N}]/u.test(term));
+  const terms = splitSearchTerms(search.normalize()).filter((term) => /[\p{L}\p{N}]/u.test(term));
   if (terms.length === 0) return sql`false`;
   return join(
     terms.map((term) => sql`w.search_text like ${buildTermPattern(term)}`),
