@@ -1,5 +1,7 @@
 import { BELOW_NET_CATEGORIES, CATEGORY_NAMES, SCHEDULE_E_LINES } from '../categories.js';
 
+export const NO_PROPERTY_NAME = 'No property';
+
 const RENTS_RECEIVED_LINE = 3;
 const TYPE_NAMES = { income: 'Income', expense: 'Expense' };
 

@@ -3,11 +3,15 @@ import { CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
 import { DATE_RANGE_PRESETS, getPreviousRange } from '@gablebook/rules/date-ranges.js';
 import { groupBy } from '@gablebook/rules/lists.js';
 import { sumCents } from '@gablebook/rules/money.js';
-import { getScheduleELine, isInNetIncome } from '@gablebook/rules/reports/income-expense.js';
+import {
+  NO_PROPERTY_NAME,
+  getScheduleELine,
+  isInNetIncome,
+} from '@gablebook/rules/reports/income-expense.js';
 import { sumEntries } from './income-expense-queries.js';
 import { loadScope, resolveFilters } from './scope.js';
 
-const NO_PROPERTY = { id: null, name: 'No property' };
+const NO_PROPERTY = { id: null, name: NO_PROPERTY_NAME };
 
 export async function getIncomeExpense(ctx, query) {
   const scope = await loadScope(ctx, query.propertyId);

@@ -5,11 +5,13 @@ import { RENT_ROLL_COLUMNS } from '@gablebook/rules/reports/rent-roll.js';
 import { renderCsv } from '../../http/csv.js';
 import { route } from '../../http/routes.js';
 import { getDelinquency } from './delinquency.js';
+import { streamEntriesCsv } from './entries-csv.js';
 import { getIncomeExpense, listIncomeExpenseRows } from './income-expense.js';
 import { sendOverdueReminder } from './reminder.js';
 import { getRentRoll } from './rent-roll.js';
 import {
   delinquencyOut,
+  entriesQuery,
   incomeExpenseOut,
   incomeExpenseQuery,
   reminderOut,
@@ -67,6 +69,14 @@ export const reportRoutes = [
     transaction: false,
     getReport: getDelinquency,
     getTable: ({ rows }) => ({ columns: DELINQUENCY_COLUMNS, rows }),
+  }),
+  route('GET /transactions.csv', {
+    summary: "Every entry that matches the entry list's filters, oldest first, as CSV",
+    access: 'landlord',
+    query: entriesQuery,
+    produces: 'text/csv',
+    transaction: false,
+    run: (ctx, { query }, reply) => streamEntriesCsv(ctx, query, reply),
   }),
   route('POST /leases/:id/overdue-reminder', {
     summary: "Remind a lease's tenants of what is past due",

@@ -5,10 +5,12 @@ import { AGING_COLUMNS } from '@gablebook/rules/reports/delinquency.js';
 import { RENT_ROLL_COLUMNS, UNIT_STATUS_NAMES } from '@gablebook/rules/reports/rent-roll.js';
 import * as z from 'zod';
 import { centsOut, dateOut, filterQuery, idOut } from '../../http/shapes.js';
+import { entryFilters } from '../books/filters.js';
 
 const GROUPINGS = ['month', 'property'];
 const filters = { from: date(), to: date(), propertyId: id('Choose a property.') };
 
+export const entriesQuery = filterQuery(entryFilters).superRefine(checkDateRange);
 export const reportQuery = filterQuery(filters).superRefine(checkDateRange);
 export const incomeExpenseQuery = filterQuery({ ...filters, by: oneOf(GROUPINGS) }).superRefine(
   checkDateRange,
