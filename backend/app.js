@@ -4,6 +4,7 @@ import { LIMITS } from '@gablebook/rules/limits.js';
 import Fastify from 'fastify';
 import { userOfToken } from './features/accounts/sessions.js';
 import { readBodies } from './http/bodies.js';
+import { compressResponses } from './http/compression.js';
 import { answerError } from './http/errors.js';
 import { addSecurityHeaders, forbidCaching } from './http/headers.js';
 import { describeRoutes } from './http/openapi.js';
@@ -36,6 +37,7 @@ async function serveApi(api, { services }) {
   readBodies(api);
   api.decorateRequest('ctx', null);
   api.addHook('onRequest', forbidCaching);
+  await compressResponses(api);
   await api.register(cookie);
   await api.register(multipart, { limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 5 } });
   await describeRoutes(api);

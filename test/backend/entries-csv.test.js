@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import { sql } from '../../backend/db/sql.js';
 import { joinAsLandlord } from '../../dev/acting/steps.js';
 import { addExpense, splitCsvLines, startWithLease } from '../support/reports.js';
@@ -46,4 +47,13 @@ test('an entries CSV of several pages has every entry once', async (t) => {
     from generate_series(1, 2500) as cents`);
   const rows = (await fetchLines(landlord)).slice(1);
   assert.deepEqual([rows.length, new Set(rows).size], [2500, 2500]);
+});
+
+test('the entries CSV is compressed for a client that accepts it', async (t) => {
+  const { landlord } = await startWithLease(t);
+  await addExpense(landlord);
+  const { bytes } = await landlord.send('GET', '/transactions.csv', undefined, {
+    'accept-encoding': 'gzip',
+  });
+  assert.equal(gunzipSync(bytes).toString(), await landlord.get('/transactions.csv'));
 });
