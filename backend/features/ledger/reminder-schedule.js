@@ -1,0 +1,42 @@
+import { earlierOf, plusDays } from '@gablebook/rules/calendar.js';
+import { unreservedCents } from '@gablebook/rules/ledger/charge.js';
+import { lastDayOfGrace } from '@gablebook/rules/ledger/late-fee.js';
+import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
+import { iterateUnchargedRents, listRentCharges } from './catch-up.js';
+
+const ADVANCE_NOTICE_DAYS = 3;
+
+/** Returns the reminders to send on `date`, each `{kind, sendOn, dueOn, amountCents, chargeId}`. */
+export const listRemindersOn = (ledger, date) =>
+  listRemindersFrom(ledger, date).filter(({ sendOn }) => sendOn === date);
+
+/** Returns the first date on or after `fromOn` that has a reminder, or null. */
+export function findNextReminderDate(ledger, fromOn) {
+  const dates = listRemindersFrom(ledger, fromOn).map(({ sendOn }) => sendOn);
+  return dates.length > 0 ? dates.reduce(earlierOf) : null;
+}
+
+function listRemindersFrom(ledger, fromOn) {
+  return listUnpaidRents(ledger, plusDays(fromOn, ADVANCE_NOTICE_DAYS))
+    .flatMap((rent) => [
+      { ...rent, kind: 'upcoming', sendOn: plusDays(rent.dueOn, -ADVANCE_NOTICE_DAYS) },
+      { ...rent, kind: 'due', sendOn: rent.dueOn },
+      { ...rent, kind: 'overdue', sendOn: plusDays(lastDayOfGrace(ledger.lease, rent.dueOn), 1) },
+    ])
+    .filter(({ sendOn }) => sendOn >= fromOn);
+}
+
+/**
+ * Returns the unpaid rents, charged yet or not, through the first one due on or after `untilOn`.
+ * Rent that a pending payment covers counts as paid, since the tenant has nothing left to do.
+ */
+function listUnpaidRents(ledger, untilOn) {
+  const rents = listRentCharges(ledger)
+    .map((rent) => ({ chargeId: rent.id, dueOn: rent.dueOn, amountCents: unreservedCents(rent) }))
+    .filter(({ amountCents }) => amountCents >= MIN_PAYMENT_CENTS);
+  for (const { dueOn, amountCents } of iterateUnchargedRents(ledger)) {
+    rents.push({ chargeId: null, dueOn, amountCents });
+    if (dueOn >= untilOn) break;
+  }
+  return rents;
+}
