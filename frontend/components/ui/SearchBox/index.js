@@ -7,11 +7,29 @@ import TextBox from '../TextBox';
 
 const DEBOUNCE_MS = 200;
 
-/** Calls `onSearch` debounced, so pass a stable function. `children` are trailing buttons. */
+/**
+ * Calls `onSearch` debounced, so pass a stable function. `children` are trailing buttons. The text
+ * is reset when `defaultValue` changes to something other than the last search, as after a link.
+ */
 export default function SearchBox({ label, defaultValue = '', onSearch, children }) {
   const { t } = useTranslation();
   const [text, setText] = useState(defaultValue);
-  const debouncedSearch = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
+  const [lastSearch, setLastSearch] = useState(defaultValue);
+  const [previousDefault, setPreviousDefault] = useState(defaultValue);
+  if (defaultValue !== previousDefault) {
+    setPreviousDefault(defaultValue);
+    setLastSearch(defaultValue);
+    if (defaultValue !== lastSearch) setText(defaultValue);
+  }
+
+  const debouncedSearch = useMemo(
+    () =>
+      debounce((search) => {
+        setLastSearch(search);
+        onSearch(search);
+      }, DEBOUNCE_MS),
+    [onSearch],
+  );
   useEffect(() => debouncedSearch.cancel, [debouncedSearch]);
 
   function handleChangeText(nextText) {
