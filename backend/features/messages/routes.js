@@ -2,39 +2,10 @@ import { anyLine, id, optional } from '@gablebook/rules/inputs/fields.js';
 import { messageInput } from '@gablebook/rules/inputs/messages.js';
 import * as z from 'zod';
 import { route } from '../../http/routes.js';
-import { dateOut, idOut, instantOut, listQuery, pageOut } from '../../http/shapes.js';
+import { listQuery, pageOut } from '../../http/shapes.js';
 import { listMessages, sendMessage } from './messages.js';
+import { messageOut, threadOut, unreadCountOut } from './shapes.js';
 import { countUnreadMessages, getThread, listThreads, markThreadRead } from './threads.js';
-
-const messageOut = z
-  .object({
-    id: idOut,
-    leaseId: idOut,
-    senderId: idOut,
-    senderName: z.string(),
-    body: z.string(),
-    photoUrl: z.string().nullable(),
-    sentAt: instantOut,
-    readAt: instantOut.nullable(),
-    readerNames: z.array(z.string()),
-    isUnread: z.boolean(),
-  })
-  .meta({ id: 'Message' });
-
-const threadOut = z
-  .object({
-    leaseId: idOut,
-    leaseStatus: z.string(),
-    startOn: dateOut,
-    propertyName: z.string(),
-    unitLabel: z.string(),
-    landlordName: z.string(),
-    tenantNames: z.string(),
-    unjoinedNames: z.array(z.string()),
-    lastMessage: z.object({ senderId: idOut, body: z.string(), sentAt: instantOut }).nullable(),
-    unreadCount: z.int(),
-  })
-  .meta({ id: 'Thread' });
 
 export const messageRoutes = [
   route('GET /threads', {
@@ -50,7 +21,7 @@ export const messageRoutes = [
   }),
   route('GET /messages/unread-count', {
     summary: "Count the user's unread messages in all threads",
-    answer: z.object({ unreadMessages: z.int() }),
+    answer: unreadCountOut,
     run: countUnreadMessages,
   }),
   route('GET /leases/:id/messages', {

@@ -1,5 +1,5 @@
 import { pageOf } from '../../db/pages.js';
-import { empty, sql } from '../../db/sql.js';
+import { empty, propertyToday, sql } from '../../db/sql.js';
 import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
 import { found } from '../../http/refusals.js';
 import { isVisibleLease } from '../leases/queries.js';
@@ -10,7 +10,9 @@ import { getThreadPath } from './notices.js';
 const LATEST_FIRST = { keys: { lastSeq: 'bigint', seq: 'bigint' }, descending: true };
 
 const selectThreads = (ctx) => sql`
-  select l.id as lease_id, l.seq, l.status as lease_status, l.tenant_names, l.start_on,
+  select l.id, l.seq, l.tenant_names,
+    case when l.status = 'active' and l.start_on > ${propertyToday(ctx.now)} then 'upcoming'
+      else l.status end as lease_status,
     o.name as landlord_name, p.name as property_name, u.label as unit_label,
     coalesce(latest.seq, 0) as last_seq
   from leases l
@@ -48,7 +50,7 @@ async function addActivity(ctx, threads) {
         where r.lease_id = thread.lease_id and r.read_at is null and ${isOwnRecipientRow(ctx)}) as unread_count,
       array(select name from lease_tenants
         where lease_id = thread.lease_id and user_id is null order by position) as unjoined_names
-    from unnest(${threads.map(({ leaseId }) => leaseId)}::uuid[], ${threads.map(({ lastSeq }) => lastSeq)}::bigint[])
+    from unnest(${threads.map(({ id }) => id)}::uuid[], ${threads.map(({ lastSeq }) => lastSeq)}::bigint[])
       with ordinality as thread (lease_id, last_seq, position)
     order by thread.position`);
   return activity.map(({ lastMessage, ...counts }, index) => ({
@@ -63,7 +65,7 @@ async function addActivity(ctx, threads) {
 
 export const countUnreadMessages = (ctx) =>
   ctx.db.first(sql`
-    select count(*) as unread_messages
+    select count(*) as unread_messages, count(distinct r.lease_id) as unread_threads
     from message_recipients r join leases l on l.id = r.lease_id
     where r.read_at is null and ${isOwnRecipientRow(ctx)} and ${isVisibleLease(ctx)}`);
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { unreadCountOut } from '../../features/messages/shapes.js';
 import { countUnreadMessages } from '../../features/messages/threads.js';
 
-export const messageParts = [{ shape: { unreadMessages: z.int() }, load: countUnreadMessages }];
+export const messageParts = [{ shape: unreadCountOut.shape, load: countUnreadMessages }];

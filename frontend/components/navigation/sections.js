@@ -2,7 +2,7 @@
  * The top-level routes of each role, in sidebar order. `name` is the route's file name and its key
  * in the `navigation` locale. On a phone, sections without `inTabBar` are listed under More.
  * `childSegments` are other first path segments that highlight the section in the sidebar.
- * `badgeField` names the count in `GET /home` that is shown as the section's badge.
+ * `badgeField` names the count from `useBadgeCounts` that is shown as the section's badge.
  */
 export const SECTIONS_BY_ROLE = {
   landlord: [
@@ -11,7 +11,12 @@ export const SECTIONS_BY_ROLE = {
     { name: 'applications', icon: 'people' },
     { name: 'leases', icon: 'document-text', childSegments: ['ledger', 'documents'] },
     { name: 'work-orders', icon: 'construct', inTabBar: true },
-    { name: 'messages', icon: 'chatbubbles', badgeField: 'unreadMessages' },
+    {
+      name: 'messages',
+      icon: 'chatbubbles',
+      badgeField: 'unreadMessages',
+      childSegments: ['threads'],
+    },
     { name: 'accounting', icon: 'wallet' },
     { name: 'reports', icon: 'bar-chart', inTabBar: true },
     { name: 'settings', icon: 'settings' },
@@ -20,7 +25,13 @@ export const SECTIONS_BY_ROLE = {
     { name: 'portal', icon: 'home', inTabBar: true },
     { name: 'payments', icon: 'card', inTabBar: true, childSegments: ['pay', 'ledger'] },
     { name: 'repairs', icon: 'construct', inTabBar: true },
-    { name: 'chat', icon: 'chatbubbles', inTabBar: true, badgeField: 'unreadMessages' },
+    {
+      name: 'chat',
+      icon: 'chatbubbles',
+      inTabBar: true,
+      badgeField: 'unreadMessages',
+      childSegments: ['threads'],
+    },
     { name: 'account', icon: 'settings', inTabBar: true },
   ],
 };

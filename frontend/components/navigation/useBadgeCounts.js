@@ -1,4 +1,13 @@
-import { getHome } from '@/store/endpoints/home';
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { getUnreadCount } from '@/store/endpoints/messages';
 
-/** Returns the cached `GET /home` response, whose counts are the badges, without fetching it. */
-export const useBadgeCounts = () => getHome.useQueryState().data ?? {};
+/** Returns the badge counts. They refetch after each navigation and mutation, and are not polled. */
+export function useBadgeCounts() {
+  const pathname = usePathname();
+  const { data, refetch } = getUnreadCount.useQuery();
+  useEffect(() => {
+    refetch();
+  }, [pathname, refetch]);
+  return data ?? {};
+}

@@ -5,10 +5,10 @@ import { useFilePreview } from '@/hooks/useFile';
 import styles from './styles';
 
 /** A square preview of a form file, or of `{url}` for an uploaded file. */
-export default function Thumbnail({ file }) {
+export default function Thumbnail({ file, style }) {
   const { uri, isPdf } = useFilePreview(file);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       {uri && !isPdf ? (
         <Image source={uri} alt="" cachePolicy="memory" style={styles.image} />
       ) : (

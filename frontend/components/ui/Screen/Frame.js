@@ -13,8 +13,14 @@ export default function Frame({ narrow, footer, hideHeader, pageTitle, children,
   const column = useColumnStyle(narrow);
   const bottomInset = useBottomInset();
   usePageTitle(pageTitle ?? header.title);
+  // An open keyboard covers the bottom inset, so the footer sits directly on the keyboard.
+  const keyboardOffset = footer ? -bottomInset : 0;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.frame}
+    >
       <View
         role="main"
         style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
