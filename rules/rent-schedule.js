@@ -46,9 +46,15 @@ export function rentOutline(lease) {
   };
 }
 
+/** Returns whether `date` is the last day of a full rent period of `lease`. */
+export const isPeriodEnd = (lease, date) =>
+  dayOfMonth(plusDays(date, 1)) === dayOfMonth(getFirstPeriodStart(lease));
+
+const getFirstPeriodStart = ({ startOn, dueDay }) =>
+  dayOfMonth(startOn) === dueDay ? startOn : monthStart(startOn);
+
 function periodAt(lease, index) {
-  const startsOnDueDay = dayOfMonth(lease.startOn) === lease.dueDay;
-  const anchor = startsOnDueDay ? lease.startOn : monthStart(lease.startOn);
+  const anchor = getFirstPeriodStart(lease);
   const fullStart = plusMonths(anchor, index);
   const fullEnd = plusDays(plusMonths(anchor, index + 1), -1);
   return {

@@ -68,9 +68,23 @@ export const inviteCodeInput = z.object({
   code: pastedCode(/^[A-Z0-9]{8}$/, 'An invite code has eight letters and digits.'),
 });
 
-export const paperSigningInput = z.object({ fileId: id('Add the signed copy.'), signedOn: date() });
+export const paperSigningInput = z.object({
+  fileId: id('Add the signed copy.'),
+  signedOn: date(),
+  ...leaseFields.pick({ billFrom: true, depositHeld: true }).shape,
+  arrearsCents: optional(cents(0)).describe('Unpaid rent that was due before `billFrom`.'),
+  arrearsDueOn: optional(date()),
+  sendInvites: flag().optional().describe('Invites each tenant who has an e-mail address.'),
+});
 
-export const leaseEndInput = z.object({ endOn: date() });
+export const leaseEndInput = z.object({
+  endOn: date(),
+  creditUnusedDays: flag()
+    .optional()
+    .describe(
+      'Credits the days after `endOn` in a period already charged, as far as it is unpaid.',
+    ),
+});
 
 export const inviteInput = z.object({
   leaseId: id('Choose a lease.'),

@@ -3,7 +3,7 @@ import { CHARGE_KINDS } from '../ledger/charge.js';
 import { PAYMENT_METHODS } from '../ledger/payment-status.js';
 import { LIMITS } from '../limits.js';
 import { MIN_PAYMENT_CENTS } from '../money.js';
-import { anyLine, anyText, cents, date, id, oneOf, optional, text } from './fields.js';
+import { anyLine, anyText, cents, date, flag, id, oneOf, optional, text } from './fields.js';
 
 export const SAVED_METHODS = ['ach', 'card', 'payout'];
 
@@ -23,6 +23,11 @@ export const paymentInput = z.object({
   paidOn: optional(date()),
   chargeIds: optional(z.array(id()).min(1, 'Choose at least one charge.').max(LIMITS.pageSize)),
   note: optional(anyText()),
+  withNextRent: flag()
+    .optional()
+    .describe(
+      'For an offline payment: first creates the next rent charge, so that it can be paid.',
+    ),
 });
 
 export const methodSetupInput = z.object({
@@ -35,6 +40,6 @@ export const creditInput = z.object({
   note: text('Say what the credit is for.'),
 });
 
-export const reversalInput = z.object({ reason: oneOf(['mistake', 'bounced']) });
+export const reversalInput = z.object({ reason: oneOf(['mistake', 'bounced', 'refunded']) });
 
 export const settlementInput = z.object({ applyCents: cents(0) });

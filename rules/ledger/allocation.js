@@ -20,7 +20,7 @@ export function splitPayment(charges, { amountCents, paidOn }) {
   const shares = [];
   let left = amountCents;
   const open = charges.filter((charge) => unreservedCents(charge) > 0);
-  for (const charge of open.sort(paymentOrder(paidOn))) {
+  for (const charge of open.sort(compareForPayment(paidOn))) {
     if (left === 0) break;
     const cents = Math.min(left, unreservedCents(charge));
     shares.push({ charge, cents });
@@ -29,8 +29,8 @@ export function splitPayment(charges, { amountCents, paidOn }) {
   return shares;
 }
 
-// Fees come last so that an old fee can never make this month's rent late.
-const paymentOrder = (paidOn) => (a, b) =>
+/** Returns the comparator of charges for a payment. Fees are last, so none makes a rent late. */
+export const compareForPayment = (paidOn) => (a, b) =>
   (a.kind === 'late_fee') - (b.kind === 'late_fee') ||
   (a.dueOn > paidOn) - (b.dueOn > paidOn) ||
   KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) ||

@@ -19,7 +19,6 @@ const allocatedCents = (charge, status) =>
 
 export const paidCents = (charge) => allocatedCents(charge, 'succeeded');
 export const pendingCents = (charge) => allocatedCents(charge, 'pending');
-export const returnedCents = (charge) => allocatedCents(charge, 'refunded');
 export const creditedCents = (charge) => sumCents(charge.credits);
 
 export const unpaidCents = (charge) =>

@@ -33,7 +33,9 @@ export async function discardUnsignedLease(ctx, id) {
   const holders = await ctx.db.all(sql`
     select id from documents where lease_id = ${id}
     union all
-    select s.id from signers s join documents d on d.id = s.document_id where d.lease_id = ${id}`);
+    select s.id from signers s join documents d on d.id = s.document_id where d.lease_id = ${id}
+    union all
+    select id from messages where lease_id = ${id} and photo_id is not null`);
   for (const holder of [{ id }, ...holders]) await detachFiles(ctx, holder.id);
   await setAudience(ctx, id, []);
   await ctx.db.run(sql`delete from leases where id = ${id}`);

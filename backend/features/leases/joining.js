@@ -13,19 +13,33 @@ export async function redeemInvite(ctx, code) {
   const invite = await usableInvite(ctx, code);
   await becomeTenant(ctx);
   await db.update('invites', invite.id, { acceptedAt: now });
-  await db.update('leaseTenants', invite.partyId, { userId: user.id });
   await db.update('users', user.id, { name: user.name || invite.name });
-  await linkSigner(ctx, invite.partyId, user.id);
 
-  const [lease] = await leasesWithIds(ctx, [invite.leaseId]);
-  await setAudience(ctx, lease.id, lease.tenantIds);
+  const lease = (await joinTenancy(ctx, invite)).find(({ id }) => id === invite.leaseId);
   const documentToSignId = lease.status === 'sent' ? lease.documentId : null;
   return { ...invite, acceptedAt: now.toISOString(), documentToSignId };
 }
 
+/** Links the user to each lease of the renewal chain that lists their address, and returns those. */
+async function joinTenancy(ctx, { tenancyId, email }) {
+  const { db, user } = ctx;
+  const parties = await db.all(sql`
+    update lease_tenants t set user_id = ${user.id}
+    from leases l
+    where l.id = t.lease_id and l.tenancy_id = ${tenancyId} and t.email = ${email}
+    returning t.id, t.lease_id`);
+  for (const party of parties) await linkSigner(ctx, party.id, user.id);
+  const leases = await leasesWithIds(
+    ctx,
+    parties.map(({ leaseId }) => leaseId),
+  );
+  for (const lease of leases) await setAudience(ctx, lease.id, lease.tenantIds);
+  return leases;
+}
+
 async function usableInvite({ db, now, user }, code) {
   const invite = await db.first(sql`
-    select i.*, l.owner_id, t.name
+    select i.*, l.owner_id, l.tenancy_id, t.name
     from invites i join leases l on l.id = i.lease_id join lease_tenants t on t.id = i.party_id
     where i.code_hash = ${sha256(code)} and i.email = ${user.email}`);
   if (!invite) {

@@ -1,6 +1,7 @@
 import { lockLandlord } from '../../db/locks.js';
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
 import { matching, propertyToday, raw, sql } from '../../db/sql.js';
+import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
 
@@ -41,6 +42,13 @@ export async function leasesWithIds(ctx, ids) {
   return (await ctx.db.all(sql`${selectLeases(ctx)} where l.id = any(${ids})`)).map(present);
 }
 
+/** Returns the activated leases of the renewal chain `tenancyId`, oldest first. */
+export async function listTenancyLeases(ctx, { tenancyId }) {
+  const leases = await ctx.db.all(sql`${selectLeases(ctx)}
+    where l.tenancy_id = ${tenancyId} and l.activated_on is not null order by l.start_on`);
+  return leases.map(present);
+}
+
 /** The lease, if the signed-in user may see it. */
 export async function getLease(ctx, id) {
   const row = await ctx.db.first(
@@ -58,8 +66,11 @@ export async function lockLease(ctx, id) {
   return getLease(ctx, id);
 }
 
-export async function listLeases(ctx, { limit, cursor, ...filters }) {
-  const query = sql`${selectLeases(ctx)} where ${isVisibleLease(ctx)} ${matching('l', filters)}`;
+export async function listLeases(ctx, { limit, cursor, search, ...filters }) {
+  const searchPatterns = splitSearchTerms(search).map(toContainsPattern);
+  const query = sql`${selectLeases(ctx)}
+    where ${isVisibleLease(ctx)} ${matching('l', filters)}
+      and concat_ws(' ', l.tenant_names, p.name, u.label) ilike all(${searchPatterns}::text[])`;
   const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, { limit, cursor });
   return { items: items.map(present), nextCursor };
 }

@@ -1,4 +1,4 @@
-import { id, oneOf } from '@gablebook/rules/inputs/fields.js';
+import { anyLine, id, oneOf } from '@gablebook/rules/inputs/fields.js';
 import {
   LEASE_STATUSES,
   inviteCodeInput,
@@ -28,6 +28,7 @@ export const leaseRoutes = [
       unitId: id(),
       previousLeaseId: id(),
       status: oneOf(LEASE_STATUSES),
+      search: anyLine(),
     }),
     answer: pageOut(leaseOut),
     run: (ctx, { query }) => listLeases(ctx, query),

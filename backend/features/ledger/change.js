@@ -1,4 +1,5 @@
 import { refused } from '../../http/refusals.js';
+import { listTenancyLeases } from '../leases/queries.js';
 import { catchUp } from './catch-up.js';
 import { loadLedgers } from './load.js';
 import { saveLedgers } from './save.js';
@@ -25,4 +26,9 @@ export async function catchUpLedgers(ctx, leases) {
   const ledgers = await loadLedgers(ctx, leases);
   ledgers.forEach(catchUp);
   await saveLedgers(ctx, ledgers);
+}
+
+/** Catches up every lease in the renewal chain of `lease`, since they share one deposit. */
+export async function catchUpTenancy(ctx, lease) {
+  await catchUpLedgers(ctx, await listTenancyLeases(ctx, lease));
 }

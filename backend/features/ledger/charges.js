@@ -13,7 +13,7 @@ import { lockLease } from '../leases/queries.js';
 import { comingRent, enterRent } from './catch-up.js';
 import { changeLedger } from './change.js';
 import { enterCharge, enterCredit, enterVoid } from './entries.js';
-import { tellOfCharge } from './notices.js';
+import { notifyChargeCredited, notifyChargeVoided, tellOfCharge } from './notices.js';
 import { getCharge } from './queries.js';
 
 export async function addCharge(ctx, { leaseId, dueOn, ...fields }) {
@@ -25,21 +25,31 @@ export async function addCharge(ctx, { leaseId, dueOn, ...fields }) {
   return getCharge(ctx, charge.id);
 }
 
+export function enterNextRent(ledger) {
+  const rent = comingRent(ledger);
+  if (!rent) {
+    throw refused(
+      'no_more_rent',
+      'All rent of this lease is already charged. Later rent belongs to its renewal.',
+    );
+  }
+  return enterRent(ledger, rent);
+}
+
 export async function raiseNextRent(ctx, leaseId) {
   const charge = await changeLedger(ctx, await lockLease(ctx, leaseId), (ledger) => {
-    const rent = comingRent(ledger);
-    if (!rent) throw refused('no_more_rent', 'All rent of this lease is already charged.');
+    const rent = enterNextRent(ledger);
     const opensOn = plusDays(rent.dueOn, -EARLY_RENT_DAYS);
     if (ctx.user.role === 'tenant' && ledger.today < opensOn) {
       throw refused('too_early', `The next rent can be paid from ${formatDate(opensOn)}.`);
     }
-    return enterRent(ledger, rent);
+    return rent;
   });
   return getCharge(ctx, charge.id);
 }
 
-export const voidCharge = (ctx, id) =>
-  changeCharge(ctx, id, (ledger, charge) => {
+export async function voidCharge(ctx, id) {
+  const { lease, charge: voidedCharge } = await changeCharge(ctx, id, (ledger, charge) => {
     if (hasMoneyOnIt(charge)) {
       throw refused(
         'charge_has_payments',
@@ -48,20 +58,27 @@ export const voidCharge = (ctx, id) =>
     }
     enterVoid(ledger, charge, 'by_landlord');
   });
+  await notifyChargeVoided(ctx, lease, voidedCharge);
+  return voidedCharge;
+}
 
-export const creditCharge = (ctx, id, credit) =>
-  changeCharge(ctx, id, (ledger, charge) => {
-    const left = unreservedCents(charge);
-    if (credit.amountCents > left) {
+export async function creditCharge(ctx, id, credit) {
+  const { lease, charge: creditedCharge } = await changeCharge(ctx, id, (ledger, charge) => {
+    const maxCents = unreservedCents(charge);
+    if (credit.amountCents > maxCents) {
       throw refused(
         'exceeds_balance',
-        `A credit can be at most the ${formatMoney(left)} that is neither paid nor pending.`,
+        `A credit can be at most the ${formatMoney(maxCents)} that is neither paid nor pending.`,
         'amountCents',
       );
     }
     enterCredit(ledger, charge, credit);
   });
+  await notifyChargeCredited(ctx, lease, creditedCharge, credit);
+  return creditedCharge;
+}
 
+/** Runs `change(ledger, charge)` on a charge that is not void. Returns `{lease, charge}`. */
 async function changeCharge(ctx, id, change) {
   const lease = await lockLease(ctx, (await getCharge(ctx, id)).leaseId);
   await changeLedger(ctx, lease, (ledger) => {
@@ -73,5 +90,5 @@ async function changeCharge(ctx, id, change) {
       );
     change(ledger, charge);
   });
-  return getCharge(ctx, id);
+  return { lease, charge: await getCharge(ctx, id) };
 }

@@ -1,12 +1,14 @@
-import { earlierOf } from '@gablebook/rules/calendar.js';
+import { END_OF_TIME, earlierOf } from '@gablebook/rules/calendar.js';
 import {
   hasMoneyOnIt,
+  isScheduledRent,
   isVoid,
   paidCents,
-  returnedCents,
   unreservedCents,
 } from '@gablebook/rules/ledger/charge.js';
-import { lastDayOf } from '@gablebook/rules/rent-schedule.js';
+import { getUnusedDays } from '@gablebook/rules/ledger/unused-days.js';
+import { sumCents } from '@gablebook/rules/money.js';
+import { isPeriodEnd, lastDayOf } from '@gablebook/rules/rent-schedule.js';
 import { enterCredit, enterVoid } from './entries.js';
 
 const rentAfterEnd = ({ lease, charges }) =>
@@ -28,33 +30,48 @@ export function dropRentAfterEnd(ledger) {
 export const owedBackCents = (ledger) =>
   rentAfterEnd(ledger).reduce((sum, rent) => sum + paidCents(rent), 0);
 
+/** Credits the days of `leaseBeforeEnding` that the ledger's lease no longer has, if still unpaid. */
+export function creditUnusedDays(ledger, leaseBeforeEnding) {
+  const unusedDays = getUnusedDays(leaseBeforeEnding, ledger.charges, ledger.lease.endOn);
+  if (!unusedDays) return;
+  const { charge, dayCount } = unusedDays;
+  const amountCents = Math.min(unusedDays.amountCents, unreservedCents(charge));
+  const note = `${dayCount} unused ${dayCount === 1 ? 'day' : 'days'}`;
+  if (amountCents > 0) enterCredit(ledger, charge, { amountCents, note });
+}
+
+/** A period is charged only once, so one that the end date shortened or voided cannot be billed. */
+export const canBillPastEnd = ({ lease, charges }) =>
+  charges
+    .filter(isScheduledRent)
+    .every((rent) => rent.periodStart <= lease.endOn && isPeriodEnd(lease, rent.periodEnd));
+
 /**
- * Deposit that is still unpaid and that the end of the tenancy will forgive. A renewal goes on
- * needing it. Money that was settled and then came back from the bank is a debt, not a deposit.
+ * Returns the unpaid deposit that is credited on the tenancy's last day, as `{charge, amountCents}`.
+ * Deposit money that was settled and then reversed stays owed.
  */
-function forgivenDeposits({ charges, depositEntries, isRenewed }) {
-  if (isRenewed) return [];
+function getDepositCredits({ charges, depositEntries, otherLeasesDepositCents }) {
   const deposits = charges.filter(({ kind }) => kind === 'deposit');
-  const paid = deposits.reduce((sum, charge) => sum + paidCents(charge), 0);
-  let overdrawn = Math.max(
-    0,
-    -depositEntries.reduce((sum, entry) => sum + entry.amountCents, paid),
-  );
+  const receivedCents = deposits.reduce((sum, charge) => sum + paidCents(charge), 0);
+  const netHeldCents = receivedCents + sumCents(depositEntries) + otherLeasesDepositCents;
+  let overdrawnCents = Math.max(0, -netHeldCents);
   return deposits.flatMap((charge) => {
-    const debt = Math.min(overdrawn, returnedCents(charge), unreservedCents(charge));
-    overdrawn -= debt;
-    const amountCents = unreservedCents(charge) - debt;
+    const debtCents = Math.min(overdrawnCents, unreservedCents(charge));
+    overdrawnCents -= debtCents;
+    const amountCents = unreservedCents(charge) - debtCents;
     return amountCents > 0 ? [{ charge, amountCents }] : [];
   });
 }
 
 export const depositCreditDate = (ledger) =>
-  !ledger.lease.monthToMonth && forgivenDeposits(ledger).length > 0 ? ledger.lease.endOn : null;
+  ledger.tenancyLastDay < END_OF_TIME && getDepositCredits(ledger).length > 0
+    ? ledger.tenancyLastDay
+    : null;
 
 export function creditUnpaidDeposit(ledger, day) {
   const on = depositCreditDate(ledger);
   if (!on || on > day) return;
-  for (const { charge, amountCents } of forgivenDeposits(ledger)) {
+  for (const { charge, amountCents } of getDepositCredits(ledger)) {
     enterCredit(ledger, charge, { amountCents, on, note: 'Unpaid when the lease ended' });
   }
 }

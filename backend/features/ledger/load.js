@@ -1,8 +1,9 @@
 // A ledger is one lease's whole money history, in memory:
-//   {lease, today, now, charges, payments, depositEntries, autopay, isRenewed}
+//   {lease, today, now, charges, payments, depositEntries, autopay, tenancyLastDay, otherLeasesDepositCents}
 // Each charge carries its `allocations` (each with its `payment`) and its `credits`.
 // Actions change it there, and `saveLedgers` writes whatever differs from `stored`.
 import { groupBy, indexById } from '@gablebook/rules/lists.js';
+import { lastDayOf } from '@gablebook/rules/rent-schedule.js';
 import { empty, identifier, sql } from '../../db/sql.js';
 
 export const emptyLedger = (lease, now) => ({
@@ -13,7 +14,8 @@ export const emptyLedger = (lease, now) => ({
   payments: [],
   depositEntries: [],
   autopay: null,
-  isRenewed: false,
+  tenancyLastDay: lastDayOf(lease),
+  otherLeasesDepositCents: 0,
   stored: new Map(),
 });
 
@@ -34,19 +36,40 @@ export async function loadLedgers({ db, now }, leases) {
     depositEntries: await rowsOf('depositEntries'),
     autopays: await rowsOf('autopays', empty),
   };
-  const renewed = indexById(
-    await db.all(sql`
-      select previous_lease_id as id from leases
-      where previous_lease_id = any(${ids}) and activated_on is not null`),
-  );
+  const tenancyFacts = await loadTenancyFacts(db, ids);
   return leases.map((lease) => {
     const own = Object.entries(tables).map(([name, rows]) => [name, rows.get(lease.id) ?? []]);
     return {
       ...emptyLedger(lease, now),
       ...linkRows(Object.fromEntries(own)),
-      isRenewed: renewed.has(lease.id),
+      ...tenancyFacts.get(lease.id),
     };
   });
+}
+
+/**
+ * Returns a map from lease id to what its ledger needs from the other leases of its renewal chain.
+ * `otherLeasesDepositCents` is the deposit that they hold, plus the deposit unpaid on earlier ones.
+ */
+async function loadTenancyFacts(db, leaseIds) {
+  const rows = await db.all(sql`
+    select l.id, greatest(l.last_day, max(other.last_day)) as tenancy_last_day,
+      sum(entries.cents + deposits.cents) as other_leases_deposit_cents
+    from leases l
+    join leases other
+      on other.tenancy_id = l.tenancy_id and other.id <> l.id and other.activated_on is not null,
+    lateral (
+      select coalesce(sum(amount_cents), 0) as cents from deposit_entries where lease_id = other.id
+    ) entries,
+    lateral (
+      select coalesce(sum(
+        case when other.start_on < l.start_on then amount_cents - credited_cents else paid_cents end
+      ), 0) as cents
+      from charges where lease_id = other.id and kind = 'deposit' and status <> 'void'
+    ) deposits
+    where l.id = any(${leaseIds})
+    group by l.id`);
+  return new Map(rows.map(({ id, ...facts }) => [id, facts]));
 }
 
 function linkRows(rows) {

@@ -27,11 +27,39 @@ export const tellOfCharge = (ctx, lease, charge) =>
     ),
   );
 
+const notifyTenants = (ctx, lease, subject, text) =>
+  notify(ctx, aboutLedger(lease, lease.tenantIds, subject, text));
+
+export const notifyChargeVoided = (ctx, lease, charge) =>
+  notifyTenants(
+    ctx,
+    lease,
+    `Charge of ${formatMoney(charge.amountCents)} removed for ${placeName(lease)}`,
+    `You no longer owe this charge. ${describeCharge(charge)}.`,
+  );
+
+export const notifyChargeCredited = (ctx, lease, charge, { amountCents, note }) =>
+  notifyTenants(
+    ctx,
+    lease,
+    `Credit of ${formatMoney(amountCents)} for ${placeName(lease)}`,
+    `${describeCharge(charge)}. Your landlord took ${formatMoney(amountCents)} off: ${note}`,
+  );
+
+export const notifySettlementUndone = (ctx, lease, { settledOn, heldCents }) =>
+  notifyTenants(
+    ctx,
+    lease,
+    `The deposit statement for ${placeName(lease)} is withdrawn`,
+    `The statement of ${formatDate(settledOn)} had a mistake. Your deposit of ${formatMoney(heldCents)} counts as held again until it is settled anew.`,
+  );
+
 const OUTCOMES = {
   received: { subject: 'received', text: 'has been received.' },
   declined: { subject: 'failed', text: 'did not go through, so that amount is still owed.' },
   returned: { subject: 'returned', text: 'was returned, so that amount is owed again.' },
   bounced: { subject: 'bounced', text: 'bounced, so that amount is owed again.' },
+  refunded: { subject: 'refunded', text: 'was paid back to you by your landlord.' },
   mistake: {
     subject: 'removed',
     text: 'was entered by mistake and has been removed from the ledger.',
@@ -40,7 +68,8 @@ const OUTCOMES = {
 
 export function tellOfPayment(ctx, lease, payment) {
   const { amountCents, autopayDueOn, endReason, method, paidOn } = payment;
-  const outcome = OUTCOMES[endReason ?? 'received'];
+  const isLandlordRefund = method === 'offline' && endReason === 'returned';
+  const outcome = OUTCOMES[isLandlordRefund ? 'refunded' : (endReason ?? 'received')];
   const what = `${autopayDueOn ? 'Autopay payment' : 'Payment'} of ${formatMoney(amountCents)}`;
   const autopayNote =
     autopayDueOn && endReason ? ' Autopay stays on, and runs again on the next due date.' : '';

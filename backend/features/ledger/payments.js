@@ -6,6 +6,7 @@ import { sql } from '../../db/sql.js';
 import { found, invalid, refused } from '../../http/refusals.js';
 import { leasesWithIds, lockLease } from '../leases/queries.js';
 import { changeLedger } from './change.js';
+import { enterNextRent } from './charges.js';
 import { enterPayment, enterPaymentEnd } from './entries.js';
 import { tellOfPayment } from './notices.js';
 import { getPayment } from './queries.js';
@@ -25,7 +26,8 @@ export function enterCheckedPayment(ledger, fields, charges = ledger.charges) {
   return enterPayment(ledger, fields, charges);
 }
 
-export async function recordOfflinePayment(ctx, { leaseId, amountCents, paidOn, chargeIds, note }) {
+export async function recordOfflinePayment(ctx, input) {
+  const { leaseId, amountCents, paidOn, chargeIds, note, withNextRent } = input;
   const lease = await lockLease(ctx, leaseId);
   if (paidOn > lease.today)
     throw invalid({ paidOn: "The day it was received can't be in the future." });
@@ -36,13 +38,13 @@ export async function recordOfflinePayment(ctx, { leaseId, amountCents, paidOn, 
     method: 'offline',
     status: 'succeeded',
   };
-  const payment = await changeLedger(ctx, lease, (ledger) =>
-    enterCheckedPayment(
-      ledger,
-      fields,
-      chargeIds ? chosenCharges(ledger, chargeIds) : ledger.charges,
-    ),
-  );
+  const payment = await changeLedger(ctx, lease, (ledger) => {
+    const nextRentIds = withNextRent ? [enterNextRent(ledger).id] : [];
+    const charges = chargeIds
+      ? chosenCharges(ledger, [...chargeIds, ...nextRentIds])
+      : ledger.charges;
+    return enterCheckedPayment(ledger, fields, charges);
+  });
   await tellOfPayment(ctx, lease, payment);
   return getPayment(ctx, payment.id);
 }
@@ -52,13 +54,19 @@ function chosenCharges({ charges }, chargeIds) {
   return found(chosen.length === new Set(chargeIds).size && chosen, 'charge');
 }
 
-/** A `mistake` is undone as if it had never been. A `bounced` check is taken back today. */
+const REVERSALS = {
+  mistake: { status: 'failed', endReason: 'mistake' },
+  bounced: { status: 'refunded', endReason: 'bounced' },
+  refunded: { status: 'refunded', endReason: 'returned' },
+};
+
+/** A `mistake` is removed from every date. A `bounced` or `refunded` payment is reversed today. */
 export async function reversePayment(ctx, id, { reason }) {
   const lease = await lockLease(ctx, (await getPayment(ctx, id)).leaseId);
   const reversed = await changeLedger(ctx, lease, (ledger) => {
     const payment = ledger.payments.find((candidate) => candidate.id === id);
     checkIsReversible(payment);
-    enterPaymentEnd(ledger, payment, reason === 'mistake' ? 'failed' : 'refunded', reason);
+    enterPaymentEnd(ledger, payment, REVERSALS[reason].status, REVERSALS[reason].endReason);
     return payment;
   });
   await tellOfPayment(ctx, lease, reversed);
@@ -75,7 +83,7 @@ function checkIsReversible({ method, status, fromDeposit }) {
   if (fromDeposit) {
     throw refused(
       'from_deposit',
-      "This came out of the deposit, so it can't bounce or be undone. Add a charge or an entry to correct it.",
+      "This came out of the deposit, so it can't bounce. If it is wrong, undo the deposit's settlement.",
     );
   }
   if (status !== 'succeeded') {

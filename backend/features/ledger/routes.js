@@ -11,8 +11,9 @@ import { getLease } from '../leases/queries.js';
 import { addCharge, creditCharge, raiseNextRent, voidCharge } from './charges.js';
 import { reversePayment } from './payments.js';
 import { getCharge, getPayment, listCharges, listPayments } from './queries.js';
-import { settleDeposit } from './settlement.js';
-import { chargeOut, ledgerOut, paymentOut, settlementOut } from './shapes.js';
+import { getSettlementPreview } from './settlement-queries.js';
+import { settleDeposit, undoSettlement } from './settlement.js';
+import { chargeOut, ledgerOut, paymentOut, settlementOut, settlementPreviewOut } from './shapes.js';
 import { statementOf } from './statement.js';
 
 export const ledgerRoutes = [
@@ -27,12 +28,23 @@ export const ledgerRoutes = [
     answer: chargeOut,
     run: (ctx, { params }) => raiseNextRent(ctx, params.id),
   }),
+  route('GET /leases/:id/deposit-settlement/preview', {
+    summary: 'Read the deposit held, and the open charges that it can pay',
+    access: 'landlord',
+    answer: settlementPreviewOut,
+    run: async (ctx, { params }) => getSettlementPreview(ctx, await getLease(ctx, params.id)),
+  }),
   route('POST /leases/:id/deposit-settlement', {
     summary: 'Apply part of the deposit to open charges, and return the rest',
     access: 'landlord',
     body: settlementInput,
     answer: settlementOut,
     run: (ctx, { params, body }) => settleDeposit(ctx, params.id, body),
+  }),
+  route('DELETE /leases/:id/deposit-settlement', {
+    summary: 'Undo a mistaken settlement, so that the deposit is held again',
+    access: 'landlord',
+    run: (ctx, { params }) => undoSettlement(ctx, params.id),
   }),
   route('GET /charges', {
     summary: 'List charges, latest first',

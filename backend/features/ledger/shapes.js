@@ -57,10 +57,41 @@ export const ledgerTotals = {
   today: dateOut,
   nextDueOn: dateOut.nullable(),
   nextRent: z
-    .object({ dueOn: dateOut, amountCents: centsOut })
+    .object({ dueOn: dateOut, periodStart: dateOut, amountCents: centsOut })
     .nullable()
     .describe('The next rent that is not a charge yet.'),
 };
+
+const settlementItemOut = z.object({
+  chargeId: idOut,
+  leaseId: idOut,
+  kind: z.enum(CHARGE_KINDS),
+  dueOn: dateOut,
+  periodStart: dateOut.nullable(),
+  note: z.string().nullable(),
+  amountCents: centsOut,
+});
+
+export const settlementPreviewOut = z.object({
+  heldCents: centsOut,
+  pendingCents: centsOut,
+  openItems: z
+    .array(settlementItemOut)
+    .describe('The unpaid rest of each open charge of this lease and of the leases it renewed.'),
+});
+
+export const settlementOut = z
+  .object({
+    leaseId: idOut,
+    settledOn: dateOut,
+    heldCents: centsOut,
+    appliedCents: centsOut,
+    returnedCents: centsOut,
+    isUndone: z.boolean(),
+    items: z.array(settlementItemOut),
+    createdAt: instantOut,
+  })
+  .meta({ id: 'DepositSettlement' });
 
 export const ledgerOut = z.object({
   ...ledgerTotals,
@@ -76,29 +107,16 @@ export const ledgerOut = z.object({
       createdAt: instantOut,
     }),
   ),
+  allocations: z.array(
+    z.object({ paymentId: idOut, chargeId: idOut, amountCents: centsOut, appliedOn: dateOut }),
+  ),
+  settlements: z.array(settlementOut),
   depositEntries: z.array(
     z.object({
       id: idOut,
-      kind: z.enum(['already_held', 'applied', 'returned']),
+      kind: z.enum(['already_held', 'applied', 'returned', 'settlement_undone']),
       amountCents: centsOut,
       enteredOn: dateOut,
-    }),
-  ),
-});
-
-export const settlementOut = z.object({
-  leaseId: idOut,
-  settledOn: dateOut,
-  heldCents: centsOut,
-  appliedCents: centsOut,
-  returnedCents: centsOut,
-  items: z.array(
-    z.object({
-      chargeId: idOut,
-      kind: z.enum(CHARGE_KINDS),
-      dueOn: dateOut,
-      note: z.string().nullable(),
-      amountCents: centsOut,
     }),
   ),
 });

@@ -7,6 +7,7 @@ import { depositHeldToday } from './held-deposits.js';
 import { owedBackCents } from './lease-end.js';
 import { loadLedgers } from './load.js';
 import { allocationRows, chargeRow, creditRows, depositEntryRows, paymentRow } from './rows.js';
+import { listSettlements } from './settlement-queries.js';
 
 /** A lease's ledger as its parties read it, oldest first. */
 export async function statementOf(ctx, lease) {
@@ -27,6 +28,8 @@ export async function statementOf(ctx, lease) {
       .sort((a, b) => compareDates(a.dueOn, b.dueOn)),
     payments: paymentsOf(ledger).sort((a, b) => compareDates(a.paidOn, b.paidOn)),
     credits: creditRows(ledger),
+    allocations: allocationRows(ledger),
+    settlements: await listSettlements(ctx, lease),
     depositEntries: depositEntryRows(ledger),
   };
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { sql } from '../../db/sql.js';
 import { expiringLeases } from '../../features/leases/queries.js';
 import { rentSummary } from '../../features/ledger/rent-summary.js';
+import { listUnsettledDeposits } from '../../features/ledger/settlement-queries.js';
 import { payoutAccountOf } from '../../features/payments/methods.js';
 import { centsOut, dateOut, idOut } from '../../http/shapes.js';
 
@@ -35,19 +36,21 @@ export const setUpPart = {
   }),
 };
 
+const endingLeaseOut = z.object({
+  id: idOut,
+  propertyName: z.string(),
+  unitLabel: z.string(),
+  tenantNames: z.string(),
+  endOn: dateOut,
+});
+
 export const expiringPart = {
   shape: {
-    expiringLeases: z.array(
-      z.object({
-        id: idOut,
-        unitId: idOut,
-        propertyName: z.string(),
-        unitLabel: z.string(),
-        tenantNames: z.string(),
-        endOn: dateOut,
-        daysLeft: z.int(),
-      }),
-    ),
+    expiringLeases: z.array(endingLeaseOut.extend({ unitId: idOut, daysLeft: z.int() })),
+    unsettledDeposits: z.array(endingLeaseOut.extend({ heldCents: centsOut })),
   },
-  load: async (ctx) => ({ expiringLeases: await expiringLeases(ctx) }),
+  load: async (ctx) => ({
+    expiringLeases: await expiringLeases(ctx),
+    unsettledDeposits: await listUnsettledDeposits(ctx),
+  }),
 };

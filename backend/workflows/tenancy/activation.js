@@ -4,7 +4,7 @@ import { checkUnitIsFree } from '../../features/leases/availability.js';
 import { lockDraft } from '../../features/leases/drafts.js';
 import { issueLeaseDocument } from '../../features/leases/lease-document.js';
 import { getLease, leasesWithIds } from '../../features/leases/queries.js';
-import { catchUpLedgers } from '../../features/ledger/change.js';
+import { catchUpTenancy } from '../../features/ledger/change.js';
 import { openLedger } from '../../features/ledger/opening.js';
 import { closeUnitListings } from '../../features/listings/listings.js';
 import { attachFiles } from '../../features/media/attachments.js';
@@ -15,15 +15,15 @@ import { takeOver } from './takeover.js';
 /** Makes a lease active once everyone has signed it. The caller holds the landlord's lock. */
 export async function activateLease(ctx, lease) {
   const [previous] = await leasesWithIds(ctx, [lease.previousLeaseId]);
-  if (previous) await catchUpLedgers(ctx, [previous]);
+  if (previous) await catchUpTenancy(ctx, lease);
   await checkUnitIsFree(ctx, lease);
 
   const status = lease.lastDay < lease.today ? 'ended' : 'active';
   const changes = { status, activatedOn: lease.today, awaitsTakeover: Boolean(previous) };
-  const shortened = previous && (await cutLeaseShort(ctx, previous, plusDays(lease.startOn, -1)));
+  if (previous) await cutLeaseShort(ctx, previous, plusDays(lease.startOn, -1));
   await ctx.db.update('leases', lease.id, changes);
-  // Only now does the old ledger know that it is renewed, and so keeps an unpaid deposit owed.
-  if (shortened) await catchUpLedgers(ctx, [shortened]);
+  // This follows the update, which moves the tenancy's last day, so an unpaid deposit stays owed.
+  if (previous) await catchUpTenancy(ctx, lease);
 
   const active = { ...lease, ...changes };
   if (previous && lease.startOn <= lease.today) await takeOver(ctx, [active]);

@@ -2,7 +2,8 @@ import { formatDate } from '@gablebook/rules/date-text.js';
 import { placeName } from '@gablebook/rules/place.js';
 import { latestToday, propertyToday, sql } from '../../db/sql.js';
 import { getLease, lockLease } from '../../features/leases/queries.js';
-import { catchUpLedgers } from '../../features/ledger/change.js';
+import { catchUpTenancy, changeLedger } from '../../features/ledger/change.js';
+import { creditUnusedDays } from '../../features/ledger/lease-end.js';
 import { notify } from '../../features/notices/notify.js';
 import { refused } from '../../http/refusals.js';
 
@@ -14,12 +15,15 @@ export async function cutLeaseShort(ctx, lease, endOn) {
   return { ...lease, ...changes, lastDay: endOn };
 }
 
-export async function endLease(ctx, id, { endOn }) {
+export async function endLease(ctx, id, { endOn, creditUnusedDays: shouldCredit }) {
   const lease = await lockLease(ctx, id);
   checkEnding(lease, endOn);
   // Rent that fell due before now is charged on the old terms, whether or not the schedule has run.
-  await catchUpLedgers(ctx, [lease]);
-  await catchUpLedgers(ctx, [await cutLeaseShort(ctx, lease, endOn)]);
+  await catchUpTenancy(ctx, lease);
+  const endedLease = await cutLeaseShort(ctx, lease, endOn);
+  if (shouldCredit)
+    await changeLedger(ctx, endedLease, (ledger) => creditUnusedDays(ledger, lease));
+  await catchUpTenancy(ctx, lease);
   await notify(ctx, {
     userIds: lease.tenantIds,
     topic: 'leases',

@@ -1,8 +1,9 @@
 import { leaseEndInput, paperSigningInput } from '@gablebook/rules/inputs/leases.js';
 import { leaseOut } from '../../features/leases/shapes.js';
 import { route } from '../../http/routes.js';
-import { activatePaperLease } from './activation.js';
 import { endLease } from './ending.js';
+import { continueMonthToMonth } from './month-to-month.js';
+import { enterPaperLease } from './paper-lease.js';
 
 export const tenancyRoutes = [
   route('POST /leases/:id/signed-on-paper', {
@@ -10,7 +11,13 @@ export const tenancyRoutes = [
     access: 'landlord',
     body: paperSigningInput,
     answer: leaseOut,
-    run: (ctx, { params, body }) => activatePaperLease(ctx, params.id, body),
+    run: (ctx, { params, body }) => enterPaperLease(ctx, params.id, body),
+  }),
+  route('POST /leases/:id/month-to-month', {
+    summary: 'Let an active fixed-term lease run on after its end date',
+    access: 'landlord',
+    answer: leaseOut,
+    run: (ctx, { params }) => continueMonthToMonth(ctx, params.id),
   }),
   route('POST /leases/:id/end', {
     summary: 'End a lease early, or end one that runs month to month',

@@ -1,0 +1,20 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addUnit, usualTerms, vacantUnit } from '../support/rentals.js';
+import { worldFor } from '../support/world.js';
+
+test('the lease list matches every search term against tenant, property and unit', async (t) => {
+  const { landlord, property, unit } = await vacantUnit(await worldFor(t));
+  const otherUnit = await addUnit(landlord, property, { label: '3A' });
+  await landlord.post('/leases', usualTerms(unit));
+  await landlord.post('/leases', usualTerms(otherUnit, { tenants: [{ name: "Pat O'Neil" }] }));
+  const searchUnitLabels = async (search) => {
+    const { items } = await landlord.get(`/leases?${new URLSearchParams({ search })}`);
+    return items.map(({ unitLabel }) => unitLabel);
+  };
+
+  assert.deepEqual(await searchUnitLabels(' FERREIRA  sam '), ['2B']);
+  assert.deepEqual(await searchUnitLabels('alder 3a'), ['3A']);
+  assert.deepEqual(await searchUnitLabels('o’neil'), ['3A']);
+  assert.deepEqual(await searchUnitLabels('%'), []);
+});
