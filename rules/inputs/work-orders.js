@@ -89,7 +89,7 @@ export const commentInput = z
     error: 'Write something, or add a photo.',
   });
 
-const costFields = z.object({
+export const costFields = z.object({
   description: line('Say what the cost is for.'),
   amountCents: cents(),
   paidOn: date(),

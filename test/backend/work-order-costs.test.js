@@ -118,6 +118,13 @@ test('completion records and posts the cost in one request', async (t) => {
   assert.deepEqual(await sumExpenses(landlord), { repairs: 18_450 });
 });
 
+test('completing from two devices records the cost once', async (t) => {
+  const { landlord, path } = await setUpTicket(t);
+  const sendCompletion = () => landlord.send('POST', `${path}/completion`, { amountCents: 18_450 });
+  await Promise.all([sendCompletion(), sendCompletion()]);
+  assert.deepEqual(await sumExpenses(landlord), { repairs: 18_450 });
+});
+
 test('unposted costs are flagged on Home and in the list', async (t) => {
   const { landlord, unit, path } = await setUpTicket(t);
   await createOrder(landlord, unit);

@@ -96,6 +96,13 @@ export async function postCosts(ctx, order) {
 
 /** Completes the order, adds its final cost if there is one, and optionally posts all its costs. */
 export async function completeWithCost(ctx, order, { addToExpenses, ...cost }) {
+  // A second device with a stale screen would otherwise record the same cost again.
+  if (order.status === 'completed') {
+    throw refused(
+      'already_completed',
+      'This work order is already completed. Check its costs before you add one.',
+    );
+  }
   await updateOrder(ctx, order, { status: 'completed' });
   if (cost.amountCents) await addCost(ctx, order, { ...cost, description: order.title });
   if (addToExpenses) await postCosts(ctx, order);

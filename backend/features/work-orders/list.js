@@ -37,14 +37,14 @@ export async function getOverview(ctx, filters) {
   return { counts: { open, in_progress: inProgress, completed, cancelled }, recentMedianDays };
 }
 
-/** Returns the vendors of earlier orders with their latest phone number, most recently used first. */
-export async function listVendors({ db, user }) {
+/** Returns earlier orders' vendors: first those used for `category`, then the most recent. */
+export async function listVendors({ db, user }, { category = null }) {
   const items = await db.all(sql`
     select (array_agg(vendor_name order by number desc))[1] as name,
       (array_agg(vendor_phone order by number desc) filter (where vendor_phone is not null))[1] as phone
     from work_orders
     where owner_id = ${user.id} and vendor_name is not null
     group by lower(vendor_name)
-    order by max(number) desc`);
+    order by bool_or(category = ${category}) desc, max(number) desc`);
   return { items };
 }

@@ -1,8 +1,8 @@
 import { placeName } from '@gablebook/rules/place.js';
 import { isActiveStatus } from '@gablebook/rules/work-orders/order.js';
 import { formatVisit } from '@gablebook/rules/work-orders/visit.js';
-import { sql } from '../../db/sql.js';
 import { notify } from '../notices/notify.js';
+import { listJoinedTenants } from './queries.js';
 
 const STATUS_HEADLINES = {
   open: 'is open again',
@@ -74,11 +74,6 @@ const buildNotice = (order, userIds, { headline, text }) => ({
   text: `${placeName(order)}\n${text}`,
   link: `/work-orders/${order.id}`,
 });
-
-const listJoinedTenants = ({ db }, orders) =>
-  db.all(sql`
-    select lease_id, user_id from lease_tenants
-    where lease_id = any(${orders.map(({ leaseId }) => leaseId)}) and user_id is not null`);
 
 /** Sends the other party one notice for the shared `events` of a request. `order` is the updated order. */
 export async function notifyOtherParty(ctx, order, events) {

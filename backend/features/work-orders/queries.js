@@ -70,9 +70,21 @@ export async function listCosts({ db }, orderId) {
   }));
 }
 
+/** Returns `{leaseId, userId}` for each tenant of the orders' leases who has an account. */
+export const listJoinedTenants = ({ db }, orders) =>
+  db.all(sql`
+    select lease_id, user_id from lease_tenants
+    where lease_id = any(${orders.map(({ leaseId }) => leaseId)}) and user_id is not null`);
+
 export async function getOrderDetail(ctx, id) {
   const order = presentOrder(ctx, await getOrder(ctx, id));
   const timeline = await listEvents(ctx, id);
   if (ctx.user.role !== 'landlord') return { ...order, timeline };
-  return { ...order, timeline, costs: await listCosts(ctx, id) };
+  const joinedTenants = await listJoinedTenants(ctx, [order]);
+  return {
+    ...order,
+    timeline,
+    costs: await listCosts(ctx, id),
+    hasJoinedTenant: joinedTenants.length > 0,
+  };
 }

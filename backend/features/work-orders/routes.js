@@ -107,8 +107,9 @@ const collectionRoutes = [
   route('GET /work-orders/vendors', {
     summary: 'List the vendors of earlier work orders',
     access: 'landlord',
+    query: filterQuery({ category: FILTERS.category }),
     answer: vendorListOut,
-    run: listVendors,
+    run: (ctx, { query }) => listVendors(ctx, query),
   }),
   route('POST /work-orders', {
     summary: 'Report a problem, or raise a work order',

@@ -88,7 +88,11 @@ export const eventOut = z
   .meta({ id: 'WorkOrderEvent' });
 
 export const workOrderDetailOut = workOrderOut
-  .extend({ timeline: z.array(eventOut), costs: markLandlordOnly(z.array(costOut)) })
+  .extend({
+    timeline: z.array(eventOut),
+    costs: markLandlordOnly(z.array(costOut)),
+    hasJoinedTenant: markLandlordOnly(z.boolean()),
+  })
   .meta({ id: 'WorkOrderDetail' });
 
 export const overviewOut = z.object({

@@ -1,0 +1,96 @@
+// The sample landlord's repairs. All vendors are fictional, with numbers from the reserved 555-01 range.
+
+export const VENDORS_BY_CATEGORY = {
+  plumbing: { vendorName: 'Keller Plumbing', vendorPhone: '614-555-0142' },
+  electrical: { vendorName: 'Brightline Electric', vendorPhone: '614-555-0177' },
+  appliance: { vendorName: 'Northside Appliance', vendorPhone: '614-555-0119' },
+  hvac: { vendorName: 'Tri-County Heating', vendorPhone: '937-555-0163' },
+  other: { vendorName: 'Luis Ortega', vendorPhone: '614-555-0108' },
+};
+
+/** Each is reported on day 1 of its `month`, and completed and paid on `endDay`. */
+export const PAST_REPAIRS = [
+  {
+    month: 1,
+    endDay: 4,
+    tenant: 'Maja',
+    category: 'plumbing',
+    dollars: 145,
+    description: 'The toilet keeps running after every flush.',
+  },
+  {
+    month: 2,
+    endDay: 1,
+    tenant: 'Marcus',
+    category: 'hvac',
+    dollars: 389,
+    priority: 'urgent',
+    description: 'The furnace will not ignite. It clicks three times and stops.',
+  },
+  {
+    month: 4,
+    endDay: 4,
+    tenant: 'Priya',
+    category: 'appliance',
+    dollars: 212.4,
+    description: 'The fridge is warm but the freezer is fine.',
+  },
+  {
+    month: 5,
+    endDay: 12,
+    tenant: 'Farah',
+    category: 'other',
+    dollars: 460,
+    description: 'The garage door stops halfway up.',
+  },
+  {
+    month: 6,
+    endDay: 4,
+    tenant: 'Sam',
+    category: 'electrical',
+    dollars: 128,
+    description: 'The bathroom outlet trips and will not reset.',
+  },
+  {
+    month: 8,
+    endDay: 1,
+    tenant: 'Noah',
+    category: 'plumbing',
+    dollars: 1385,
+    priority: 'urgent',
+    costCategory: 'capital_improvement',
+    description: 'The water heater is leaking from the bottom.',
+  },
+  {
+    month: 9,
+    endDay: 4,
+    tenant: 'Ruth',
+    category: 'other',
+    dollars: 95,
+    description: 'The bedroom window will not stay open.',
+  },
+  {
+    month: 11,
+    endDay: 4,
+    tenant: 'José',
+    category: 'plumbing',
+    dollars: 175,
+    description: 'The tub drains very slowly.',
+  },
+  {
+    month: 12,
+    endDay: 4,
+    tenant: 'Hana',
+    category: 'appliance',
+    dollars: 164.75,
+    description: 'The front left burner does not heat.',
+  },
+  {
+    month: 13,
+    endDay: 4,
+    tenant: 'Tessa',
+    category: 'hvac',
+    dollars: 240,
+    description: 'The thermostat screen is blank, even with new batteries.',
+  },
+];

@@ -1,0 +1,37 @@
+import { EXPENSE_CATEGORIES } from '@gablebook/rules/categories.js';
+import { DEFAULT_COST_CATEGORY } from '@gablebook/rules/work-orders/order.js';
+import { useTranslation } from 'react-i18next';
+import FileField from '@/components/common/FileField';
+import { DateField, MoneyField, SelectField } from '@/components/fields';
+import { Grid } from '@/components/ui';
+
+export const getNewCostValues = ({ today }) => ({
+  amountCents: null,
+  paidOn: today,
+  category: DEFAULT_COST_CATEGORY,
+  receiptId: null,
+});
+
+/** `children` render directly under the amount. */
+export default function CostFields({ amountLabel, children }) {
+  const { t } = useTranslation('workOrders');
+  return (
+    <>
+      <Grid minWidth={160}>
+        <MoneyField name="amountCents" label={amountLabel} />
+        <DateField name="paidOn" label={t('costs.paidOn')} />
+      </Grid>
+      {children}
+      <SelectField
+        name="category"
+        label={t('costs.category')}
+        options={EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`categories:${value}`) }))}
+      />
+      <FileField
+        name="receiptId"
+        label={t('costs.receipt')}
+        sources={['camera', 'library', 'pdf']}
+      />
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { formatMoney } from '@gablebook/rules/money.js';
+import { useTranslation } from 'react-i18next';
+import FileGallery from '@/components/common/FileGallery';
+import { Amount, Button, Pill, Row, RowGroup, Section, Stack } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { formatShortDate, joinParts } from '@/services/formatting';
+import { postCosts } from '@/store/endpoints/work-orders';
+import BillSheet from '../BillSheet';
+import CostSheet from '../CostSheet';
+import styles from './styles';
+
+export default function CostSection({ order, openSheet }) {
+  const { t } = useTranslation('workOrders');
+  const post = useAction((mutate) => mutate(postCosts, { id: order.id }));
+  const openCostSheet = (cost) => openSheet(CostSheet, { order, cost, openSheet });
+  // Accounting lets an expense's note be cleared, which leaves its line without a description.
+  const costs = order.costs.map((cost) => ({
+    ...cost,
+    description: cost.description || t(`categories:${cost.category}`),
+  }));
+  const canPost = order.unpostedCents > 0;
+  const canBill = Boolean(order.leaseId) && order.costCents > order.billedCents;
+  return (
+    <Section title={t('costs.title')} action={{ label: t('costs.add'), onPress: openCostSheet }}>
+      <RowGroup>
+        {costs.length === 0 && (
+          <Row
+            icon="receipt-outline"
+            tone="neutral"
+            title={t('costs.empty')}
+            detail={t('costs.emptyDetail')}
+          />
+        )}
+        {costs.map((cost) => (
+          <Row
+            key={cost.id}
+            lines={2}
+            title={cost.description}
+            detail={joinParts(
+              formatShortDate(cost.paidOn, order.today),
+              t(`categories:${cost.category}`),
+              !cost.transactionId && t('filters.unposted'),
+            )}
+            onPress={() => openCostSheet(cost)}
+          >
+            <Amount cents={cost.amountCents} />
+          </Row>
+        ))}
+        {costs.length > 0 && <CostTotal order={order} />}
+        {order.billedCents > 0 && (
+          <Row
+            chevron
+            title={t('bill.billed')}
+            detail={order.tenantNames}
+            href={`/ledger/${order.leaseId}`}
+          >
+            <Amount cents={order.billedCents} />
+          </Row>
+        )}
+      </RowGroup>
+      {(canPost || canBill) && (
+        <Stack row wrap>
+          {canPost && (
+            <Button
+              grow
+              compact
+              variant={order.closedOn ? 'primary' : 'secondary'}
+              label={t('costs.post')}
+              busy={post.isPending}
+              onPress={post.run}
+            />
+          )}
+          {canBill && (
+            <Button
+              grow
+              compact
+              variant="secondary"
+              label={t('bill.title')}
+              onPress={() => openSheet(BillSheet, { order })}
+            />
+          )}
+        </Stack>
+      )}
+    </Section>
+  );
+}
+
+function CostTotal({ order }) {
+  const { t } = useTranslation('workOrders');
+  const receiptUrls = new Set(order.costs.map(({ receiptUrl }) => receiptUrl).filter(Boolean));
+  return (
+    <Stack style={styles.total}>
+      <Stack row wrap spread>
+        {order.unpostedCents > 0 ? (
+          <Pill
+            tone="warning"
+            label={t('costs.unpostedAmount', { amount: formatMoney(order.unpostedCents) })}
+          />
+        ) : (
+          <Pill tone="good" label={t('costs.posted')} />
+        )}
+        <Amount variant="heading" cents={order.costCents} />
+      </Stack>
+      <FileGallery urls={[...receiptUrls]} title={t('costs.receipt')} />
+    </Stack>
+  );
+}

@@ -1,0 +1,29 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+const FILTER_NAMES = [
+  'propertyId',
+  'unitId',
+  'priority',
+  'category',
+  'vendorName',
+  'overdue',
+  'unposted',
+];
+
+const buildFilters = (getValue) =>
+  Object.fromEntries(FILTER_NAMES.map((name) => [name, getValue(name)]));
+
+/** Keeps the chip filters in the URL, so that other screens can link to a filtered list. */
+export function useOrderFilters() {
+  const params = useLocalSearchParams();
+  const [search, setSearch] = useState('');
+  const chipFilters = buildFilters((name) => params[name] || undefined);
+  return {
+    filters: { ...chipFilters, search: search || undefined },
+    activeCount: Object.values(chipFilters).filter(Boolean).length,
+    setSearch,
+    setFilter: (name, value) => router.setParams({ [name]: value }),
+    clearFilters: () => router.setParams(buildFilters(() => undefined)),
+  };
+}

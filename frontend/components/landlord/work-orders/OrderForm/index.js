@@ -1,0 +1,78 @@
+import { TARGET_DAYS } from '@gablebook/rules/work-orders/order.js';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import EntryFields from '@/components/common/work-orders/EntryFields';
+import ProblemFields from '@/components/common/work-orders/ProblemFields';
+import { useNewOrderForm } from '@/components/common/work-orders/useNewOrderForm';
+import { Form, FormButtons, SegmentsField, SelectField } from '@/components/fields';
+import { Grid, Screen } from '@/components/ui';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { listAllUnits } from '@/store/endpoints/properties';
+import LeaseField from '../LeaseField';
+import { getPriorityOptions } from '../order-text';
+
+export default function OrderForm({ properties, propertyId, unitId = null }) {
+  const { t } = useTranslation('workOrders');
+  const onlyPropertyId = properties.length === 1 ? properties[0].id : null;
+  const form = useNewOrderForm({
+    defaultValues: {
+      propertyId: propertyId ?? onlyPropertyId,
+      unitId,
+      leaseId: null,
+      priority: 'normal',
+    },
+    draftKey: `work-order:new:${unitId}`,
+    successText: t('form.created'),
+  });
+  const priority = useWatch({ control: form.control, name: 'priority' });
+  return (
+    <Screen
+      narrow
+      back="/work-orders"
+      title={t('new')}
+      footer={<FormButtons form={form} label={t('form.submit')} />}
+    >
+      <Form form={form}>
+        <LocationFields form={form} properties={properties} />
+        <ProblemFields />
+        <SegmentsField
+          name="priority"
+          label={t('filters.priority')}
+          hint={t('target.hint', { count: TARGET_DAYS[priority] })}
+          options={getPriorityOptions()}
+        />
+        <EntryFields />
+      </Form>
+    </Screen>
+  );
+}
+
+function LocationFields({ form, properties }) {
+  const { t } = useTranslation('workOrders');
+  const [propertyId, unitId] = useWatch({ control: form.control, name: ['propertyId', 'unitId'] });
+  const loadedUnits =
+    useScreenQuery(listAllUnits, { propertyId }, { skip: !propertyId }).data?.items ?? [];
+  // The previous property's units stay loaded until the next response arrives.
+  const units = loadedUnits.filter((unit) => unit.propertyId === propertyId);
+  const clearFields = (...names) => names.forEach((name) => form.setValue(name, null));
+  return (
+    <>
+      <Grid minWidth={160}>
+        <SelectField
+          name="propertyId"
+          label={t('filters:property')}
+          options={properties.map(({ id, name }) => ({ value: id, label: name }))}
+          onValueChange={() => clearFields('unitId', 'leaseId')}
+        />
+        <SelectField
+          name="unitId"
+          label={t('form.unit')}
+          emptyLabel={t('form.wholeProperty')}
+          options={units.map(({ id, label }) => ({ value: id, label }))}
+          onValueChange={() => clearFields('leaseId')}
+        />
+      </Grid>
+      {unitId && <LeaseField unitId={unitId} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatMoney } from '@gablebook/rules/money.js';
+import { NEXT_STATUS } from '@gablebook/rules/work-orders/order.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import OrderCard from '@/components/common/work-orders/OrderCard';
+import OrderPills from '@/components/common/work-orders/OrderPills';
+import { Chip, Pill, Stack } from '@/components/ui';
+import { describeProgress } from '../order-text';
+import { useStatusChange } from '../useStatusChange';
+import styles from './styles';
+
+function OrderListItem({ order, hideStatus }) {
+  const { t } = useTranslation('workOrders');
+  const statusChange = useStatusChange();
+  const nextStatus = NEXT_STATUS[order.status];
+  return (
+    <OrderCard
+      order={order}
+      note={describeProgress(order)}
+      noteTone={order.daysOverdue > 0 ? 'danger' : undefined}
+    >
+      {(nextStatus || !hideStatus) && (
+        <Stack row gap="sm">
+          <Stack grow>
+            <OrderPills order={order} hideStatus={hideStatus} />
+          </Stack>
+          {nextStatus && (
+            <Stack style={styles.nextStatus}>
+              <Chip
+                label={t(`advance.${nextStatus}`)}
+                aria-label={`${t(`advance.${nextStatus}`)} #${order.number}`}
+                icon={nextStatus === 'completed' ? 'checkmark' : 'arrow-forward'}
+                disabled={statusChange.isPending}
+                onPress={() => statusChange.run(order, nextStatus)}
+              />
+            </Stack>
+          )}
+        </Stack>
+      )}
+      {order.unpostedCents > 0 && (
+        <Stack row>
+          <Pill
+            tone="warning"
+            label={t('costs.unpostedAmount', { amount: formatMoney(order.unpostedCents) })}
+          />
+        </Stack>
+      )}
+    </OrderCard>
+  );
+}
+
+export default memo(OrderListItem);
