@@ -24,7 +24,7 @@ export const SECTIONS_BY_ROLE = {
   tenant: [
     { name: 'portal', icon: 'home', inTabBar: true },
     { name: 'payments', icon: 'card', inTabBar: true, childSegments: ['pay', 'ledger'] },
-    { name: 'repairs', icon: 'construct', inTabBar: true },
+    { name: 'repairs', icon: 'construct', inTabBar: true, childSegments: ['work-orders'] },
     {
       name: 'chat',
       icon: 'chatbubbles',

@@ -28,6 +28,7 @@ export default {
     completed: 'Mark completed',
     cancelled: 'Cancel work order',
   },
+  moveBack: 'Move back to open',
   statusChanged: {
     open: '#{{number}} is open again',
     in_progress: '#{{number}} is in progress',
@@ -57,6 +58,7 @@ export default {
   },
   form: {
     unit: 'Unit',
+    selectedUnit: 'The chosen unit',
     wholeProperty: 'Whole property',
     category: 'What kind?',
     description: 'What is happening?',
@@ -165,6 +167,7 @@ export default {
     paidOn: 'Paid on',
     category: 'Expense category',
     receipt: 'Receipt',
+    receipts: 'Receipts',
     post: 'Add to expenses',
     posted: 'In expenses',
     unpostedAmount: '{{amount}} not in expenses',
@@ -183,6 +186,22 @@ export default {
     exceedsCost: 'That is more than the {{amount}} of cost that is not billed yet.',
     explanation:
       'They see this amount and the title, not your costs. Your expense stays as it is, and what they pay is booked as other income.',
+  },
+  jobSheet: {
+    open: 'Job sheet',
+    title: 'Job sheet #{{number}}',
+    reported: 'Reported {{date}}',
+    fields: {
+      address: 'Address',
+      unit: 'Unit',
+      tenant: 'Tenant',
+      entry: 'Entry',
+      visit: 'Visit',
+      priority: 'Priority',
+      category: 'Category',
+      vendor: 'Vendor',
+      orderedBy: 'Ordered by',
+    },
   },
   timeline: { title: 'Timeline', you: 'You' },
   event: {
@@ -234,7 +253,7 @@ export default {
     empty: 'No repairs so far',
     spend: 'Spent on repairs',
     seeAll_one: '1 work order',
-    seeAll_other: 'See all {{count}} work orders',
+    seeAll_other: '{{count}} work orders',
   },
   summary: {
     open: 'Summary',

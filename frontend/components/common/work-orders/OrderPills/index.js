@@ -4,7 +4,7 @@ import { Pill, Stack } from '@/components/ui';
 import { STATUS_TONES } from '../appearance';
 
 /** The priority is shown only while it matters: for an active order that is not normal. */
-export default function OrderPills({ order, hideStatus, hideLowPriority }) {
+export default function OrderPills({ order, hideStatus, hideLowPriority, children }) {
   const { t } = useTranslation('workOrders');
   const { status, priority, holdReason } = order;
   const activePriority = isActiveStatus(status) ? priority : null;
@@ -14,6 +14,7 @@ export default function OrderPills({ order, hideStatus, hideLowPriority }) {
       {activePriority === 'low' && !hideLowPriority && <Pill label={t('priority.low')} />}
       {!hideStatus && <Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
       {Boolean(holdReason) && <Pill tone="warning" label={t('hold.pill')} />}
+      {children}
     </Stack>
   );
 }

@@ -1,12 +1,12 @@
-import { formatMoney } from '@gablebook/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import FileGallery from '@/components/common/FileGallery';
-import { Amount, Button, Pill, Row, RowGroup, Section, Stack } from '@/components/ui';
+import { Amount, Button, Pill, Row, RowGroup, Section, Stack, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { formatShortDate, joinParts } from '@/services/formatting';
 import { postCosts } from '@/store/endpoints/work-orders';
 import BillSheet from '../BillSheet';
 import CostSheet from '../CostSheet';
+import UnpostedPill from '../UnpostedPill';
 import styles from './styles';
 
 export default function CostSection({ order, openSheet }) {
@@ -92,15 +92,13 @@ function CostTotal({ order }) {
     <Stack style={styles.total}>
       <Stack row wrap spread>
         {order.unpostedCents > 0 ? (
-          <Pill
-            tone="warning"
-            label={t('costs.unpostedAmount', { amount: formatMoney(order.unpostedCents) })}
-          />
+          <UnpostedPill cents={order.unpostedCents} />
         ) : (
           <Pill tone="good" label={t('costs.posted')} />
         )}
         <Amount variant="heading" cents={order.costCents} />
       </Stack>
+      {receiptUrls.size > 0 && <Text variant="label">{t('costs.receipts')}</Text>}
       <FileGallery urls={[...receiptUrls]} title={t('costs.receipt')} />
     </Stack>
   );

@@ -29,7 +29,7 @@ export default function OrderMenu({ order, openSheet, onStatusChange, onClose })
     ...WORK_ORDER_STATUSES.filter((status) => status !== order.status).map((status) => ({
       icon: STATUS_ICONS[status],
       tone: STATUS_TONES[status],
-      title: t(`moveTo.${status}`),
+      title: t(status === 'open' && !order.closedOn ? 'moveBack' : `moveTo.${status}`),
       onPress: () => onStatusChange(status),
     })),
   ];

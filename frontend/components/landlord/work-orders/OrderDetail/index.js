@@ -6,6 +6,7 @@ import ProblemCard from '@/components/common/work-orders/ProblemCard';
 import Timeline from '@/components/common/work-orders/Timeline';
 import { Banner, Button, Grid, Screen, Stack } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useSheet } from '@/hooks/useSheet';
 import { updateWorkOrder } from '@/store/endpoints/work-orders';
 import CompletionSheet from '../CompletionSheet';
@@ -13,10 +14,12 @@ import CostSection from '../CostSection';
 import { useJobSheetExport } from '../job-sheet';
 import { useStatusChange } from '../useStatusChange';
 import OrderMenu from './OrderMenu';
+import styles from './styles';
 import TriageRows from './TriageRows';
 
 export default function OrderDetail({ query }) {
   const { t } = useTranslation('workOrders');
+  const isWide = useIsWide();
   const sheet = useSheet();
   const statusChange = useStatusChange();
   const jobSheetExport = useJobSheetExport();
@@ -44,14 +47,14 @@ export default function OrderDetail({ query }) {
   ];
   const nextStatus = NEXT_STATUS[order?.status] ?? 'open';
   const footer = order && (
-    <Stack row>
+    <Stack row style={styles.footerButtons}>
       <Button
         variant="secondary"
         label={t('comment.open')}
         onPress={() => sheet.open(CommentSheet, { order })}
       />
       <Button
-        grow
+        grow={!isWide}
         variant={order.closedOn ? 'secondary' : 'primary'}
         label={t(`moveTo.${nextStatus}`)}
         busy={statusChange.isPending}

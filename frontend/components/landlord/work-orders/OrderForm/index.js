@@ -54,10 +54,15 @@ function LocationFields({ form, properties }) {
     useScreenQuery(listAllUnits, { propertyId }, { skip: !propertyId }).data?.items ?? [];
   // The previous property's units stay loaded until the next response arrives.
   const units = loadedUnits.filter((unit) => unit.propertyId === propertyId);
+  // Without its option, a picker would show a preselected unit as "Whole property".
+  const unitOptions =
+    unitId && units.length === 0
+      ? [{ value: unitId, label: t('form.selectedUnit') }]
+      : units.map(({ id, label }) => ({ value: id, label }));
   const clearFields = (...names) => names.forEach((name) => form.setValue(name, null));
   return (
     <>
-      <Grid minWidth={160}>
+      <Grid minWidth={200}>
         <SelectField
           name="propertyId"
           label={t('filters:property')}
@@ -68,7 +73,7 @@ function LocationFields({ form, properties }) {
           name="unitId"
           label={t('form.unit')}
           emptyLabel={t('form.wholeProperty')}
-          options={units.map(({ id, label }) => ({ value: id, label }))}
+          options={unitOptions}
           onValueChange={() => clearFields('leaseId')}
         />
       </Grid>

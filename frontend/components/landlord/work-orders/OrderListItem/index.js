@@ -1,11 +1,11 @@
-import { formatMoney } from '@gablebook/rules/money.js';
 import { NEXT_STATUS } from '@gablebook/rules/work-orders/order.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import OrderCard from '@/components/common/work-orders/OrderCard';
 import OrderPills from '@/components/common/work-orders/OrderPills';
-import { Chip, Pill, Stack } from '@/components/ui';
+import { Chip, Stack } from '@/components/ui';
 import { describeProgress } from '../order-text';
+import UnpostedPill from '../UnpostedPill';
 import { useStatusChange } from '../useStatusChange';
 import styles from './styles';
 
@@ -13,16 +13,19 @@ function OrderListItem({ order, hideStatus }) {
   const { t } = useTranslation('workOrders');
   const statusChange = useStatusChange();
   const nextStatus = NEXT_STATUS[order.status];
+  const hasUnpostedCosts = order.unpostedCents > 0;
   return (
     <OrderCard
       order={order}
       note={describeProgress(order)}
       noteTone={order.daysOverdue > 0 ? 'danger' : undefined}
     >
-      {(nextStatus || !hideStatus) && (
+      {(nextStatus || hasUnpostedCosts || !hideStatus) && (
         <Stack row gap="sm">
           <Stack grow>
-            <OrderPills order={order} hideStatus={hideStatus} />
+            <OrderPills order={order} hideStatus={hideStatus}>
+              {hasUnpostedCosts && <UnpostedPill cents={order.unpostedCents} />}
+            </OrderPills>
           </Stack>
           {nextStatus && (
             <Stack style={styles.nextStatus}>
@@ -35,14 +38,6 @@ function OrderListItem({ order, hideStatus }) {
               />
             </Stack>
           )}
-        </Stack>
-      )}
-      {order.unpostedCents > 0 && (
-        <Stack row>
-          <Pill
-            tone="warning"
-            label={t('costs.unpostedAmount', { amount: formatMoney(order.unpostedCents) })}
-          />
         </Stack>
       )}
     </OrderCard>

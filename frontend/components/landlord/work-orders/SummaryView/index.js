@@ -1,5 +1,4 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
-import { formatMoney } from '@gablebook/rules/money.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,13 +8,13 @@ import {
   FigureTile,
   Grid,
   KeyValue,
-  Pill,
   Section,
   SplitBar,
   Stack,
   Text,
 } from '@/components/ui';
 import { joinParts } from '@/services/formatting';
+import UnpostedPill from '../UnpostedPill';
 
 const INITIAL_ROW_COUNT = 8;
 
@@ -62,10 +61,7 @@ export default function SummaryView({ summary, asOf }) {
         </Stack>
         {summary.unpostedCents > 0 && (
           <Stack row>
-            <Pill
-              tone="warning"
-              label={t('costs.unpostedAmount', { amount: formatMoney(summary.unpostedCents) })}
-            />
+            <UnpostedPill cents={summary.unpostedCents} />
           </Stack>
         )}
       </Card>
