@@ -114,3 +114,28 @@ test('the CSV has a row per month and category, with a return as a negative numb
     '2027-04,Income,Rent,-300.00,Yes,3',
   ]);
 });
+
+test('a work-order cost is reported as unposted until it becomes an expense', async (t) => {
+  const { server, landlord, property, unit } = await startWithLease(t);
+  await server.travelTo('2027-03-10');
+  const order = await landlord.post('/work-orders', {
+    unitId: unit.id,
+    category: 'plumbing',
+    description: 'Leak',
+    entryPermitted: true,
+  });
+  await landlord.post(`/work-orders/${order.id}/costs`, {
+    description: 'Labor',
+    amountCents: 12_000,
+  });
+  const fetchAmounts = async () => {
+    const { unpostedCosts, totals } = await fetchIncome(landlord, {
+      ...MARCH,
+      propertyId: property.id,
+    });
+    return { unposted: unpostedCosts.amountCents, expense: totals.expenseCents };
+  };
+  assert.deepEqual(await fetchAmounts(), { unposted: 12_000, expense: 0 });
+  await landlord.post(`/work-orders/${order.id}/expense`);
+  assert.deepEqual(await fetchAmounts(), { unposted: 0, expense: 12_000 });
+});

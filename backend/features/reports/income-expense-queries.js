@@ -1,7 +1,5 @@
-// Every query here returns rows of `{isPrevious, groupKey, category, amountCents, entryCount}`.
-// `groupKey` is the first day of a month, or a property's id.
 import { earlierOf, laterOf, monthEnd, monthStart, plusDays } from '@gablebook/rules/calendar.js';
-import { prepareStatement, sql } from '../../db/sql.js';
+import { empty, prepareStatement, sql } from '../../db/sql.js';
 
 const MONTH_KEY = sql`date_trunc('month', date::timestamp)::date`;
 
@@ -26,7 +24,11 @@ const selectEntries = (condition, { from, to }) => sql`
   select date, property_id, category, amount_cents, 1 as entry_count from transactions
   where ${condition} and date between ${from} and ${to}`;
 
-/** Sums both ranges in one statement. The caller has checked that `propertyId` is the user's. */
+/**
+ * Returns the sums of both ranges as rows of `{isPrevious, groupKey, category, amountCents,
+ * entryCount}`. `groupKey` is the first day of a month, or a property's id. The caller has checked
+ * that `propertyId` belongs to the user.
+ */
 export function sumEntries({ db, user }, { by, propertyId, range, previousRange }) {
   const isInScope = propertyId ? sql`property_id = ${propertyId}` : sql`owner_id = ${user.id}`;
   const selectAmounts = (dates) =>
@@ -45,3 +47,14 @@ export function sumEntries({ db, user }, { by, propertyId, range, previousRange 
       from (${selectAmounts(previousRange)}) amounts group by category`),
   );
 }
+
+/** Returns the work-order costs dated in `range` that are not yet posted as expenses. */
+export const sumUnpostedCosts = ({ db, user }, { propertyId, range }) =>
+  db.first(
+    prepareStatement(sql`
+      select coalesce(sum(amount_cents), 0) as amount_cents,
+        count(distinct work_order_id) as work_order_count
+      from unposted_costs c
+      where owner_id = ${user.id} and paid_on between ${range.from} and ${range.to}
+        ${propertyId ? sql`and ${propertyId} = (select property_id from work_orders where id = c.work_order_id)` : empty}`),
+  );

@@ -8,7 +8,7 @@ import {
   getScheduleELine,
   isInNetIncome,
 } from '@gablebook/rules/reports/income-expense.js';
-import { sumEntries } from './income-expense-queries.js';
+import { sumEntries, sumUnpostedCosts } from './income-expense-queries.js';
 import { loadScope, resolveFilters } from './scope.js';
 
 const NO_PROPERTY = { id: null, name: NO_PROPERTY_NAME };
@@ -21,12 +21,17 @@ export async function getIncomeExpense(ctx, query) {
     : DATE_RANGE_PRESETS.last6Months(filters.to);
   const previousRange = getPreviousRange(range);
   const by = query.by ?? 'month';
-  const sums = await sumEntries(ctx, { by, propertyId: filters.propertyId, range, previousRange });
+  const selection = { by, propertyId: filters.propertyId, range, previousRange };
+  const [sums, unpostedCosts] = await Promise.all([
+    sumEntries(ctx, selection),
+    sumUnpostedCosts(ctx, selection),
+  ]);
   return {
     ...filters,
     ...range,
     by,
-    ...buildStatement(sums, { by, range, previousRange, properties: scope.properties }),
+    unpostedCosts,
+    ...buildStatement(sums, { ...selection, properties: scope.properties }),
   };
 }
 

@@ -28,7 +28,7 @@ function createReportRoutes(name, { summary, answer, getReport, getTable, ...opt
       summary,
       answer,
       validatesResponse: false,
-      run: (ctx, { query }) => getReport(ctx, query),
+      run: async (ctx, { query }) => ({ name, ...(await getReport(ctx, query)) }),
     }),
     route(`GET /reports/${name}.csv`, {
       ...sharedOptions,

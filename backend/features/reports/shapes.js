@@ -32,6 +32,7 @@ export const DELINQUENCY_AMOUNTS = [
 const describeAmounts = (fields) => Object.fromEntries(fields.map((field) => [field, centsOut]));
 
 const filtersOut = {
+  name: z.string(),
   from: dateOut.nullable(),
   to: dateOut,
   today: dateOut,
@@ -116,6 +117,9 @@ export const incomeExpenseOut = z.object({
     }),
   ),
   totals: z.object(netIncomeOut),
+  unpostedCosts: z
+    .object({ amountCents: centsOut, workOrderCount: z.int() })
+    .describe('Work-order costs dated in the range that are not in the books yet.'),
   previous: z.object({ from: dateOut, to: dateOut, ...netIncomeOut }),
 });
 
