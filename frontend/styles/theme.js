@@ -30,6 +30,9 @@ export const tones = {
   neutral: { text: '#9CA3AF', fill: '#6B7280', tint: 'rgba(156, 163, 175, 0.12)' },
 };
 
+/** The fills of the aging buckets, from least to most overdue. */
+export const agingColors = ['#FDE68A', '#F59E0B', '#F87171', '#DC2626'];
+
 /** The light palette for printed pages. */
 export const paperColor = {
   text: '#111827',

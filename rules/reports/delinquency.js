@@ -5,6 +5,14 @@ export const AGING_COLUMNS = [
   { key: 'over90Cents', title: 'Over 90 days', type: 'money' },
 ];
 
+export const KIND_COLUMNS = [
+  { key: 'rentCents', title: 'Rent', type: 'money' },
+  { key: 'lateFeeCents', title: 'Late fees', type: 'money' },
+  { key: 'otherCents', title: 'Other charges', type: 'money' },
+];
+
+export const PENDING_COLUMN = { key: 'pendingCents', title: 'Pending', type: 'money' };
+
 export const DELINQUENCY_COLUMNS = [
   { key: 'propertyName', title: 'Property', type: 'text' },
   { key: 'unitLabel', title: 'Unit', type: 'text' },
@@ -18,10 +26,8 @@ export const DELINQUENCY_COLUMNS = [
   { key: 'daysLate', title: 'Days late', type: 'number' },
   ...AGING_COLUMNS,
   { key: 'totalCents', title: 'Total', type: 'money' },
-  { key: 'rentCents', title: 'Rent', type: 'money' },
-  { key: 'lateFeeCents', title: 'Late fees', type: 'money' },
-  { key: 'otherCents', title: 'Other charges', type: 'money' },
-  { key: 'pendingCents', title: 'Pending', type: 'money' },
+  ...KIND_COLUMNS,
+  PENDING_COLUMN,
   { key: 'lastPaymentOn', title: 'Last paid on', type: 'date' },
   { key: 'lastPaymentCents', title: 'Last payment', type: 'money' },
 ];

@@ -14,7 +14,8 @@ export default function DateRangeChip({ value, today, allowUnbounded, onChange }
   const sheet = useSheet();
   const presets = { ...(allowUnbounded && UNBOUNDED_PRESET), ...DATE_RANGE_PRESETS };
   const isSelected = ({ from, to }) => from === value.from && to === value.to;
-  const presetName = Object.keys(presets).find((name) => isSelected(presets[name](today)));
+  // Presets can coincide. In January, the last match is "Last year", not "Last 12 full months".
+  const presetName = Object.keys(presets).findLast((name) => isSelected(presets[name](today)));
   const label = presetName ? t(`presets.${presetName}`) : formatDateRange(value);
 
   const openPresets = () =>

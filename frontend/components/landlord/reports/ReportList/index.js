@@ -1,0 +1,30 @@
+import { FlatList } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useScrollProps } from '@/components/ui';
+import { ALL_TAGS, api } from '@/store/api';
+
+// Index 0 is the list's header component.
+const FIRST_ITEM_INDICES = [1];
+
+/**
+ * A report's virtualized scroll view. It refreshes through the store and takes no `query` prop, so
+ * that a memoized report does not render again when only the query's status changes.
+ */
+export default function ReportList({ report, hasStickyFirstItem, ...listProps }) {
+  const dispatch = useDispatch();
+  async function refetch() {
+    dispatch(api.util.invalidateTags(ALL_TAGS));
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+  // New filters mount a new list, which starts at the top and renders only its first rows.
+  const filterKey = [report.from, report.to, report.propertyId].join();
+  return (
+    <FlatList
+      key={filterKey}
+      {...useScrollProps({ query: { refetch } })}
+      windowSize={5}
+      stickyHeaderIndices={hasStickyFirstItem ? FIRST_ITEM_INDICES : undefined}
+      {...listProps}
+    />
+  );
+}

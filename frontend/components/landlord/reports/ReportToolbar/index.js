@@ -1,0 +1,69 @@
+import { toCalendarDate } from '@gablebook/rules/calendar.js';
+import { DATE_RANGE_PRESETS } from '@gablebook/rules/date-ranges.js';
+import { date } from '@gablebook/rules/inputs/fields.js';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import DateRangeChip from '@/components/common/filters/DateRangeChip';
+import PropertyChip from '@/components/common/filters/PropertyChip';
+import { Segments, useColumnStyle } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
+import { REPORT_NAMES } from '../useReportParams';
+import styles from './styles';
+
+const DEFAULT_RANGES = {
+  'rent-roll': DATE_RANGE_PRESETS.thisMonth,
+  'income-expense': DATE_RANGE_PRESETS.last6Months,
+  delinquency: () => ({}),
+};
+
+const dateSchema = date();
+
+/** A malformed date in the URL is left out here, and the server's error is shown in the body. */
+function getDisplayedRange({ name, from, to }, today) {
+  const range = { from: dateSchema.safeParse(from).data, to: dateSchema.safeParse(to).data };
+  return range.from || range.to ? range : DEFAULT_RANGES[name](today);
+}
+
+// The dates are reset, because another report's `from` would hide older debts in delinquency.
+const selectReport = (report) =>
+  router.setParams({ report, from: undefined, to: undefined, by: undefined });
+
+export default function ReportToolbar({ params, today = toCalendarDate(new Date()) }) {
+  const { t } = useTranslation('reports');
+  const isWide = useIsWide();
+  const options = REPORT_NAMES.map((value) => ({
+    value,
+    label: t(`${isWide ? 'titles' : 'shortTitles'}.${value}`),
+  }));
+  return (
+    <View style={[useColumnStyle(), styles.toolbar, isWide && styles.wideToolbar]}>
+      <View style={isWide && styles.wideTabs}>
+        <Segments
+          tabs
+          label={t('report')}
+          options={options}
+          value={params.name}
+          onChange={selectReport}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
+        <DateRangeChip
+          value={getDisplayedRange(params, today)}
+          today={today}
+          allowUnbounded={params.name === 'delinquency'}
+          onChange={(range) => router.setParams(range)}
+        />
+        <PropertyChip
+          value={params.propertyId}
+          onChange={(propertyId) => router.setParams({ propertyId })}
+        />
+      </ScrollView>
+    </View>
+  );
+}

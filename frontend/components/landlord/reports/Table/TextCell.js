@@ -1,0 +1,16 @@
+import { Text } from '@/components/ui';
+import { isNumericColumn } from '../table-columns';
+import { getCellStyle } from './layout';
+import styles from './styles';
+
+export default function TextCell({ column, isStrong, tone = 'text', ...rest }) {
+  return (
+    <Text
+      variant="small"
+      tone={tone}
+      align={isNumericColumn(column) ? 'right' : undefined}
+      style={[styles.cell, getCellStyle(column), isStrong && styles.strongText]}
+      {...rest}
+    />
+  );
+}

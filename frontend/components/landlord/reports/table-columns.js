@@ -1,0 +1,58 @@
+// A screen column extends a column of rules/reports/ with `width` (its minimum), and optionally
+// `formatValue(row)`, `getTone(row)`, `renderCell(row)` and `dropOrder`.
+import { getCellValue } from '@gablebook/rules/columns.js';
+import { compareNames } from '@gablebook/rules/lists.js';
+import { placeName } from '@gablebook/rules/place.js';
+
+const DEFAULT_WIDTHS = { text: 130, money: 104, date: 112, number: 64 };
+
+/** Returns `columns` keyed by `key`, each with a default width and its entry in `overrides`. */
+export const createScreenColumns = (columns, overrides) =>
+  Object.fromEntries(
+    columns.map((column) => [
+      column.key,
+      { ...column, width: DEFAULT_WIDTHS[column.type], ...overrides[column.key] },
+    ]),
+  );
+
+/** Returns a function that names a row's unit. It omits the property if `report` has only one. */
+export const createUnitNameGetter = (report) =>
+  report.propertyId ? (row) => row.unitLabel : placeName;
+
+export const isNumericColumn = ({ type }) => type === 'money' || type === 'number';
+
+/** Drops columns, lowest `dropOrder` first, until the rest fit in `availableWidth`. */
+export function fitColumns(columns, availableWidth) {
+  const droppable = columns
+    .filter(({ dropOrder }) => dropOrder)
+    .sort((a, b) => a.dropOrder - b.dropOrder);
+  const dropped = new Set();
+  let totalWidth = columns.reduce((sum, { width }) => sum + width, 0);
+  for (const column of droppable) {
+    if (totalWidth <= availableWidth) break;
+    dropped.add(column);
+    totalWidth -= column.width;
+  }
+  return columns.filter((column) => !dropped.has(column));
+}
+
+/** Numbers sort highest first, and text and dates lowest first. */
+export const getInitialSort = (column) => ({
+  key: column.key,
+  isDescending: isNumericColumn(column),
+});
+
+const compareValues = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** Returns a sorted copy of `rows`. Empty cells come last in both directions. */
+export function sortRows(rows, column, isDescending) {
+  const compare = column.type === 'text' ? compareNames : compareValues;
+  const direction = isDescending ? -1 : 1;
+  return rows
+    .map((row) => ({ row, value: getCellValue(column, row) ?? null }))
+    .sort((a, b) => {
+      if (a.value === null || b.value === null) return (a.value === null) - (b.value === null);
+      return direction * compare(a.value, b.value);
+    })
+    .map(({ row }) => row);
+}
