@@ -10,6 +10,17 @@ export const documentContent = {
   fileId: optional(id()),
 };
 
+const documentFields = z.object({ title: line('Enter a title.'), ...documentContent });
+
+export const documentChanges = documentFields.partial();
+
+export const documentInput = documentFields
+  .extend({ leaseId: id(), replacesId: optional(id()) })
+  .refine(({ terms, fileId }) => terms || fileId, {
+    path: ['terms'],
+    error: 'Write the terms or add a PDF.',
+  });
+
 export const signatureInput = z.object({
   typedName: line('Type your full name.'),
   imageId: id('Draw your signature.'),

@@ -4,6 +4,7 @@ create table documents (
   owner_id uuid not null references users,
   lease_id uuid not null,
   is_lease boolean not null,
+  replaces_id uuid unique references documents,
   title text not null,
   -- The lease's figures as they were shown, a list of {label, value}.
   key_terms jsonb not null default '[]',

@@ -1,18 +1,42 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from '../../db/sql.js';
 import { sha256 } from '../../http/secrets.js';
-import { attachFiles } from '../media/attachments.js';
+import { attachFiles, detachFiles } from '../media/attachments.js';
 import { digestOfFile } from '../media/files.js';
 
 export async function draftDocument(ctx, { keyTerms = [], ...fields }) {
-  const document = await ctx.db.insert('documents', {
+  const id = randomUUID();
+  // Attaching first turns an unknown `fileId` into a 404, not a foreign key violation.
+  await shareFile(ctx, { id, fileId: fields.fileId }, [ctx.user.id]);
+  return ctx.db.insert('documents', {
     ...fields,
+    id,
     keyTerms: JSON.stringify(keyTerms),
     ownerId: ctx.user.id,
     status: 'draft',
     createdAt: ctx.now,
   });
+}
+
+/** Applies `changes` to a draft, and returns the updated document. */
+export async function updateDraftDocument(ctx, draft, changes) {
+  const document = { ...draft, ...changes };
   await shareFile(ctx, document, [document.ownerId]);
+  await ctx.db.update('documents', draft.id, {
+    ...changes,
+    keyTerms: JSON.stringify(document.keyTerms),
+  });
   return document;
+}
+
+/** A signed document keeps its signatures. A sent one loses those that it has so far. */
+export async function markDocumentVoid(ctx, { id, status }) {
+  await ctx.db.update('documents', id, { status: 'void', voidedAt: ctx.now });
+  if (status === 'signed') return;
+  const signatures = await ctx.db.all(sql`
+    delete from signatures where signer_id in (select id from signers where document_id = ${id})
+    returning signer_id`);
+  for (const { signerId } of signatures) await detachFiles(ctx, signerId);
 }
 
 /** Freezes a draft and names who must sign it. A party is `{partyId, userId, role, name}`. */

@@ -4,7 +4,8 @@ import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
 
 const visibleDocuments = ({ user }) => sql`
-  select d.*, (
+  select d.*, file.sha256 as file_sha256, file.content_type as file_content_type,
+    replacement.id as replacement_id, (
     select coalesce(json_agg(json_build_object(
       'id', s.id, 'userId', s.user_id, 'role', s.role, 'name', s.name,
       'signatureId', g.id, 'typedName', g.typed_name, 'imageId', g.image_id, 'consent', g.consent,
@@ -13,6 +14,9 @@ const visibleDocuments = ({ user }) => sql`
     from signers s left join signatures g on g.signer_id = s.id
     where s.document_id = d.id) as signers
   from documents d
+  left join media file on file.id = d.file_id
+  left join documents replacement on replacement.replaces_id = d.id
+    and (replacement.status <> 'draft' or replacement.owner_id = ${user.id})
   where ${
     user.role === 'landlord'
       ? sql`d.owner_id = ${user.id}`
@@ -31,10 +35,17 @@ function present({ user }, document) {
     signatures: signers
       .filter(({ signedAt }) => signedAt)
       .map((signer) => signatureOf(document, signer)),
+    canReplace: document.ownerId === user.id && isReplaceable(document),
     awaitsMySignature:
       document.status === 'sent' &&
       signers.some(({ userId, signedAt }) => userId === user.id && !signedAt),
   };
+}
+
+/** A lease voided before it was signed is a draft again, and is edited and sent as a lease. */
+function isReplaceable({ status, replacementId, isLease, signedAt, replacesId }) {
+  const isUnsignedLease = isLease && !signedAt && !replacesId;
+  return status === 'void' && !replacementId && !isUnsignedLease;
 }
 
 const signatureOf = (document, signer) => ({

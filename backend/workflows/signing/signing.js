@@ -1,13 +1,12 @@
 import { getDocument } from '../../features/documents/queries.js';
 import { addSignature } from '../../features/documents/signatures.js';
-import { lockLease } from '../../features/leases/queries.js';
 import { notify } from '../../features/notices/notify.js';
 import { activateLease } from '../tenancy/activation.js';
+import { lockDocument } from './locks.js';
 
 /** Signs a document. The last signature on a sent lease makes it active. */
 export async function signDocument(ctx, id, signature) {
-  const lease = await lockLease(ctx, (await getDocument(ctx, id)).leaseId);
-  const document = await getDocument(ctx, id);
+  const { document, lease } = await lockDocument(ctx, id);
   const isLast = await addSignature(ctx, document, signature);
   if (isLast && lease.status === 'sent' && lease.documentId === id) await activateLease(ctx, lease);
 
