@@ -1,4 +1,4 @@
-// Picked files are copied to the document directory, because the OS may purge the cache directory.
+// Picked files are moved from the cache directory, which the OS may purge and sign-out does not clear.
 import { Directory, File, Paths } from 'expo-file-system';
 
 const getDirectory = () => new Directory(Paths.document, 'draft-files');
@@ -6,7 +6,7 @@ const getFile = (key) => new File(getDirectory(), key);
 
 export async function saveDraftFile(key, sourceUri) {
   getDirectory().create({ idempotent: true });
-  new File(sourceUri).copy(getFile(key));
+  new File(sourceUri).move(getFile(key));
 }
 
 export const getDraftFileUri = async (key) => getFile(key).uri;

@@ -8,21 +8,34 @@ const LETTER_SIZE_POINTS = {
 };
 // iOS ignores the stylesheet's `@page` margins.
 const IOS_MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+const IOS_TYPE_IDENTIFIERS = {
+  'text/csv': 'public.comma-separated-values-text',
+  'application/pdf': 'com.adobe.pdf',
+};
+
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+const shareFile = ({ uri }, mimeType) =>
+  shareAsync(uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
+
+export async function deleteExportedFiles() {
+  if (getExportDirectory().exists) getExportDirectory().delete();
+}
 
 /** Returns a file in an emptied cache directory, so that only the latest export stays on the device. */
-function createExportFile(fileName) {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
+async function createExportFile(fileName) {
+  await deleteExportedFiles();
+  const directory = getExportDirectory();
   directory.create();
   return new File(directory, fileName);
 }
 
-/** Opens the share sheet with the CSV `bytes`, an ArrayBuffer. */
-export async function exportCsv({ bytes, fileName }) {
-  const file = createExportFile(fileName);
+/** Opens the share sheet with `bytes`, the ArrayBuffer of a CSV or PDF file. */
+export async function exportFile({ bytes, fileName, mimeType }) {
+  const file = await createExportFile(fileName);
   file.create();
   file.write(new Uint8Array(bytes));
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  await shareFile(file, mimeType);
 }
 
 /** Renders `html` to a PDF and opens the share sheet, which also offers printing. */
@@ -32,7 +45,7 @@ export async function exportPdf({ html, fileName, orientation = 'portrait' }) {
     ...LETTER_SIZE_POINTS[orientation],
     margins: IOS_MARGIN_POINTS,
   });
-  const file = createExportFile(fileName);
+  const file = await createExportFile(fileName);
   new File(uri).move(file);
-  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  await shareFile(file, 'application/pdf');
 }

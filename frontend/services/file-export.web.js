@@ -2,15 +2,20 @@ const PRINT_FRAME_ID = 'print-frame';
 // Safari reads an object URL asynchronously after the click.
 const REVOKE_DELAY_MS = 60_000;
 
-export async function exportCsv({ bytes, fileName }) {
-  const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+/** Removes the hidden iframe that holds the last printed document. */
+export async function deleteExportedFiles() {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}
+
+export async function exportFile({ bytes, fileName, mimeType }) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), REVOKE_DELAY_MS);
 }
 
 /** Prints `html` from a hidden iframe, because on the web `expo-print` prints the current page. */
 export async function exportPdf({ html, fileName }) {
-  document.getElementById(PRINT_FRAME_ID)?.remove();
+  await deleteExportedFiles();
   const frame = Object.assign(document.createElement('iframe'), {
     id: PRINT_FRAME_ID,
     srcdoc: html,

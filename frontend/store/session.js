@@ -7,6 +7,7 @@ import {
 } from '@/services/device-credential';
 import { clearStoredValues, readStoredValue, writeStoredValue } from '@/services/device-storage';
 import { deleteAllDraftFiles } from '@/services/draft-files';
+import { deleteExportedFiles } from '@/services/file-export';
 import { sendRequest } from '@/services/http';
 import { cancelCacheWrites } from '@/services/offline-cache';
 import { sessionClosed, sessionOpened } from './session-slice';
@@ -30,7 +31,7 @@ const requestNewSession = async () =>
 
 async function clearDeviceData() {
   await cancelCacheWrites();
-  await Promise.allSettled([clearStoredValues(), deleteAllDraftFiles()]);
+  await Promise.allSettled([clearStoredValues(), deleteAllDraftFiles(), deleteExportedFiles()]);
 }
 
 const openSession = (session) => async (dispatch) => {

@@ -23,11 +23,12 @@ const visibleDocuments = ({ user }) => sql`
       : sql`d.id in (select document_id from signers where user_id = ${user.id})`
   }`;
 
-function present({ user }, document) {
+function toDocumentResponse({ user }, document) {
   const signers = document.signers.map((signer) => ({
     ...signer,
     signedAt: signer.signedAt && new Date(signer.signedAt).toISOString(),
   }));
+  const isUnsignedLease = document.isLease && !document.signedAt && !document.replacesId;
   return {
     ...document,
     fileUrl: fileUrl(document.fileId),
@@ -35,17 +36,17 @@ function present({ user }, document) {
     signatures: signers
       .filter(({ signedAt }) => signedAt)
       .map((signer) => signatureOf(document, signer)),
-    canReplace: document.ownerId === user.id && isReplaceable(document),
+    isUnsignedLease,
+    // A lease voided before it was signed is a draft again, and is edited and sent as a lease.
+    canReplace:
+      document.ownerId === user.id &&
+      document.status === 'void' &&
+      !document.replacementId &&
+      !isUnsignedLease,
     awaitsMySignature:
       document.status === 'sent' &&
       signers.some(({ userId, signedAt }) => userId === user.id && !signedAt),
   };
-}
-
-/** A lease voided before it was signed is a draft again, and is edited and sent as a lease. */
-function isReplaceable({ status, replacementId, isLease, signedAt, replacesId }) {
-  const isUnsignedLease = isLease && !signedAt && !replacesId;
-  return status === 'void' && !replacementId && !isUnsignedLease;
 }
 
 const signatureOf = (document, signer) => ({
@@ -59,13 +60,13 @@ const signatureOf = (document, signer) => ({
 
 export async function getDocument(ctx, id) {
   const row = await ctx.db.first(sql`${visibleDocuments(ctx)} and d.id = ${id}`);
-  return present(ctx, found(row, 'document'));
+  return toDocumentResponse(ctx, found(row, 'document'));
 }
 
 export async function listDocuments(ctx, { leaseId, status, ...page }) {
   const query = sql`${visibleDocuments(ctx)} ${matching('d', { leaseId, status })}`;
   const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, page);
-  return { items: items.map((row) => present(ctx, row)), nextCursor };
+  return { items: items.map((row) => toDocumentResponse(ctx, row)), nextCursor };
 }
 
 export const documentsToSign = ({ db, user }) =>

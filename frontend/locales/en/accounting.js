@@ -12,6 +12,8 @@ export default {
   confirmDelete: {
     title: 'Delete this entry of {{amount}}?',
     text: "It leaves your books and reports. This can't be undone.",
+    workOrderText:
+      "It leaves your books, your reports and its work order's costs. This can't be undone.",
   },
   exportCsv: 'Export CSV',
   searchLabel: 'Search note, tenant or amount',

@@ -9,6 +9,7 @@ export default {
   signatures: 'Signatures',
   signatureOf: 'Signature of {{name}}',
   signedOnPaper: 'On paper, {{date}}',
+  notJoined: 'Has not joined yet',
   notSigned: 'Not signed',
   status: { draft: 'Draft', sent: 'Sent', signed: 'Signed', void: 'Void' },
   banner: {
@@ -17,6 +18,72 @@ export default {
     sent: 'You have signed. Waiting for the others.',
     signed: 'Everyone has signed.',
     void: 'This document was voided.',
+  },
+  notSent: 'Not sent yet',
+  send: 'Send for signing',
+  sentToast: 'Sent. It needs your signature too.',
+  openReplacement: 'Replacement',
+  delete: 'Delete draft',
+  confirmDelete: {
+    title: 'Delete this draft?',
+    text: 'It was never sent, so no tenant has seen it.',
+  },
+  void: 'Void document',
+  voidDetail: 'To withdraw it, or to replace it with a corrected one',
+  confirmVoid: {
+    title: 'Void this document?',
+    sentLease:
+      'The lease becomes a draft that you can change and send again. Signatures so far are removed, and open invites stop working.',
+    sent: 'It can no longer be signed, and signatures so far are removed. The tenants are told.',
+    signed:
+      "It stays on file, marked as void, and the tenants are told. The lease and its rent run on unchanged while you send a replacement. This can't be undone.",
+  },
+  editor: {
+    add: 'Add document',
+    edit: 'Edit draft',
+    replace: 'Replace document',
+    title: 'Title',
+    titleExample: 'Pet addendum',
+    file: 'PDF',
+    fileHint: 'Write the terms, add a PDF, or both.',
+    leaseHint:
+      "The lease's dates, rent and deposit stay as they are. To change those, renew the lease.",
+    submit: 'Save and review',
+  },
+  paper: {
+    title: 'Already signed on paper',
+    file: 'Signed copy',
+    fileHint: "The copy is kept in place of the draft's written terms.",
+    signedOn: 'Signed on',
+    submit: 'File as signed',
+  },
+  saveCopy: {
+    open: 'Save a copy',
+    oneFile:
+      'The signed copy is a PDF of the whole document, with who signed it, when, and from which IP address.',
+    twoFiles:
+      'Keep both files. The signed copy records who signed and when, and identifies the attached PDF, which is saved exactly as it was signed.',
+    record: 'Save signed copy',
+    attachment: 'Save attached PDF',
+  },
+  record: {
+    voidTitle: 'VOID: {{title}}',
+    completed: 'Completed {{time}}',
+    voided: 'Voided {{time}}',
+    separatePdf:
+      'The PDF with this fingerprint is part of this document. It is saved as a separate file.',
+    fileHash: 'SHA-256 of the file',
+    signer: 'Signature record: {{name}}, {{role}}',
+    signature: 'Signature',
+    typedName: 'Typed name',
+    signedAt: 'Signed',
+    signedOnPaper: 'Signed on paper',
+    recordedAt: 'Filed by the landlord',
+    consent: 'Consent',
+    consentGiven: 'Agreed to sign electronically',
+    ip: 'IP address',
+    contentHash: 'SHA-256 of the document',
+    documentId: 'Gablebook document {{id}}',
   },
   sign: {
     open: 'Sign',

@@ -1,44 +1,51 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import DocumentBanner from '@/components/common/documents/DocumentBanner';
 import DocumentBody from '@/components/common/documents/DocumentBody';
+import DocumentMenu from '@/components/common/documents/DocumentMenu';
+import SaveCopySheet from '@/components/common/documents/SaveCopySheet';
 import SignerList from '@/components/common/documents/SignerList';
-import SignSheet from '@/components/common/documents/SignSheet';
-import { Banner, Button, Screen } from '@/components/ui';
+import { useMainAction } from '@/components/common/documents/useMainAction';
+import { Button, Screen } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useSheet } from '@/hooks/useSheet';
+import { useUser } from '@/hooks/useUser';
 import { getDocument } from '@/store/endpoints/documents';
-
-const BANNER_TONES = { draft: 'neutral', sent: 'info', signed: 'good', void: 'warning' };
 
 export default function DocumentScreen() {
   const { t } = useTranslation('documents');
   const { id } = useLocalSearchParams();
+  const user = useUser();
   const sheet = useSheet();
   const query = useScreenQuery(getDocument, { id });
-  const signButton = query.data?.awaitsMySignature && (
-    <Button
-      icon="create-outline"
-      label={t('sign.open')}
-      onPress={() => sheet.open(SignSheet, { document: query.data })}
-    />
-  );
+  const document = query.data;
+  const mainAction = useMainAction(document, sheet.open);
+  const hasMenu = document?.ownerId === user.id && document.status !== 'void';
   return (
     <>
       <Screen
         narrow
         back="/"
-        title={query.data?.title ?? t('document')}
+        title={document?.title ?? t('document')}
+        actions={[
+          document?.signedAt && {
+            icon: 'download-outline',
+            label: t('saveCopy.open'),
+            onPress: () => sheet.open(SaveCopySheet, { document }),
+          },
+          hasMenu && {
+            icon: 'ellipsis-horizontal',
+            iconOnly: true,
+            label: t('moreActions'),
+            onPress: () => sheet.open(DocumentMenu, { document, openSheet: sheet.open }),
+          },
+        ]}
         query={query}
-        footer={signButton}
+        footer={mainAction && <Button {...mainAction} />}
       >
-        {(document) => (
+        {() => (
           <>
-            <Banner
-              tone={BANNER_TONES[document.status]}
-              text={t(
-                document.awaitsMySignature ? 'banner.awaitsYou' : `banner.${document.status}`,
-              )}
-            />
+            <DocumentBanner document={document} />
             <DocumentBody document={document} />
             <SignerList document={document} />
           </>

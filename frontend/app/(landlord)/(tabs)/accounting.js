@@ -1,4 +1,4 @@
-import { buildFileName } from '@gablebook/rules/file-names.js';
+import { buildReportFileName } from '@gablebook/rules/reports/file-name.js';
 import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import EntryFilters from '@/components/landlord/accounting/EntryFilters';
@@ -20,7 +20,8 @@ const getPreviousTabName = ({ routes, history }) =>
 export default function AccountingScreen() {
   const { t } = useTranslation('accounting');
   const { filters, hasFilters, setFilters, clearFilters } = useEntryFilters();
-  const { today } = usePortfolio();
+  const { properties, today } = usePortfolio();
+  const propertyName = properties.find(({ id }) => id === filters.propertyId)?.name;
   const sectionBackHref = useSectionBackHref();
   const isFromReport = useNavigationState(getPreviousTabName) === 'reports';
   const sheet = useSheet();
@@ -34,7 +35,7 @@ export default function AccountingScreen() {
     csvExport.run({
       url: '/transactions.csv',
       params: filters,
-      fileName: buildFileName(['transactions', filters.category, filters.from, filters.to], 'csv'),
+      fileName: buildReportFileName('entries', { ...filters, propertyName }, 'csv'),
     });
   const emptyKey = hasFilters ? 'noResults' : 'empty';
 

@@ -24,7 +24,7 @@ export default function EntryScreen() {
       danger: true,
       icon: 'trash-outline',
       title: t('confirmDelete.title', { amount: formatMoney(entry.amountCents) }),
-      text: t('confirmDelete.text'),
+      text: t(entry.workOrderId ? 'confirmDelete.workOrderText' : 'confirmDelete.text'),
       confirmLabel: t('delete'),
       onConfirm: (mutate) => mutate(deleteEntry, { id }).then(() => goBack('/accounting')),
     });

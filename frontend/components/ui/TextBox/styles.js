@@ -22,6 +22,8 @@ export default StyleSheet.create({
     fontFamily: font.regular,
     fontSize: 16,
     color: color.text,
+    // A browser ignores the width of its default `auto` outline.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   withPrefixInput: { paddingLeft: space.sm },

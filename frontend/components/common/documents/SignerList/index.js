@@ -33,7 +33,13 @@ function SignerRow({ signer, signature }) {
       ? t('signedOnPaper', { date: formatDate(signature.paperSignedOn) })
       : formatTimestamp(signature.signedAt));
   return (
-    <Row title={signer.name} detail={joinParts(t(`roles.${signer.role}`), signedText)}>
+    <Row
+      title={signer.name}
+      detail={joinParts(
+        t(`roles.${signer.role}`),
+        signedText ?? (!signer.userId && t('notJoined')),
+      )}
+    >
       {image ? (
         <Image
           source={image.uri}

@@ -72,6 +72,8 @@ function EntryForm({ entryId, defaultValues, properties, onClose }) {
     },
   });
   const [type, category] = form.watch(['type', 'category']);
+  // The type and property of a work order's cost are fixed by the order.
+  const isWorkOrderCost = Boolean(defaultValues.workOrderId);
 
   return (
     <FormSheet
@@ -81,7 +83,7 @@ function EntryForm({ entryId, defaultValues, properties, onClose }) {
       submitLabel={t(`save.${type}`)}
       onClose={onClose}
     >
-      {!defaultValues.workOrderId && (
+      {!isWorkOrderCost && (
         <SegmentsField
           name="type"
           label={t('fields.type')}
@@ -101,12 +103,14 @@ function EntryForm({ entryId, defaultValues, properties, onClose }) {
         }
         options={getCategoryOptions(type)}
       />
-      <SelectField
-        name="propertyId"
-        label={t('fields.property')}
-        emptyLabel={t('noProperty')}
-        options={properties.map(({ id, name }) => ({ value: id, label: name }))}
-      />
+      {!isWorkOrderCost && (
+        <SelectField
+          name="propertyId"
+          label={t('fields.property')}
+          emptyLabel={t('noProperty')}
+          options={properties.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
       <TextField name="note" label={t('fields.note')} />
       <FileField
         name="receiptId"

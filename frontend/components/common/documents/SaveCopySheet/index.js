@@ -1,0 +1,68 @@
+import { buildFileName } from '@gablebook/rules/file-names.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Sheet } from '@/components/modals';
+import { Banner, Button, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useDownload } from '@/hooks/useDownload';
+import { exportPdf } from '@/services/file-export';
+import { PDF_MIME_TYPE } from '@/services/file-picker';
+import { getFile } from '@/store/endpoints/media';
+import { renderSignedCopy } from './signed-copy';
+
+/** Saves a signed document. An attached PDF is saved apart and unaltered, so its hash still matches. */
+export default function SaveCopySheet({ document, onClose }) {
+  const { t } = useTranslation('documents');
+  const dispatch = useDispatch();
+  const download = useDownload();
+  const [error, setError] = useState(null);
+  const { title, fileId, fileUrl, fileContentType, signatures } = document;
+  const hasPdf = fileContentType === PDF_MIME_TYPE;
+
+  async function fetchImageUri(url) {
+    if (!url) return null;
+    const { uri } = await dispatch(getFile.initiate({ url }, { subscribe: false })).unwrap();
+    return uri;
+  }
+
+  const saveRecord = useAction(
+    async () => {
+      setError(null);
+      const imageUrls = [hasPdf ? null : fileUrl, ...signatures.map(({ imageUrl }) => imageUrl)];
+      const [photoUri, ...signatureUris] = await Promise.all(imageUrls.map(fetchImageUri));
+      await exportPdf({
+        html: renderSignedCopy(document, { photoUri, signatureUris }),
+        fileName: buildFileName([title, 'signed'], 'pdf'),
+      });
+    },
+    { onError: setError },
+  );
+  const savePdf = useAction(
+    () => {
+      setError(null);
+      return download({
+        url: `/media/${fileId}`,
+        fileName: buildFileName([title, 'attachment'], 'pdf'),
+        mimeType: PDF_MIME_TYPE,
+      });
+    },
+    { onError: setError },
+  );
+
+  return (
+    <Sheet icon="download-outline" title={t('saveCopy.open')} subtitle={title} onClose={onClose}>
+      <Text tone="secondary">{t(hasPdf ? 'saveCopy.twoFiles' : 'saveCopy.oneFile')}</Text>
+      {error && <Banner tone="danger" text={error.message} />}
+      <Button label={t('saveCopy.record')} busy={saveRecord.isPending} onPress={saveRecord.run} />
+      {hasPdf && (
+        <Button
+          variant="secondary"
+          label={t('saveCopy.attachment')}
+          busy={savePdf.isPending}
+          onPress={savePdf.run}
+        />
+      )}
+    </Sheet>
+  );
+}
