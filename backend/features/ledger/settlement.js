@@ -102,8 +102,7 @@ function checkIsUndoable(settlement, lease, tenancyLeases) {
   }
   // A renewal activated after the settlement has charged its deposit in full.
   const isRenewedSince = tenancyLeases.some(
-    ({ previousLeaseId, activatedOn }) =>
-      previousLeaseId === lease.id && activatedOn >= settlement.settledOn,
+    ({ startOn, activatedOn }) => startOn > lease.startOn && activatedOn >= settlement.settledOn,
   );
   if (isRenewedSince) {
     throw refused(
