@@ -43,3 +43,7 @@ export function moneyTerms(lease) {
     { label: 'Late fee', value: lateFeeText(lease) },
   ].filter(({ value }) => value);
 }
+
+/** Returns the lease's status, or `upcoming` for an active lease that has not started. */
+export const getLeasePhase = ({ status, startOn, today }) =>
+  status === 'active' && startOn > today ? 'upcoming' : status;

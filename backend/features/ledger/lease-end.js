@@ -6,7 +6,7 @@ import {
   paidCents,
   unreservedCents,
 } from '@gablebook/rules/ledger/charge.js';
-import { getUnusedDays } from '@gablebook/rules/ledger/unused-days.js';
+import { getUnusedDays } from '@gablebook/rules/ledger/ending.js';
 import { sumCents } from '@gablebook/rules/money.js';
 import { isPeriodEnd, lastDayOf } from '@gablebook/rules/rent-schedule.js';
 import { enterCredit, enterVoid } from './entries.js';

@@ -16,13 +16,17 @@ export default {
   endsIn_other: 'Lease ends in {{count}} days',
   sentToast_one: 'Sent. Your tenant has an invite to sign.',
   sentToast_other: 'Sent. Each tenant has an invite to sign.',
+  searchLabel: 'Search tenant, property or unit',
+  noMatches: { title: 'No leases match', text: 'Try fewer words, or another status.' },
   statusFilter: 'Status',
   status: { draft: 'Draft', sent: 'Sent', active: 'Active', ended: 'Ended' },
   statusDetail: {
     draft: 'Not sent yet',
     sent: 'Waiting for signatures',
-    active: 'Signed by everyone',
-    ended: 'No more rent is billed',
+    upcoming: 'Signed. Starts {{start}}',
+    active: 'Runs through {{end}}',
+    active_monthToMonth: 'Runs until you end it',
+    ended: 'The last day was {{end}}',
   },
   invite: { sent: 'Invited', expired: 'Invite expired', accepted: 'Joined' },
   empty: {
@@ -42,6 +46,8 @@ export default {
   },
   editor: {
     submit: 'Save and review',
+    paperHint:
+      'Already signed on paper? Enter its terms here and add the signed copy next. E-mail addresses can wait.',
     tenantName: 'Tenant {{number}} name',
     tenantName_first: 'Tenant name',
     tenantEmail: 'Tenant {{number}} e-mail',
@@ -54,6 +60,7 @@ export default {
     billFromHint: 'This lease has already begun. Rent due before this date is not charged.',
     rent: 'Monthly rent',
     deposit: 'Deposit',
+    renewalDepositHint: 'Only a rise is charged',
     dueDay: 'Due day',
     dueDayHint: 'Day of the month, 1 to 28',
     prorate: { title: 'Prorate part months', detail: 'Charge only for the days of the lease' },

@@ -1,8 +1,9 @@
 import { LEASE_STATUSES } from '@gablebook/rules/inputs/leases.js';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LeaseRow from '@/components/landlord/leases/LeaseRow';
-import { ChipRow, ListScreen, RowGroup } from '@/components/ui';
+import { ChipRow, ListScreen, RowGroup, SearchBox } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useScreenQuery';
 import { useSectionBackHref } from '@/hooks/useSectionBackHref';
 import { listLeases } from '@/store/endpoints/leases';
@@ -11,7 +12,20 @@ export default function LeasesScreen() {
   const { t } = useTranslation('leases');
   const { status } = useLocalSearchParams();
   const backHref = useSectionBackHref();
-  const query = usePagedQuery(listLeases, { status });
+  const [search, setSearch] = useState('');
+  const query = usePagedQuery(listLeases, { status, search: search || undefined });
+  const noMatches = {
+    icon: 'search-outline',
+    tone: 'neutral',
+    title: t('noMatches.title'),
+    text: t('noMatches.text'),
+  };
+  const noLeases = {
+    icon: 'document-text-outline',
+    title: t(status ? 'empty.filtered' : 'empty.title'),
+    text: t('empty.text'),
+    action: { label: t('empty.action'), href: '/leases/new' },
+  };
   const statusOptions = [
     { value: undefined, label: t('all') },
     ...LEASE_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
@@ -22,18 +36,14 @@ export default function LeasesScreen() {
       title={t('navigation:leases')}
       actions={[{ icon: 'add', primary: true, label: t('new'), href: '/leases/new' }]}
       query={query}
-      empty={{
-        icon: 'document-text-outline',
-        title: t(status ? 'empty.filtered' : 'empty.title'),
-        text: t('empty.text'),
-        action: { label: t('empty.action'), href: '/leases/new' },
-      }}
+      empty={search ? noMatches : noLeases}
       renderItem={(lease) => (
         <RowGroup>
           <LeaseRow lease={lease} showUnit />
         </RowGroup>
       )}
     >
+      <SearchBox label={t('searchLabel')} onSearch={setSearch} />
       <ChipRow
         label={t('statusFilter')}
         options={statusOptions}

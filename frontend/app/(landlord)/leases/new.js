@@ -1,16 +1,26 @@
+import { leaseFields } from '@gablebook/rules/inputs/leases.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import LeaseEditor from '@/components/landlord/leases/LeaseEditor';
 import { getNewLeaseValues } from '@/components/landlord/leases/LeaseEditor/form-values';
-import { Screen } from '@/components/ui';
+import { Banner, Screen } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { goToTab } from '@/services/navigation';
 import { listAllUnits } from '@/store/endpoints/properties';
 
-/** The optional query parameters `unitId`, `tenantName` and `tenantEmail` prefill the form. */
+/**
+ * The optional query parameters `unitId`, `tenantName`, `tenantEmail`, `rentCents` and `startOn`
+ * prefill the form. A malformed one is ignored.
+ */
 export default function NewLeaseScreen() {
   const { t } = useTranslation('leases');
-  const { unitId = '', tenantName = '', tenantEmail = '' } = useLocalSearchParams();
+  const {
+    unitId = '',
+    tenantName = '',
+    tenantEmail = '',
+    rentCents,
+    startOn,
+  } = useLocalSearchParams();
   const query = useScreenQuery(listAllUnits);
   const units = query.data?.items ?? [];
   if (units.length === 0) {
@@ -26,13 +36,21 @@ export default function NewLeaseScreen() {
     );
   }
   const unit = units.length === 1 ? units[0] : units.find(({ id }) => id === unitId);
-  const defaultValues = getNewLeaseValues(unit, { name: tenantName, email: tenantEmail });
+  const defaultValues = getNewLeaseValues({
+    unit,
+    tenant: { name: tenantName, email: tenantEmail },
+    rentCents: leaseFields.shape.rentCents.safeParse(Number(rentCents)).data,
+    startOn: leaseFields.shape.startOn.safeParse(startOn).data,
+    today: (unit ?? units[0]).today,
+  });
   return (
     <LeaseEditor
       title={t('new')}
       units={units}
       defaultValues={defaultValues}
       draftKey={`lease:new:${unitId}:${tenantEmail}`}
-    />
+    >
+      <Banner text={t('editor.paperHint')} />
+    </LeaseEditor>
   );
 }

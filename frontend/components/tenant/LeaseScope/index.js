@@ -1,8 +1,11 @@
-import { formatDate } from '@gablebook/rules/date-text.js';
+import { getLeasePhase } from '@gablebook/rules/lease-terms.js';
+import { placeName } from '@gablebook/rules/place.js';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow, EmptyState } from '@/components/ui';
+import { formatShortDate, joinParts } from '@/services/formatting';
+import OtherLeaseBanners from './OtherLeaseBanners';
 
 /** Renders `children` under a lease switcher. `leases` and `lease` come from `useTenantLease`. */
 export default function LeaseScope({ leases, lease, children }) {
@@ -16,12 +19,17 @@ export default function LeaseScope({ leases, lease, children }) {
         action={{ label: t('noLease.action'), href: '/invite' }}
       />
     );
-  const options = leases.map(({ id, unitLabel, startOn, dueCents }) => ({
-    value: id,
-    label: t(dueCents > 0 ? 'leaseOptionWithBalance' : 'leaseOption', {
-      unitLabel,
-      start: formatDate(startOn),
-    }),
+  const selectLease = (leaseId) => router.setParams({ leaseId });
+  const hasSeveralHomes = leases.some(({ unitId }) => unitId !== lease.unitId);
+  const options = leases.map((option) => ({
+    value: option.id,
+    label: joinParts(
+      hasSeveralHomes && placeName(option),
+      t(`leaseOptions.${getLeasePhase(option)}`, {
+        start: formatShortDate(option.startOn, option.today),
+        end: formatShortDate(option.endOn, option.today),
+      }),
+    ),
   }));
   return (
     <>
@@ -30,9 +38,13 @@ export default function LeaseScope({ leases, lease, children }) {
           label={t('leases:lease')}
           options={options}
           value={lease.id}
-          onChange={(leaseId) => router.setParams({ leaseId })}
+          onChange={selectLease}
         />
       )}
+      <OtherLeaseBanners
+        leases={leases.filter(({ id }) => id !== lease.id)}
+        onSelect={selectLease}
+      />
       <Fragment key={lease.id}>{children}</Fragment>
     </>
   );

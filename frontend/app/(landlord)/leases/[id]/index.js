@@ -7,25 +7,23 @@ import LeaseDocuments from '@/components/common/documents/LeaseDocuments';
 import DraftActions from '@/components/landlord/leases/DraftActions';
 import LeaseOverview from '@/components/landlord/leases/LeaseOverview';
 import LeaseTenants from '@/components/landlord/leases/LeaseTenants';
+import TenancyActions from '@/components/landlord/leases/TenancyActions';
+import { useLeaseDetails } from '@/components/landlord/leases/useLeaseDetails';
 import { Grid, Screen, Section, Stack } from '@/components/ui';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { getLease } from '@/store/endpoints/leases';
 
 export default function LeaseScreen() {
   const { t } = useTranslation('leases');
   const { id } = useLocalSearchParams();
-  const query = useScreenQuery(getLease, { id });
+  const { query, lease, ledger, renewal } = useLeaseDetails(id);
   return (
-    <Screen
-      back="/leases"
-      title={t('lease')}
-      subtitle={query.data && placeName(query.data)}
-      query={query}
-    >
-      {(lease) => (
+    <Screen back="/leases" title={t('lease')} subtitle={lease && placeName(lease)} query={query}>
+      {() => (
         <Grid minWidth={400} gap="md">
           <Stack gap="md">
             <LeaseOverview lease={lease} />
+            {Boolean(lease.activatedOn) && (
+              <TenancyActions lease={lease} ledger={ledger} renewal={renewal} />
+            )}
             <Section title={t('terms')}>
               <KeyTermsCard terms={moneyTerms(lease)} />
             </Section>

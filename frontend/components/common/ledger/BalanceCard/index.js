@@ -1,21 +1,27 @@
 import { daysBetween } from '@gablebook/rules/calendar.js';
 import { useTranslation } from 'react-i18next';
 import { Amount, Card, KeyValue, Pill, Stack, Text } from '@/components/ui';
+import { useUser } from '@/hooks/useUser';
 import { formatShortDate } from '@/services/formatting';
 import { getUnpaidCents } from '../charge-amounts';
 import { getChargeTitle } from '../charge-text';
 
+const MAX_LINE_COUNT = 5;
+
 /** The amount due with its open charges, oldest first. `children` are the card's buttons. */
 export default function BalanceCard({ totals, openCharges, children }) {
   const { t } = useTranslation('ledger');
-  const { dueCents, pendingCents, nextDueOn, today } = totals;
+  const { role } = useUser();
+  const { dueCents, pendingCents, owedBackCents, nextDueOn, today } = totals;
   const getLabel = (charge) =>
     charge.dueOn > today
       ? t('upcomingCharge', {
-          title: getChargeTitle(charge),
+          title: getChargeTitle(charge, today),
           date: formatShortDate(charge.dueOn, today),
         })
-      : getChargeTitle(charge);
+      : getChargeTitle(charge, today);
+  const listedCount = openCharges.length > MAX_LINE_COUNT ? MAX_LINE_COUNT - 1 : MAX_LINE_COUNT;
+  const unlistedCharges = openCharges.slice(listedCount);
   return (
     <Card variant="hero">
       <Stack gap="none">
@@ -27,7 +33,7 @@ export default function BalanceCard({ totals, openCharges, children }) {
       </Stack>
       {openCharges.length > 0 && (
         <Stack gap="sm">
-          {openCharges.map((charge) => (
+          {openCharges.slice(0, listedCount).map((charge) => (
             <KeyValue
               key={charge.id}
               label={getLabel(charge)}
@@ -35,9 +41,21 @@ export default function BalanceCard({ totals, openCharges, children }) {
               tone={charge.dueOn > today ? 'secondary' : undefined}
             />
           ))}
+          {unlistedCharges.length > 0 && (
+            <KeyValue
+              label={t('moreCharges', { count: unlistedCharges.length })}
+              cents={unlistedCharges.reduce((sum, charge) => sum + getUnpaidCents(charge), 0)}
+            />
+          )}
           {pendingCents > 0 && (
             <KeyValue label={t('pendingTotal')} cents={pendingCents} tone="info" />
           )}
+        </Stack>
+      )}
+      {owedBackCents > 0 && (
+        <Stack gap="none">
+          <KeyValue label={t(`owedBack.${role}.label`)} cents={owedBackCents} tone="warning" />
+          <Text variant="caption">{t(`owedBack.${role}.hint`)}</Text>
         </Stack>
       )}
       {children}

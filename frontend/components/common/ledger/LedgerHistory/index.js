@@ -1,16 +1,25 @@
-import { compareDates } from '@gablebook/rules/calendar.js';
+import { buildLedgerHistory } from '@gablebook/rules/ledger/history.js';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Section } from '@/components/ui';
-import ChargeRow from './ChargeRow';
-import PaymentRow from './PaymentRow';
+import { useSheet } from '@/hooks/useSheet';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
+import ChargeDetailSheet from '../ChargeDetailSheet';
+import PaymentDetailSheet from '../PaymentDetailSheet';
+import HistoryRow from './HistoryRow';
 
-export default function LedgerHistory({ ledger: { charges, payments, today } }) {
+const INITIAL_ROW_COUNT = 24;
+
+/** The ledger's entries with a running balance, newest first. Pressing one opens its details. */
+export default function LedgerHistory({ ledger }) {
   const { t } = useTranslation('ledger');
-  const entries = [
-    ...charges.map((charge) => ({ date: charge.dueOn, charge })),
-    ...payments.map((payment) => ({ date: payment.paidOn, payment })),
-  ];
-  const newestFirst = entries.sort((a, b) => compareDates(a.date, b.date)).reverse();
+  const sheet = useSheet();
+  const entries = useMemo(() => buildLedgerHistory(ledger).reverse(), [ledger]);
+  const { visibleItems, hiddenCount, showMore } = useVisibleItems(entries, INITIAL_ROW_COUNT);
+  const openDetails = ({ charge, payment }) =>
+    charge
+      ? sheet.open(ChargeDetailSheet, { charge, ledger, openSheet: sheet.open })
+      : sheet.open(PaymentDetailSheet, { payment, ledger, openSheet: sheet.open });
   return (
     <Section title={t('history')}>
       <RowGroup>
@@ -22,14 +31,19 @@ export default function LedgerHistory({ ledger: { charges, payments, today } }) 
             detail={t('empty.text')}
           />
         )}
-        {newestFirst.map(({ charge, payment }) =>
-          charge ? (
-            <ChargeRow key={charge.id} charge={charge} today={today} />
-          ) : (
-            <PaymentRow key={payment.id} payment={payment} today={today} />
-          ),
+        {visibleItems.map((entry) => (
+          <HistoryRow
+            key={entry.id}
+            entry={entry}
+            today={ledger.today}
+            onPress={() => openDetails(entry)}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <Row title={t('earlierEntries', { count: hiddenCount })} onPress={showMore} />
         )}
       </RowGroup>
+      {sheet.element}
     </Section>
   );
 }

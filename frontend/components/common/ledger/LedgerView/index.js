@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import LedgerButtons from '@/components/landlord/ledger/LedgerButtons';
 import PayButton from '@/components/tenant/payments/PayButton';
-import { Amount, Grid, QueryBoundary, Row, RowGroup, Stack } from '@/components/ui';
+import { Grid, QueryBoundary, Stack } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useUser } from '@/hooks/useUser';
 import { getLedger } from '@/store/endpoints/ledger';
 import BalanceCard from '../BalanceCard';
+import DepositSection from '../DepositSection';
 import LedgerHistory from '../LedgerHistory';
 
 /** A lease's balance and history, with the actions of the signed-in user's role. */
 export default function LedgerView({ lease }) {
-  const { t } = useTranslation('ledger');
   const isLandlord = useUser().role === 'landlord';
   const query = useScreenQuery(getLedger, { id: lease.id });
   return (
@@ -28,13 +27,7 @@ export default function LedgerView({ lease }) {
                 <PayButton leaseId={lease.id} totals={ledger} />
               )}
             </BalanceCard>
-            {ledger.depositHeldCents > 0 && (
-              <RowGroup>
-                <Row icon="shield-checkmark-outline" tone="info" title={t('depositHeld')}>
-                  <Amount cents={ledger.depositHeldCents} />
-                </Row>
-              </RowGroup>
-            )}
+            <DepositSection lease={lease} ledger={ledger} isLandlord={isLandlord} />
           </Stack>
           <LedgerHistory ledger={ledger} />
         </Grid>

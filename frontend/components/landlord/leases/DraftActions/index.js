@@ -6,6 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useSheet } from '@/hooks/useSheet';
 import { goBack } from '@/services/navigation';
 import { deleteLease, sendLease } from '@/store/endpoints/leases';
+import PaperLeaseSheet from '../PaperLeaseSheet';
 
 export default function DraftActions({ lease }) {
   const { t } = useTranslation('leases');
@@ -31,6 +32,12 @@ export default function DraftActions({ lease }) {
         label={t('send')}
         busy={sendForSigning.isPending}
         onPress={sendForSigning.run}
+      />
+      <Button
+        variant="secondary"
+        icon="document-attach-outline"
+        label={t('tenancy:paper.button')}
+        onPress={() => sheet.open(PaperLeaseSheet, { lease })}
       />
       <Button variant="secondary" label={t('edit')} href={`/leases/${lease.id}/edit`} />
       <Button variant="quietDanger" label={t('delete')} onPress={confirmDeletion} />

@@ -2,15 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { MoneyField, NumberField, SwitchField } from '@/components/fields';
 import { Grid, RowGroup } from '@/components/ui';
 
-const SWITCH_NAMES = ['prorate', 'monthToMonth', 'depositHeld'];
-
-export default function RentFields() {
+export default function RentFields({ isRenewal }) {
   const { t } = useTranslation('leases');
+  const switchNames = ['prorate', 'monthToMonth', ...(isRenewal ? [] : ['depositHeld'])];
   return (
     <>
       <Grid>
         <MoneyField name="rentCents" label={t('editor.rent')} />
-        <MoneyField name="depositCents" label={t('editor.deposit')} />
+        <MoneyField
+          name="depositCents"
+          label={t('editor.deposit')}
+          hint={isRenewal ? t('editor.renewalDepositHint') : undefined}
+        />
         <NumberField
           name="dueDay"
           label={t('editor.dueDay')}
@@ -19,7 +22,7 @@ export default function RentFields() {
         />
       </Grid>
       <RowGroup>
-        {SWITCH_NAMES.map((name) => (
+        {switchNames.map((name) => (
           <SwitchField
             key={name}
             name={name}

@@ -1,25 +1,20 @@
-import { plusDays, plusMonths } from '@gablebook/rules/calendar.js';
 import { presetBillFrom } from '@gablebook/rules/rent-schedule.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/fields';
 import { Grid } from '@/components/ui';
+import { getDefaultEndOn } from './form-values';
 
-const DEFAULT_TERM_MONTHS = 12;
-
-export default function TermFields({ form, today }) {
+export default function TermFields({ form, today, isRenewal, isSaved }) {
   const { t } = useTranslation('leases');
   const startOn = useWatch({ control: form.control, name: 'startOn' });
   const isStartPast = typeof startOn === 'string' && startOn < today;
 
   function presetDependentDates(nextStartOn) {
     form.setValue('billFrom', presetBillFrom(nextStartOn, today));
-    const isEndChosen =
-      Boolean(form.formState.defaultValues.endOn) || form.getFieldState('endOn').isTouched;
+    const isEndChosen = isSaved || form.getFieldState('endOn').isTouched;
     if (!isEndChosen)
-      form.setValue('endOn', plusDays(plusMonths(nextStartOn, DEFAULT_TERM_MONTHS), -1), {
-        shouldValidate: true,
-      });
+      form.setValue('endOn', getDefaultEndOn(nextStartOn), { shouldValidate: true });
   }
 
   return (
@@ -32,7 +27,7 @@ export default function TermFields({ form, today }) {
         />
         <DateField name="endOn" label={t('editor.endOn')} />
       </Grid>
-      {isStartPast && (
+      {isStartPast && !isRenewal && (
         <DateField name="billFrom" label={t('editor.billFrom')} hint={t('editor.billFromHint')} />
       )}
     </>

@@ -15,8 +15,16 @@ import TenantFields from './TenantFields';
 import TermFields from './TermFields';
 import TermsPreview from './TermsPreview';
 
-/** Edits the draft lease `leaseId`, or without it creates a draft. Sending is a separate step. */
-export default function LeaseEditor({ title, leaseId, units, defaultValues, draftKey }) {
+/** Edits the draft lease `leaseId`, or without it creates a draft. `children` go above the fields. */
+export default function LeaseEditor({
+  title,
+  subtitle,
+  leaseId,
+  units,
+  defaultValues,
+  draftKey,
+  children,
+}) {
   const { t } = useTranslation('leases');
   const form = useInputForm({
     schema: leaseInput,
@@ -31,6 +39,7 @@ export default function LeaseEditor({ title, leaseId, units, defaultValues, draf
       navigate(`/leases/${lease.id}`);
     },
   });
+  const isRenewal = Boolean(defaultValues.previousLeaseId);
   const findUnit = (unitId) => units.find(({ id }) => id === unitId);
   const { today } = findUnit(form.watch('unitId')) ?? units[0];
   const unitOptions = units.map(({ id, propertyName, label }) => ({
@@ -50,18 +59,22 @@ export default function LeaseEditor({ title, leaseId, units, defaultValues, draf
       narrow
       back="/leases"
       title={title}
+      subtitle={subtitle}
       footer={<FormButtons form={form} label={t('editor.submit')} />}
     >
       <Form form={form}>
-        <SelectField
-          name="unitId"
-          label={t('units:unit')}
-          options={unitOptions}
-          onValueChange={copyUnitAmounts}
-        />
+        {children}
+        {!isRenewal && (
+          <SelectField
+            name="unitId"
+            label={t('units:unit')}
+            options={unitOptions}
+            onValueChange={copyUnitAmounts}
+          />
+        )}
         <TenantFields form={form} />
-        <TermFields form={form} today={today} />
-        <RentFields />
+        <TermFields form={form} today={today} isRenewal={isRenewal} isSaved={Boolean(leaseId)} />
+        <RentFields isRenewal={isRenewal} />
         <LateFeeFields form={form} />
         <TextField name="terms" label={t('editor.terms')} hint={t('editor.termsHint')} multiline />
         <FileField name="fileId" label={t('editor.pdf')} sources={['pdf']} />

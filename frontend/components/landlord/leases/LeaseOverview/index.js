@@ -1,3 +1,5 @@
+import { formatDate } from '@gablebook/rules/date-text.js';
+import { getLeasePhase } from '@gablebook/rules/lease-terms.js';
 import { useTranslation } from 'react-i18next';
 import ThreadLinkRow from '@/components/common/messages/ThreadLinkRow';
 import { Row, RowGroup } from '@/components/ui';
@@ -14,7 +16,11 @@ export default function LeaseOverview({ lease }) {
       <Row
         icon="document-text-outline"
         title={lease.tenantNames}
-        detail={t(`statusDetail.${lease.status}`)}
+        detail={t(`statusDetail.${getLeasePhase(lease)}`, {
+          start: formatDate(lease.startOn),
+          end: formatDate(lease.endOn),
+          context: lease.monthToMonth ? 'monthToMonth' : undefined,
+        })}
         lines={3}
       >
         <LeaseStatusPill status={lease.status} />
@@ -22,6 +28,15 @@ export default function LeaseOverview({ lease }) {
       {Boolean(lease.activatedOn) && <LedgerLinkRow lease={lease} />}
       {hasJoinedTenant && <ThreadLinkRow lease={lease} />}
       {hasJoinedTenant && lease.status === 'active' && <ScreenTenantRow lease={lease} />}
+      {Boolean(lease.previousLeaseId) && (
+        <Row
+          icon="time-outline"
+          tone="neutral"
+          title={t('tenancy:previousLease')}
+          detail={t('tenancy:previousLeaseDetail')}
+          href={`/leases/${lease.previousLeaseId}`}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -8,7 +8,7 @@ import { Grid } from '@/components/ui';
 import { useInputForm } from '@/hooks/useInputForm';
 import { createCharge } from '@/store/endpoints/ledger';
 
-export default function ChargeSheet({ lease, onClose }) {
+export default function ChargeSheet({ lease, defaultDueOn, onSaved, onClose }) {
   const { t } = useTranslation('ledger');
   const form = useInputForm({
     schema: chargeInput,
@@ -16,11 +16,15 @@ export default function ChargeSheet({ lease, onClose }) {
       leaseId: lease.id,
       kind: 'other',
       amountCents: null,
-      dueOn: plusDays(lease.today, CHARGE_NOTICE_DAYS),
+      dueOn: defaultDueOn ?? plusDays(lease.today, CHARGE_NOTICE_DAYS),
       note: '',
     },
     draftKey: `charge:${lease.id}`,
-    onSubmit: (input, mutate) => mutate(createCharge, input).then(onClose),
+    async onSubmit(input, mutate) {
+      await mutate(createCharge, input);
+      onClose();
+      onSaved?.();
+    },
   });
   return (
     <FormSheet

@@ -1,3 +1,4 @@
+import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import { Button, Stack } from '@/components/ui';
 import { useSheet } from '@/hooks/useSheet';
@@ -9,7 +10,7 @@ export default function LedgerButtons({ lease, ledger }) {
   const sheet = useSheet();
   return (
     <Stack row wrap gap="sm">
-      {ledger.payableCents > 0 && (
+      {(ledger.payableCents >= MIN_PAYMENT_CENTS || ledger.nextRent) && (
         <Button
           grow
           compact

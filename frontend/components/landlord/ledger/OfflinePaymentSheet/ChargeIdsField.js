@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { getPayableCents } from '@/components/common/ledger/charge-amounts';
 import { getChargeTitle } from '@/components/common/ledger/charge-text';
 import { FieldLayout, useField } from '@/components/fields';
-import { ChoiceRow, RowGroup } from '@/components/ui';
+import { ChoiceRow, Row, RowGroup } from '@/components/ui';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import { formatShortDate, joinParts } from '@/services/formatting';
+
+const INITIAL_ROW_COUNT = 6;
 
 /** Checkboxes that limit a payment to some of `charges`. A null value means all of them. */
 export default function ChargeIdsField({ name, charges, today }) {
   const { t } = useTranslation('ledger');
   const { value, onChange, error } = useField(name);
+  const { visibleItems, hiddenCount, showMore } = useVisibleItems(charges, INITIAL_ROW_COUNT);
   const selectedIds = value ?? charges.map(({ id }) => id);
+  const areAllSelected = selectedIds.length === charges.length;
   const toggleCharge = (chargeId) =>
     onChange(
       selectedIds.includes(chargeId)
@@ -24,11 +29,19 @@ export default function ChargeIdsField({ name, charges, today }) {
       error={error}
     >
       <RowGroup>
-        {charges.map((charge) => (
+        {charges.length > INITIAL_ROW_COUNT && (
+          <ChoiceRow
+            role="checkbox"
+            title={t('offlinePayment.allCharges', { count: charges.length })}
+            selected={areAllSelected}
+            onPress={() => onChange(areAllSelected ? [] : null)}
+          />
+        )}
+        {visibleItems.map((charge) => (
           <ChoiceRow
             key={charge.id}
             role="checkbox"
-            title={getChargeTitle(charge)}
+            title={getChargeTitle(charge, today)}
             detail={joinParts(
               t('dueOn', { date: formatShortDate(charge.dueOn, today) }),
               formatMoney(getPayableCents(charge)),
@@ -37,6 +50,9 @@ export default function ChargeIdsField({ name, charges, today }) {
             onPress={() => toggleCharge(charge.id)}
           />
         ))}
+        {hiddenCount > 0 && (
+          <Row title={t('moreCharges', { count: hiddenCount })} onPress={showMore} />
+        )}
       </RowGroup>
     </FieldLayout>
   );

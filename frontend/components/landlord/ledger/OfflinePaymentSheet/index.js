@@ -1,4 +1,5 @@
 import { paymentInput } from '@gablebook/rules/inputs/ledger.js';
+import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import {
   getDefaultPaymentCents,
@@ -10,24 +11,37 @@ import { Grid } from '@/components/ui';
 import { useInputForm } from '@/hooks/useInputForm';
 import { createPayment } from '@/store/endpoints/payments';
 import ChargeIdsField from './ChargeIdsField';
+import NextRentField from './NextRentField';
 
 /** Records a check, cash or transfer. `lease` needs only `id` and `tenantNames`. */
 export default function OfflinePaymentSheet({ lease, ledger, onClose }) {
   const { t } = useTranslation('ledger');
   const charges = getPayableCharges(ledger.charges);
+  const { nextRent, today } = ledger;
+  const isPrepayment = Boolean(nextRent) && ledger.payableCents < MIN_PAYMENT_CENTS;
+  const getDefaultCents = (withNextRent) =>
+    getDefaultPaymentCents(charges, today) + (withNextRent ? nextRent.amountCents : 0);
   const form = useInputForm({
     schema: paymentInput,
     defaultValues: {
       leaseId: lease.id,
       method: 'offline',
-      amountCents: getDefaultPaymentCents(charges, ledger.today),
-      paidOn: ledger.today,
+      amountCents: getDefaultCents(isPrepayment),
+      paidOn: today,
+      withNextRent: isPrepayment,
       chargeIds: null,
       note: '',
     },
     draftKey: `offline-payment:${lease.id}`,
     onSubmit: (input, mutate) => mutate(createPayment, input).then(onClose),
   });
+
+  function presetAmount(withNextRent) {
+    if (!form.getFieldState('amountCents').isTouched)
+      form.setValue('amountCents', getDefaultCents(withNextRent));
+    form.clearErrors('amountCents');
+  }
+
   return (
     <FormSheet
       form={form}
@@ -42,9 +56,15 @@ export default function OfflinePaymentSheet({ lease, ledger, onClose }) {
         <DateField name="paidOn" label={t('offlinePayment.paidOn')} />
       </Grid>
       <TextField name="note" label={t('offlinePayment.note')} hint={t('offlinePayment.noteHint')} />
-      {charges.length > 1 && (
-        <ChargeIdsField name="chargeIds" charges={charges} today={ledger.today} />
+      {nextRent && (
+        <NextRentField
+          name="withNextRent"
+          nextRent={nextRent}
+          today={today}
+          onValueChange={presetAmount}
+        />
       )}
+      {charges.length > 1 && <ChargeIdsField name="chargeIds" charges={charges} today={today} />}
     </FormSheet>
   );
 }

@@ -1,0 +1,24 @@
+import { formatMoney } from '@gablebook/rules/money.js';
+import { useTranslation } from 'react-i18next';
+import { Amount, Pill, Row, Text } from '@/components/ui';
+import { describeEntry } from './entry-text';
+
+export default function HistoryRow({ entry, today, onPress }) {
+  const { t } = useTranslation('ledger');
+  const { amountCents, balanceCents, isCounted } = entry;
+  const { statusLabel, ...rowProps } = describeEntry(entry, today);
+  return (
+    <Row {...rowProps} lines={3} onPress={onPress}>
+      <Amount cents={amountCents} struck={!isCounted && entry.payment?.status !== 'pending'} />
+      {isCounted ? (
+        <Text variant="caption" align="right">
+          {t(balanceCents < 0 ? 'paidAhead' : 'runningBalance', {
+            amount: formatMoney(Math.abs(balanceCents)),
+          })}
+        </Text>
+      ) : (
+        <Pill tone={rowProps.tone} label={statusLabel} />
+      )}
+    </Row>
+  );
+}
