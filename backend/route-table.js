@@ -15,6 +15,7 @@ import { reportRoutes } from './features/reports/routes.js';
 import { workOrderRoutes } from './features/work-orders/routes.js';
 import { healthRoute } from './http/health.js';
 import { openApiRoute } from './http/openapi.js';
+import { entryEditingRoutes } from './workflows/entry-editing.js';
 import { homeRoute } from './workflows/home/routes.js';
 import { propertyRemovalRoutes } from './workflows/property-removal.js';
 import { signingRoutes } from './workflows/signing/routes.js';
@@ -31,6 +32,7 @@ export const routeTable = [
   ...documentRoutes,
   ...leaseRoutes,
   ...bookRoutes,
+  ...entryEditingRoutes,
   ...ledgerRoutes,
   ...paymentRoutes,
   ...listingRoutes,

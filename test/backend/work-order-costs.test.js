@@ -97,6 +97,16 @@ test('deleting the expense removes its line', async (t) => {
   assert.deepEqual([costCents, costs], [0, []]);
 });
 
+test("changes made in Accounting appear on the order's timeline, for the landlord only", async (t) => {
+  const { landlord, tenant, path, expensePath } = await setUpPostedCost(t);
+  const listEventKinds = async (account) =>
+    (await account.get(path)).timeline.map(({ kind }) => kind);
+  await landlord.patch(expensePath, { amountCents: 45_000 });
+  await landlord.delete(expensePath);
+  assert.deepEqual((await listEventKinds(landlord)).slice(-2), ['cost_changed', 'cost_removed']);
+  assert.deepEqual(await listEventKinds(tenant), ['created']);
+});
+
 test("the expense cannot become income or leave the order's property", async (t) => {
   const { landlord, expensePath } = await setUpPostedCost(t);
   for (const change of [{ type: 'income', category: 'rent' }, { propertyId: null }])

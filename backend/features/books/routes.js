@@ -1,13 +1,13 @@
-import { ENTRY_TYPES, transactionFields, transactionInput } from '@gablebook/rules/inputs/books.js';
+import { ENTRY_TYPES, transactionInput } from '@gablebook/rules/inputs/books.js';
 import { checkDateRange } from '@gablebook/rules/inputs/date-range.js';
 import * as z from 'zod';
 import { route } from '../../http/routes.js';
 import { centsOut, dateOut, idOut, listQuery, pageOut } from '../../http/shapes.js';
-import { addEntry, changeEntry, deleteEntry } from './entries.js';
+import { addEntry } from './entries.js';
 import { entryFilters } from './filters.js';
 import { getEntry, listEntries } from './queries.js';
 
-const transactionOut = z
+export const transactionOut = z
   .object({
     id: idOut,
     ownerId: idOut,
@@ -57,17 +57,5 @@ export const bookRoutes = [
     access: 'landlord',
     answer: transactionOut,
     run: (ctx, { params }) => getEntry(ctx, params.id),
-  }),
-  route('PATCH /transactions/:id', {
-    summary: 'Change an entry that no payment booked',
-    access: 'landlord',
-    body: transactionFields.partial(),
-    answer: transactionOut,
-    run: (ctx, { params, body }) => changeEntry(ctx, params.id, body),
-  }),
-  route('DELETE /transactions/:id', {
-    summary: 'Delete an entry that no payment booked',
-    access: 'landlord',
-    run: (ctx, { params }) => deleteEntry(ctx, params.id),
   }),
 ];

@@ -37,6 +37,12 @@ const attachReceipt = (ctx, { id, ownerId, receiptId }) =>
 const recordCostEvent = (ctx, order, kind, { description, amountCents }) =>
   recordEvent(ctx, order, { kind, details: { description, amountCents } });
 
+/** Records a change made in Accounting on the timeline of the entry's work order, if it has one. */
+export async function recordExpenseEvent(ctx, kind, { workOrderId, note, amountCents }) {
+  if (workOrderId)
+    await recordCostEvent(ctx, { id: workOrderId }, kind, { description: note, amountCents });
+}
+
 export async function addCost(ctx, order, input) {
   const cost = {
     ...input,
