@@ -13,7 +13,10 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/frontend/**/*.test.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/frontend/support/setup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/frontend/support/setup.js',
+    '<rootDir>/test/frontend/support/file-setup.js',
+  ],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/frontend/$1',
