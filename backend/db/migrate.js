@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import { Logger, runMigrations } from 'graphile-worker';
+import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
+import { SILENT_LOGGER } from '../jobs/supervised-runner.js';
 import { openPool } from './database.js';
 
 export const MIGRATIONS_FOLDER = fileURLToPath(new URL('migrations', import.meta.url));
@@ -20,7 +21,7 @@ export async function migrate(url) {
       singleTransaction: true,
       log: () => {},
     });
-    await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
+    await runMigrations({ pgPool: pool, logger: SILENT_LOGGER });
   } finally {
     client.release();
     await pool.end();

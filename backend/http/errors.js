@@ -16,12 +16,19 @@ const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|53|57)/;
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
 
-function asRefusal(error) {
+// PostgreSQL refuses or ends a session with severity FATAL.
+const isOutage = ({ code, message, severity, syscall }) =>
+  syscall === 'connect' ||
+  severity === 'FATAL' ||
+  OUTAGE_CODE.test(code) ||
+  OUTAGE_MESSAGE.test(message);
+
+function convertToRefusal(error) {
   if (error instanceof Refusal) return error;
   const known = FRAMEWORK_REFUSALS[error.statusCode];
   if (known) return new Refusal(error.statusCode, ...known);
   if (error.statusCode < 500) return new Refusal(400, 'invalid', 'The request could not be read.');
-  if (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)) {
+  if (isOutage(error)) {
     return new Refusal(
       503,
       'unavailable',
@@ -32,7 +39,7 @@ function asRefusal(error) {
 }
 
 export function answerError(error, request, reply) {
-  const refusal = asRefusal(error);
+  const refusal = convertToRefusal(error);
   if (refusal !== error && refusal.status >= 500)
     request.log.error({ err: error }, 'request failed');
   return reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal.body));

@@ -1,5 +1,11 @@
 import { sql } from '../db/sql.js';
 
+// Every job but the scheduled run ends within a provider's timeout, which is far shorter.
+const LOCK_TIMEOUT_MS = 3 * 60_000;
+
+/** Lower values run first, and the default is 0. A user is waiting for a sign-in code. */
+export const JOB_PRIORITIES = { runSchedule: -2, mailSignInCode: -1 };
+
 /**
  * Queues `task` once for each id, in the caller's transaction, so that work is queued if and only
  * if its cause is committed. A payload is just the id: the task reads the rest when it runs.
@@ -7,17 +13,20 @@ import { sql } from '../db/sql.js';
 export async function queueJobs({ db }, task, ids) {
   if (ids.length === 0) return;
   await db.run(sql`
-    select graphile_worker.add_job(${task}, json_build_object('id', id), job_key => ${task} || ' ' || id)
+    select graphile_worker.add_job(
+      ${task}, json_build_object('id', id),
+      job_key => ${task} || ' ' || id, priority => ${JOB_PRIORITIES[task] ?? 0})
     from unnest(${ids}::text[]) as id`);
 }
 
 /**
- * A killed worker's jobs would stay locked for four hours. Every job but the scheduled run ends
- * within a provider's timeout, so a worker that has held one for minutes is gone.
+ * Unlocks the jobs of every worker that has held one for longer than `lockTimeoutMs`. Otherwise a
+ * killed worker's jobs would stay locked for four hours.
  */
-export const releaseAbandonedJobs = ({ db }) =>
+export const releaseAbandonedJobs = ({ db }, { lockTimeoutMs = LOCK_TIMEOUT_MS } = {}) =>
   db.run(sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
-    where locked_at < now() - interval '3 minutes' and task_identifier <> 'runSchedule'
+    where locked_at < now() - make_interval(secs => ${lockTimeoutMs / 1000})
+      and task_identifier <> 'runSchedule'
     having count(*) > 0`);

@@ -1,45 +1,56 @@
-import { Logger, run } from 'graphile-worker';
 import { contextOf } from '../context.js';
 import { openPool } from '../db/database.js';
+import { JOB_PRIORITIES } from './queue.js';
+import { startSupervisedRunner } from './supervised-runner.js';
 import { tasks } from './tasks.js';
 
 // Rent falls due at local midnight, so it is never more than five minutes late. One attempt is
 // enough, since the next run picks up whatever this one left.
-const CRONTAB = '*/5 * * * * runSchedule ?max=1&jobKey=runSchedule&priority=-1';
+const CRONTAB = `*/5 * * * * runSchedule ?max=1&jobKey=runSchedule&priority=${JOB_PRIORITIES.runSchedule}`;
 
-// Jobs mostly wait for a provider, so many can share a few connections.
-const JOBS_AT_ONCE = 10;
+const JOBS_PER_RUNNER = 10;
+// Each runner listens on one connection. Jobs mostly wait for a provider, so they share two more.
+const POOL_SIZE = 4;
 
 /** Runs queued jobs, and the schedule unless `crontab` is empty, until `stop` is called. */
 export async function startWorker(services, { crontab = CRONTAB } = {}) {
-  const pgPool = openPool(services.database.url, { max: 3 });
-  const taskList = Object.fromEntries(
-    Object.entries(tasks).map(([name, task]) => [
-      name,
-      (payload) => runTask(services, name, task, payload),
-    ]),
-  );
-  const runner = await run({
-    pgPool,
-    taskList,
-    ...(crontab ? { crontab } : { parsedCronItems: [] }),
-    concurrency: JOBS_AT_ONCE,
-    noHandleSignals: true,
-    logger: new Logger(() => (level, message) => services.log.debug(message)),
-  });
+  const pgPool = openPool(services.database.url, { max: POOL_SIZE });
+  const startRunner = (taskList, runnerCrontab) =>
+    startSupervisedRunner(
+      {
+        pgPool,
+        taskList,
+        concurrency: JOBS_PER_RUNNER,
+        ...(runnerCrontab ? { crontab: runnerCrontab } : { parsedCronItems: [] }),
+      },
+      services.log,
+    );
+
+  // Payments have their own runner, so a hanging gateway cannot block mail, nor the reverse.
+  const { sendPaymentToGateway, ...otherTasks } = createTaskList(services);
+  const runners = await Promise.all([
+    startRunner({ sendPaymentToGateway }),
+    startRunner(otherTasks, crontab),
+  ]);
   return {
     async stop() {
-      await runner.stop();
+      await Promise.all(runners.map((runner) => runner.stop()));
       await pgPool.end();
     },
   };
 }
 
-async function runTask(services, name, task, { id }) {
+const createTaskList = (services) =>
+  Object.fromEntries(
+    Object.keys(tasks).map((name) => [name, ({ id }) => runTask(services, name, id)]),
+  );
+
+async function runTask(services, name, id) {
   try {
-    await task(contextOf(services), id);
+    await tasks[name](contextOf(services), id);
   } catch (error) {
     services.log.error({ err: error, task: name, id }, 'job failed');
-    throw error;
+    // The queue stores the message, and the original may quote an e-mail address.
+    throw new Error(error?.code ?? error?.name);
   }
 }

@@ -11,13 +11,14 @@ const instantOf = (when) => (when.length === 10 ? `${when}T16:00:00Z` : when);
 /**
  * The real server on a database of its own, with the stand-ins, at the time `now`. Closing it
  * fails if the server logged an error, unless the test has taken it out of `loggedErrors`.
+ * With `databaseUrl` it uses that existing database, and does not drop it.
  */
-export async function openWorld({ now = '2027-02-20', ...options } = {}) {
-  const database = await freshDatabase();
+export async function openWorld({ now = '2027-02-20', databaseUrl, ...options } = {}) {
+  const ownDatabase = databaseUrl ? null : await freshDatabase();
   const loggedErrors = [];
   const log = createLog('error', { write: (line) => loggedErrors.push(JSON.parse(line)) });
   const site = await openSite({
-    databaseUrl: database.url,
+    databaseUrl: databaseUrl ?? ownDatabase.url,
     log,
     worker: { crontab: '' },
     ...options,
@@ -37,7 +38,7 @@ export async function openWorld({ now = '2027-02-20', ...options } = {}) {
     gatewayReports: (payment, status) => visitor.post(`/dev/payments/${payment.id}`, { status }),
     async close() {
       await site.close();
-      await database.drop();
+      await ownDatabase?.drop();
       for (const { err } of loggedErrors) console.error(err?.stack);
       assert.deepEqual(loggedErrors, []);
     },

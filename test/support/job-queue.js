@@ -1,0 +1,24 @@
+// Lets tests skip the job queue's backoff and lock timeouts instead of waiting for them.
+import { sql } from '../../backend/db/sql.js';
+import { releaseAbandonedJobs } from '../../backend/jobs/queue.js';
+import { waitUntil } from './wait-until.js';
+
+/** Returns the jobs that are running or have attempts left. */
+export const listJobs = (database) =>
+  database.all(sql`
+    select * from graphile_worker.jobs where attempts < max_attempts or locked_at is not null`);
+
+export const retryFailedJobs = (database) =>
+  database.run(sql`
+    select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+    from graphile_worker.jobs where run_at > now()`);
+
+/** Releases every job lock, as if the lock timeout had elapsed. */
+export const expireJobLocks = (database) =>
+  releaseAbandonedJobs({ db: database }, { lockTimeoutMs: 0 });
+
+export const waitForEmptyQueue = (database) =>
+  waitUntil('the job queue is empty', async () => {
+    await retryFailedJobs(database);
+    return (await listJobs(database)).length === 0;
+  });

@@ -1,0 +1,81 @@
+import { rm } from 'node:fs/promises';
+import { openDatabase } from '../../../backend/db/database.js';
+import { freshDatabase } from '../databases.js';
+import { startSmtpServer } from '../smtp-server.js';
+import { openWorld } from '../world.js';
+import { startGatewayServer } from './gateway-server.js';
+import { createReleaseDirectory } from './release-directory.js';
+import { spawnServerProcess } from './server-process.js';
+
+export const PUBLIC_URL = 'https://rent.example.com';
+/** The `application_name` of the server processes' database connections. */
+export const SERVER_APPLICATION_NAME = 'gablebook under test';
+
+const NODE_COMMAND = [process.execPath, 'backend/main.js'];
+
+/**
+ * Creates what production server processes need: a release directory, a database, an SMTP server
+ * and a payment gateway, which a server uses only if it is started with `gateway.env`.
+ */
+export async function openDeployment() {
+  const [directory, { url: databaseUrl, drop: dropDatabase }, smtp, gateway] = await Promise.all([
+    createReleaseDirectory(),
+    freshDatabase(),
+    startSmtpServer(),
+    startGatewayServer(),
+  ]);
+  const database = openDatabase(databaseUrl, { connections: 2 });
+  const servers = [];
+  const defaultEnv = {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    PGAPPNAME: SERVER_APPLICATION_NAME,
+    PUBLIC_URL,
+    SMTP_URL: smtp.url,
+    MAIL_FROM: 'Gablebook <rent@example.com>',
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+    TRUST_PROXY: '',
+    PROVIDERS_MODULE: '',
+  };
+
+  function spawnServer(env, command = NODE_COMMAND) {
+    const server = spawnServerProcess(command, { cwd: directory, env: { ...defaultEnv, ...env } });
+    servers.push(server);
+    return server;
+  }
+
+  return {
+    directory,
+    databaseUrl,
+    database,
+    smtp,
+    gateway,
+    spawnServer,
+    startServer: (env, command) => spawnServer(env, command).waitUntilListening(),
+    /** Calls `createData` with a temporary in-process server at the real time. Returns its result. */
+    async seed(createData) {
+      const server = await openWorld({ databaseUrl, now: new Date().toISOString() });
+      try {
+        const data = await createData(server);
+        await server.finishWork();
+        return data;
+      } finally {
+        await server.close();
+      }
+    },
+    async close() {
+      await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+      await Promise.all([database.close(), smtp.close(), gateway.close()]);
+      await Promise.all([dropDatabase(), rm(directory, { recursive: true })]);
+    },
+  };
+}
+
+/** Returns a deployment that is closed when the `node:test` test `t` ends. */
+export async function createDeployment(t) {
+  const deployment = await openDeployment();
+  t.after(deployment.close);
+  return deployment;
+}
