@@ -149,7 +149,12 @@ create table unpaid_stretches (
   cents bigint not null check (cents > 0),
   primary key (charge_id, from_on)
 );
-create index unpaid_stretches_by_end on unpaid_stretches (owner_id, until_on, from_on);
+-- Most stretches are short, and one that covers a day ends soon after it. Indexing them separately
+-- lets a query for a past day skip those of all later months.
+create index short_unpaid_stretches on unpaid_stretches (owner_id, until_on, from_on)
+  include (property_id, unit_id, lease_id, kind, due_on, cents) where until_on - from_on <= 31;
+create index long_unpaid_stretches on unpaid_stretches (owner_id, until_on, from_on)
+  include (property_id, unit_id, lease_id, kind, due_on, cents) where until_on - from_on > 31;
 
 -- The same, for the deposit that a lease held.
 create table deposit_stretches (

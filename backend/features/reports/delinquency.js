@@ -1,9 +1,10 @@
 import { earlierOf } from '@gablebook/rules/calendar.js';
 import { indexById } from '@gablebook/rules/lists.js';
-import { empty, matching, prepareStatement, sql } from '../../db/sql.js';
+import { empty, prepareStatement, sql } from '../../db/sql.js';
 import { groupByAsOfDate, loadScope, resolveFilters } from './scope.js';
 import { DELINQUENCY_AMOUNTS } from './shapes.js';
 import { sumFields } from './totals.js';
+import { selectUnpaidCharges } from './unpaid-charges.js';
 
 /** Needs no snapshot: all figures of a lease come from one statement. */
 export async function getDelinquency(ctx, query) {
@@ -48,19 +49,18 @@ const listOverdueLeases = ({ db, user }, { propertyId, from, asOf }) =>
         last_payment.paid_on as last_payment_on, last_payment.amount_cents as last_payment_cents,
         (select label from units where id = l.unit_id) as unit_label,
         l.last_day < ${asOf} and (
-          select max(last_day) < ${asOf} from leases
-          where tenancy_id = l.tenancy_id and activated_on is not null
-        ) as is_former_tenant,
+          select true from leases
+          where tenancy_id = l.tenancy_id and activated_on is not null and last_day >= ${asOf} limit 1
+        ) is null as is_former_tenant,
         (
           select coalesce(sum(amount_cents), 0) from payments
           where lease_id = debt.lease_id and status = 'pending' and paid_on <= ${asOf}
         ) as pending_cents
       from (
         select lease_id, ${DEBT_COLUMNS}
-        from unpaid_stretches s, lateral (select ${asOf}::date - due_on as days_late) age
-        where owner_id = ${user.id} ${matching('s', { propertyId })}
-          and from_on <= ${asOf} and until_on > ${asOf} and due_on < ${asOf}
-          ${from ? sql`and due_on >= ${from}` : empty}
+        from (${selectUnpaidCharges(user.id, { propertyId, asOf })}) unpaid,
+          lateral (select ${asOf}::date - due_on as days_late) age
+        where due_on < ${asOf} ${from ? sql`and due_on >= ${from}` : empty}
         group by lease_id
       ) debt
       cross join lateral (

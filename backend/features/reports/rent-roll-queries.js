@@ -2,10 +2,10 @@
 // then become quadratic, whatever the table statistics say about the landlord's size.
 import { ENDS_SOON_DAYS } from '@gablebook/rules/reports/rent-roll.js';
 import { matching, sql } from '../../db/sql.js';
+import { selectUnpaidCharges } from './unpaid-charges.js';
 
 export async function loadRentRollFacts({ db, user }, { propertyId, from, asOf }) {
   const isInScope = sql`t.owner_id = ${user.id} ${matching('t', { propertyId })}`;
-  const coversAsOf = sql`from_on <= ${asOf} and until_on > ${asOf}`;
   const isDueInRange = sql`due_on between ${from} and ${asOf} and void_reason is null`;
   return {
     units: await db.all(sql`
@@ -20,11 +20,12 @@ export async function loadRentRollFacts({ db, user }, { propertyId, from, asOf }
       where ${isInScope} and status in ('active', 'ended')
         and start_on <= ${asOf} and last_day >= ${asOf}`),
     deposits: await db.all(sql`
-      select unit_id, lease_id, cents from deposit_stretches t where ${isInScope} and ${coversAsOf}`),
+      select unit_id, lease_id, cents from deposit_stretches t
+      where ${isInScope} and from_on <= ${asOf} and until_on > ${asOf}`),
     balances: await db.all(sql`
       select unit_id, lease_id, sum(cents) as cents,
         coalesce(sum(cents) filter (where due_on >= ${from}), 0) as in_range_cents
-      from unpaid_stretches t where ${isInScope} and ${coversAsOf}
+      from (${selectUnpaidCharges(user.id, { propertyId, asOf })}) unpaid
       group by unit_id, lease_id`),
     charges: await db.all(sql`
       select unit_id, sum(amount_cents) as cents
