@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { buildApp } from '../backend/app.js';
 import { openDatabase } from '../backend/db/database.js';
 import { startWorker } from '../backend/jobs/worker.js';
-import { createLog } from '../backend/log.js';
+import { createDevelopmentLog } from './log.js';
 import { developmentRoutes } from './routes/index.js';
 import { callbackLine } from './stand-ins/callbacks.js';
 import { movableClock } from './stand-ins/clock.js';
@@ -16,7 +16,12 @@ const TICK_MS = 200;
  * The real server and its jobs on a migrated database, with the stand-ins handed in.
  * `providers` and `settings` replace single ones, and `worker` goes to `startWorker`.
  */
-export async function openSite({ databaseUrl, log = createLog('warn'), onMail, ...options }) {
+export async function openSite({
+  databaseUrl,
+  log = createDevelopmentLog('warn'),
+  onMail,
+  ...options
+}) {
   const database = openDatabase(databaseUrl);
   const store = await openStore(database);
   const settings = { publicUrl: 'http://localhost', ...options.settings };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { createLog } from '../../backend/log.js';
 import { clientOf, signedIn } from '../../dev/acting/client.js';
 import { finishAllWork, moveClock, outboxOf } from '../../dev/controls.js';
+import { createDevelopmentLog } from '../../dev/log.js';
 import { openSite } from '../../dev/site.js';
 import { freshDatabase } from './databases.js';
 
@@ -16,7 +16,9 @@ const instantOf = (when) => (when.length === 10 ? `${when}T16:00:00Z` : when);
 export async function openWorld({ now = '2027-02-20', databaseUrl, ...options } = {}) {
   const ownDatabase = databaseUrl ? null : await freshDatabase();
   const loggedErrors = [];
-  const log = createLog('error', { write: (line) => loggedErrors.push(JSON.parse(line)) });
+  const log = createDevelopmentLog('error', {
+    write: (line) => loggedErrors.push(JSON.parse(line)),
+  });
   const site = await openSite({
     databaseUrl: databaseUrl ?? ownDatabase.url,
     log,
@@ -50,4 +52,12 @@ export async function worldFor(t, options) {
   const world = await openWorld(options);
   t.after(world.close);
   return world;
+}
+
+/** Returns two servers that share only their database, and close when the test `t` ends. */
+export async function createServerPair(t, options) {
+  const firstServer = await openWorld(options);
+  const secondServer = await openWorld({ ...options, databaseUrl: firstServer.database.url });
+  t.after(() => secondServer.close().finally(firstServer.close));
+  return [firstServer, secondServer];
 }
