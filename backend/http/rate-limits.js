@@ -1,7 +1,16 @@
+import { isIP } from 'node:net';
 import { addMinutes } from 'date-fns/addMinutes';
+import ipaddr from 'ipaddr.js';
 import { sql } from '../db/sql.js';
 import { Refusal } from './refusals.js';
 import { sha256 } from './secrets.js';
+
+/** Returns what identifies the caller at `ip`. One IPv6 subscriber controls a whole /64 network. */
+export function getCallerAddress(ip) {
+  if (!isIP(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
+}
 
 /** Counts one use of `key`, in PostgreSQL so that every server sees it, and refuses past `max`. */
 export async function countUse({ db, now }, { key, max, minutes }) {

@@ -1,8 +1,8 @@
 import { id } from '@gablebook/rules/inputs/fields.js';
 import * as z from 'zod';
 import { contextOf, inTransaction } from '../context.js';
-import { answerOnce } from './idempotency.js';
-import { countUse } from './rate-limits.js';
+import { runIdempotently } from './idempotency.js';
+import { countUse, getCallerAddress } from './rate-limits.js';
 import { Refusal, notFound, signedOut, wrongRole } from './refusals.js';
 import { errorOut } from './shapes.js';
 
@@ -14,7 +14,7 @@ import { errorOut } from './shapes.js';
  * - `body`, `query`: input schemas. `answer`: the schema of the answer, or `produces`: its type.
  * - `validatesResponse: false` serializes what `run` returns as it is, which halves the time of a
  *   large response. `run` must then return exactly the fields of `answer`.
- * - `limits(request, ctx)`: the rate limits that a call counts against.
+ * - `limits({ip, params, query, body}, ctx)`: the rate limits that a call counts against.
  * - `run(ctx, request, reply)`: a write runs in one transaction and a read in one snapshot,
  *   unless `transaction` is false, as it must be to call a provider or to stream.
  */
@@ -48,13 +48,19 @@ export function addRoutes(server, routes, { services, identify }) {
         refuseMalformedIds(request.params);
       },
       handler: async (request, reply) => {
-        const { ctx } = request;
-        for (const limit of definition.limits?.(request, ctx) ?? []) await countUse(ctx, limit);
-        const { status, body } = await answerTo(definition, request, reply);
+        if (definition.limits) await enforceRateLimits(definition.limits, request);
+        const { status, body, isReplayed } = await answerTo(definition, request, reply);
+        // Its absence tells a client that the request ended before its Idempotency-Key was checked.
+        if (isReplayed !== undefined) reply.header('idempotent-replayed', String(isReplayed));
         return reply.code(status).send(body ?? undefined);
       },
     });
   }
+}
+
+async function enforceRateLimits(getLimits, { ctx, ip, params, query, body }) {
+  const limits = getLimits({ ip: getCallerAddress(ip), params, query, body }, ctx);
+  for (const limit of limits) await countUse(ctx, limit);
 }
 
 async function admit(ctx, request, access, identify) {
@@ -92,7 +98,7 @@ function answerTo({ method, run, status, transaction }, request, reply) {
   if (method === 'GET') return ctx.db.snapshot((db) => answer({ ...ctx, db }));
   const hasKey = method === 'POST' && ctx.user && request.headers['idempotency-key'];
   return inTransaction(ctx, (tx) =>
-    hasKey ? answerOnce(tx, request, () => answer(tx)) : answer(tx),
+    hasKey ? runIdempotently(tx, request, () => answer(tx)) : answer(tx),
   );
 }
 

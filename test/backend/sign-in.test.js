@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from '../../backend/db/sql.js';
 import { clientOf } from '../../dev/acting/client.js';
-import { worldFor } from '../support/world.js';
+import { createServerPair, worldFor } from '../support/world.js';
 
 const email = 'dana@example.com';
+
+const getWrongCode = (code) => (code === '000000' ? '111111' : '000000');
 
 async function codeMailed(t) {
   const world = await worldFor(t);
@@ -32,9 +35,8 @@ test('a code expires after ten minutes', async (t) => {
 
 test('five wrong tries use a code up', async (t) => {
   const { verify, code } = await codeMailed(t);
-  const wrong = code === '000000' ? '111111' : '000000';
   for (let tries = 0; tries < 5; tries += 1)
-    await assert.rejects(verify(wrong), { code: 'code_wrong' });
+    await assert.rejects(verify(getWrongCode(code)), { code: 'code_wrong' });
   await assert.rejects(verify(code), { code: 'code_locked' });
 });
 
@@ -58,4 +60,78 @@ test("a browser's credential is a cookie that scripts cannot read", async (t) =>
     { cookie: headers['set-cookie'].split(';')[0] },
   );
   assert.equal(resumed.user.email, email);
+});
+
+async function requestCode(server, address = email) {
+  await server.visitor.post('/auth/request', { email: address });
+  const [latestMail] = await server.mailTo(address);
+  return /\d{6}/.exec(latestMail.text)[0];
+}
+
+/** Sends `code` 12 times at once across `servers`, and counts the responses with `status`. */
+async function countConcurrentResponses(servers, code, status) {
+  const responses = await Promise.all(
+    Array.from({ length: 12 }, (unused, index) =>
+      servers[index % 2].visitor.send('POST', '/auth/verify', { email, code }),
+    ),
+  );
+  return responses.filter((response) => response.status === status).length;
+}
+
+test('a code sent to two servers at once opens one session', async (t) => {
+  const servers = await createServerPair(t);
+  assert.equal(await countConcurrentResponses(servers, await requestCode(servers[0]), 200), 1);
+});
+
+test('concurrent guesses on two servers share the five tries', async (t) => {
+  const servers = await createServerPair(t);
+  const wrongCode = getWrongCode(await requestCode(servers[0]));
+  assert.equal(await countConcurrentResponses(servers, wrongCode, 400), 5);
+});
+
+test('sign-out on one server ends the token on another', async (t) => {
+  const [server, otherServer] = await createServerPair(t);
+  const client = await server.signIn(email);
+  await clientOf(otherServer, client).get('/me');
+
+  await client.post('/auth/sign-out');
+  await assert.rejects(clientOf(otherServer, client).get('/me'), { status: 401 });
+});
+
+test('a new code differs from the previous one, and replaces it', async (t) => {
+  const server = await worldFor(t);
+  const earlierCodes = [await requestCode(server), await requestCode(server)];
+  const latestCode = await requestCode(server);
+  const code = earlierCodes.find((earlierCode) => earlierCode !== latestCode);
+
+  await assert.rejects(server.visitor.post('/auth/verify', { email, code }), {
+    code: 'code_wrong',
+  });
+});
+
+test('responses are the same whether or not the account exists', async (t) => {
+  const server = await worldFor(t);
+  await server.signIn(email);
+  async function collectResponses(address) {
+    const send = (path, code) => server.visitor.send('POST', path, { email: address, code });
+    const responses = [
+      await send('/auth/verify', '000000'),
+      await send('/auth/request'),
+      await send('/auth/verify', getWrongCode(await requestCode(server, address))),
+    ];
+    return responses.map(({ status, body }) => ({ status, body }));
+  }
+
+  assert.deepEqual(await collectResponses(email), await collectResponses('nobody@example.com'));
+});
+
+test('the database holds no code, token or device credential in plain text', async (t) => {
+  const server = await worldFor(t);
+  const code = await requestCode(server);
+  const session = await server.visitor.post('/auth/verify', { email, code, keepIn: 'app' });
+  const { storedText } = await server.database.first(sql`
+    select concat(c, s, d) as stored_text from sign_in_codes c, sessions s, devices d`);
+
+  assert.doesNotMatch(storedText, new RegExp(`\\b${code}\\b`));
+  assert.ok(!storedText.includes(session.token) && !storedText.includes(session.deviceCredential));
 });

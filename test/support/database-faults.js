@@ -15,7 +15,7 @@ export const withLandlordLocked = (database, landlord, callback) =>
 export const waitForLockWaiters = (database, expectedCount) =>
   waitUntil(`${expectedCount} transactions wait for a lock`, async () => {
     const waiterCount = await database.run(sql`
-      select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`);
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
     return waiterCount >= expectedCount;
   });
 
