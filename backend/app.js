@@ -14,6 +14,9 @@ import { routeTable } from './route-table.js';
 import { servePdfViewer } from './web/pdf-viewer.js';
 import { serveWebApp } from './web/web-app.js';
 
+// The time to receive a request, which allows for the largest file on a slow connection.
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
 /** Builds the server from `{database, clock, providers, settings, log}`, without listening. */
 export async function buildApp(services) {
   const { settings, log } = services;
@@ -22,13 +25,16 @@ export async function buildApp(services) {
     bodyLimit: LIMITS.bodyBytes,
     trustProxy: settings.trustProxy,
     frameworkErrors: answerError,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // During shutdown, a request on an open connection is served rather than rejected.
+    return503OnClosing: false,
   });
   server.setErrorHandler(answerError);
   await server.register(async (site) => {
     await addSecurityHeaders(site, settings);
     await site.register(serveApi, { prefix: '/api', services });
     await site.register(servePdfViewer);
-    if (settings.webFolder) await site.register(serveWebApp, { folder: settings.webFolder });
+    if (settings.webFolder) await site.register(serveWebApp, { directory: settings.webFolder });
   });
   return server;
 }

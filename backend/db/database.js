@@ -12,11 +12,26 @@ const PARSERS = {
   [builtins.TIMESTAMPTZ]: (text) => parseInstant(text).toISOString(),
 };
 
+const SESSION_PARAMETERS = [
+  // Compiling a query costs more than any of ours takes to run.
+  'jit=off',
+  'datestyle=ISO',
+  // A frozen or disconnected server would otherwise hold its landlord lock against all others.
+  'idle_in_transaction_session_timeout=60s',
+];
+
 // As in psql, an address that names no user means the system's user.
 pg.defaults.user ??= userInfo().username;
 
 export function openPool(url, options) {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 15_000, ...options });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 15_000,
+    // Without TCP keepalive, a query on a silently dropped connection would wait forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...options,
+  });
   // A cut connection fails the query that is using it, which is where it gets reported.
   // Without these listeners it would also end the process.
   pool.on('error', () => {});
@@ -27,8 +42,7 @@ export function openPool(url, options) {
 export function openDatabase(url, { connections = 10 } = {}) {
   const pool = openPool(url, {
     max: connections,
-    // Compiling a query costs more than any of ours takes to run.
-    options: '-c jit=off -c datestyle=ISO',
+    options: SESSION_PARAMETERS.map((parameter) => `-c ${parameter}`).join(' '),
     types: { getTypeParser: (oid, format) => PARSERS[oid] ?? getTypeParser(oid, format) },
   });
   return {
@@ -49,7 +63,9 @@ async function inTransaction(pool, begin, work) {
   try {
     await client.query(begin);
     const result = await work(queriesOn(client));
-    await client.query('commit');
+    const { command } = await client.query('commit');
+    // If `work` caught a failed statement's error, COMMIT rolls back without raising one.
+    if (command !== 'COMMIT') throw new Error('The transaction was aborted before COMMIT');
     return result;
   } catch (error) {
     await client.query('rollback').catch((rollbackError) => (broken = rollbackError));

@@ -1,7 +1,12 @@
 import { Refusal } from '../http/refusals.js';
 
 /** Long enough for a slow bank or mail server, short enough that a hung one frees its worker. */
-export const PROVIDER_TIMEOUT_MS = 30_000;
+const PROVIDER_TIMEOUT_MS = 30_000;
+
+export const getProviderTimeoutMs = (settings) => settings.providerTimeoutMs ?? PROVIDER_TIMEOUT_MS;
+
+const createUnavailableError = () =>
+  new Refusal(503, 'provider_unavailable', 'The provider is not answering. Try again shortly.');
 
 /** Which of the optional services this server has, so that the app can say "not set up". */
 export const servicesSetUp = ({ notifier, paymentGateway, screeningProvider, creditReporter }) => ({
@@ -20,9 +25,8 @@ export function required(provider, service) {
 export async function callProvider({ settings }, call) {
   let timer;
   const timeout = new Promise((resolve, reject) => {
-    const giveUp = () =>
-      reject(Object.assign(new Error('The provider did not answer'), { code: 'ETIMEDOUT' }));
-    timer = setTimeout(giveUp, settings.providerTimeoutMs ?? PROVIDER_TIMEOUT_MS);
+    const error = Object.assign(new Error('The provider call timed out'), { code: 'ETIMEDOUT' });
+    timer = setTimeout(reject, getProviderTimeoutMs(settings), error);
   });
   try {
     return await Promise.race([call(), timeout]);
@@ -38,6 +42,8 @@ export async function verifiedCallback(ctx, provider, eventSchema, request) {
     return eventSchema.nullish().parse(await callProvider(ctx, () => provider.confirm(callback)));
   } catch (error) {
     ctx.log.warn({ err: error }, 'callback not verified');
+    // Providers resend a callback after a 5xx response, but may drop it after a 400.
+    if (error?.code === 'ETIMEDOUT') throw createUnavailableError();
     throw new Refusal(400, 'unverified', 'The callback could not be verified.');
   }
 }
@@ -46,9 +52,5 @@ export async function verifiedCallback(ctx, provider, eventSchema, request) {
 export const askProvider = (ctx, call) =>
   callProvider(ctx, call).catch((error) => {
     ctx.log.error({ err: error }, 'provider call failed');
-    throw new Refusal(
-      503,
-      'provider_unavailable',
-      'The provider is not answering. Try again shortly.',
-    );
+    throw createUnavailableError();
   });

@@ -73,7 +73,7 @@ test('after SIGKILL in the middle of payments, each one is settled exactly once'
   await withLandlordLocked(database, rental.landlord, async () => {
     const responsesPromise = sendPayments(killedServer, rental, inFlightKeys);
     await waitForLockWaiters(database, inFlightKeys.length);
-    await killedServer.stop('SIGKILL');
+    await killedServer.kill();
     assert.deepEqual(getPaymentIds(await responsesPromise), []);
   });
 
@@ -97,7 +97,7 @@ test('mail that a killed server was sending is sent by the next server', async (
   smtp.mode = 'hang';
   await killedServer.createClient().post('/auth/request', { email: SAM.email });
   await waitUntil('the mail job has started', () => smtp.countConnections() === 1);
-  await killedServer.stop('SIGKILL');
+  await killedServer.kill();
 
   smtp.mode = 'accept';
   await expireJobLocks(database);

@@ -29,10 +29,17 @@ async function prepareTemplate(admin) {
 
 let templateReady;
 
-/** A migrated, empty database of its own. Answers `{url, drop}`. */
-export async function freshDatabase() {
-  await (templateReady ??= administer(prepareTemplate));
+async function createDatabase(template) {
   const name = `${PREFIX}_${randomUUID().slice(0, 8)}`;
-  await administer((admin) => admin.query(`create database ${name} template ${TEMPLATE}`));
+  await administer((admin) => admin.query(`create database ${name} template ${template}`));
   return { url: siblingUrl(name), drop: () => dropDatabase(name) };
 }
+
+/** Creates a migrated database with no rows. Returns `{url, drop}`. */
+export async function freshDatabase() {
+  await (templateReady ??= administer(prepareTemplate));
+  return createDatabase(TEMPLATE);
+}
+
+/** Creates a database with no tables. Returns `{url, drop}`. */
+export const createEmptyDatabase = () => createDatabase('template0');

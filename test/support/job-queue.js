@@ -8,9 +8,11 @@ export const listJobs = (database) =>
   database.all(sql`
     select * from graphile_worker.jobs where attempts < max_attempts or locked_at is not null`);
 
-export const retryFailedJobs = (database) =>
+/** The notification wakes the runners before their next poll. */
+const retryFailedJobs = (database) =>
   database.run(sql`
-    select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+    select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()),
+      pg_notify('jobs:insert', '')
     from graphile_worker.jobs where run_at > now()`);
 
 /** Releases every job lock, as if the lock timeout had elapsed. */

@@ -24,7 +24,7 @@ function parseMessage(source, { mailFrom, rcptTo }) {
 
 /**
  * Starts an SMTP server on loopback that requires a password and collects `messages`. Set `mode`
- * to `reject` or `hang` to make it fail at the RCPT command, and back to `accept` to recover.
+ * to `reject` or `hang` to fail the RCPT command, or to `unavailable` to fail the greeting.
  */
 export async function startSmtpServer() {
   const smtp = { mode: 'accept', messages: [] };
@@ -33,6 +33,10 @@ export async function startSmtpServer() {
     allowInsecureAuth: true,
     disableReverseLookup: true,
     closeTimeout: 1,
+    onConnect(session, callback) {
+      const error = Object.assign(new Error('Service unavailable'), { responseCode: 421 });
+      callback(smtp.mode === 'unavailable' ? error : null);
+    },
     onAuth({ username, password }, session, callback) {
       if (password === SMTP_PASSWORD) callback(null, { user: username });
       else callback(new Error('Invalid username or password'));

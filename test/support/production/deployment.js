@@ -1,7 +1,9 @@
 import { rm } from 'node:fs/promises';
 import { openDatabase } from '../../../backend/db/database.js';
 import { freshDatabase } from '../databases.js';
+import { listJobs } from '../job-queue.js';
 import { startSmtpServer } from '../smtp-server.js';
+import { waitUntil } from '../wait-until.js';
 import { openWorld } from '../world.js';
 import { startGatewayServer } from './gateway-server.js';
 import { createReleaseDirectory } from './release-directory.js';
@@ -37,12 +39,22 @@ export async function openDeployment() {
     PORT: '0',
     LOG_LEVEL: 'info',
     TRUST_PROXY: '',
+    SHUTDOWN_TIMEOUT_SECONDS: '',
     PROVIDERS_MODULE: '',
   };
 
   function spawnServer(env, command = NODE_COMMAND) {
     const server = spawnServerProcess(command, { cwd: directory, env: { ...defaultEnv, ...env } });
     servers.push(server);
+    return server;
+  }
+
+  /** Returns a server process that is listening and has finished its first scheduled run. */
+  async function startServer(env, command) {
+    const server = await spawnServer(env, command).waitUntilStarted();
+    await waitUntil('the first scheduled run has finished', async () =>
+      (await listJobs(database)).every(({ taskIdentifier }) => taskIdentifier !== 'runSchedule'),
+    );
     return server;
   }
 
@@ -53,7 +65,7 @@ export async function openDeployment() {
     smtp,
     gateway,
     spawnServer,
-    startServer: (env, command) => spawnServer(env, command).waitUntilListening(),
+    startServer,
     /** Calls `createData` with a temporary in-process server at the real time. Returns its result. */
     async seed(createData) {
       const server = await openWorld({ databaseUrl, now: new Date().toISOString() });
@@ -66,7 +78,7 @@ export async function openDeployment() {
       }
     },
     async close() {
-      await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+      await Promise.all(servers.map((server) => server.kill()));
       await Promise.all([database.close(), smtp.close(), gateway.close()]);
       await Promise.all([dropDatabase(), rm(directory, { recursive: true })]);
     },

@@ -3,8 +3,6 @@ import { once } from 'node:events';
 import { clientOf } from '../../../dev/acting/client.js';
 import { waitUntil } from '../wait-until.js';
 
-const LISTENING_PATTERN = /listening at (http:\/\/127\.0\.0\.1:\d+)"/;
-
 /** Returns the usual API client, with its requests sent over HTTP to `origin`. */
 function createHttpClient(origin, session) {
   async function inject({ method, url, payload, headers }) {
@@ -33,19 +31,28 @@ export function spawnServerProcess([executable, ...args], { cwd, env }) {
     stdout: '',
     stderr: '',
     exited: once(child, 'close').then(([exitCode]) => exitCode),
-    sendSignal: (signal) => child.kill(signal),
     createClient: (session) => createHttpClient(server.url, session),
-    getLogEntries: () => server.stdout.match(/^\{.*\}$/gm).map((line) => JSON.parse(line)),
+    getLogEntries: () => [...server.stdout.matchAll(/^\{.*\n/gm)].map(([line]) => JSON.parse(line)),
+    waitForLogEntry: (message) =>
+      waitUntil(`the server logs "${message}"`, () => {
+        const entry = server.getLogEntries().find(({ msg }) => msg === message);
+        if (!entry && child.exitCode !== null)
+          throw new Error(`The server exited: ${server.stderr}`);
+        return entry;
+      }),
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return server.exited;
     },
-    async waitUntilListening() {
-      server.url = await waitUntil('the server listens', () => {
-        if (child.exitCode !== null) throw new Error(`The server exited: ${server.stderr}`);
-        return LISTENING_PATTERN.exec(server.stdout)?.[1];
-      });
-      return server;
+    /** Under `npm start` the server is a grandchild, which a SIGKILL to `child` would not reach. */
+    kill() {
+      if (server.pid && server.pid !== child.pid && !child.stdout.closed)
+        process.kill(server.pid, 'SIGKILL');
+      return server.stop('SIGKILL');
+    },
+    async waitUntilStarted() {
+      const { url, pid } = await server.waitForLogEntry('started');
+      return Object.assign(server, { url, pid });
     },
   };
   child.stdout.setEncoding('utf8').on('data', (chunk) => (server.stdout += chunk));
