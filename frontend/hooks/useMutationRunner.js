@@ -1,36 +1,60 @@
+import { t } from 'i18next';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { isOutcomeUnknown } from '@/services/http';
+import { useToast } from '@/contexts/toasts';
 import { createRandomId } from '@/services/random-id';
 
 /**
- * `runner.runTask(task)` calls `task(mutate)`, and ignores calls while one is pending. After an
- * unknown outcome the idempotency key is reused, so a retry cannot apply the mutation twice.
+ * `runner.runTask(task)` calls `task(mutate)`, and ignores calls while one is pending. Idempotency
+ * keys are reused until the whole task succeeds, so a retry cannot apply any mutation twice.
  */
 export function useMutationRunner() {
   const dispatch = useDispatch();
+  const showToast = useToast();
   const [isPending, setIsPending] = useState(false);
-  const [runner] = useState(() => createRunner(dispatch, setIsPending));
+  // Without this notice, a user who meant to send a second, identical write would not know it was skipped.
+  const onReplay = () => showToast(t('common:alreadySaved'), { tone: 'info' });
+  const [runner] = useState(() => createRunner({ dispatch, setIsPending, onReplay }));
   return { runner, isPending };
 }
 
-function createRunner(dispatch, setIsPending) {
-  let idempotencyKey = createRandomId();
-  let isRunning = false;
+/** A mutation's key is the task's id and the number of times the server has rejected that mutation. */
+const createKeyState = () => ({ taskId: createRandomId(), rejectionCounts: {} });
 
-  const mutate = (endpoint, input) =>
-    dispatch(endpoint.initiate({ input, idempotencyKey }, { track: false })).unwrap();
+function createRunner({ dispatch, setIsPending, onReplay }) {
+  let keyState = createKeyState();
+  let isRunning = false;
+  let wasReplayed = false;
+
+  function mutate(endpoint, input) {
+    const { taskId, rejectionCounts } = keyState;
+    const rejectionCount = rejectionCounts[endpoint.name] ?? 0;
+
+    // An error without the header, such as a 401 or 429, says nothing about an earlier attempt.
+    function onResponse({ status, headers }) {
+      const replayHeader = headers['idempotent-replayed'];
+      wasReplayed = replayHeader === 'true';
+      if (replayHeader && status >= 400 && status < 500)
+        rejectionCounts[endpoint.name] = rejectionCount + 1;
+    }
+
+    const request = { input, idempotencyKey: `${taskId} ${rejectionCount}`, onResponse };
+    return dispatch(endpoint.initiate(request, { track: false })).unwrap();
+  }
+
+  function resetKeyState() {
+    keyState = createKeyState();
+  }
 
   async function runTask(task) {
     if (isRunning) return;
     isRunning = true;
+    wasReplayed = false;
     setIsPending(true);
     try {
       await task(mutate);
-      idempotencyKey = createRandomId();
-    } catch (error) {
-      if (!isOutcomeUnknown(error)) idempotencyKey = createRandomId();
-      throw error;
+      resetKeyState();
+      if (wasReplayed) onReplay();
     } finally {
       isRunning = false;
       setIsPending(false);
@@ -39,9 +63,10 @@ function createRunner(dispatch, setIsPending) {
 
   return {
     runTask,
-    getIdempotencyKey: () => idempotencyKey,
-    setIdempotencyKey(storedKey) {
-      idempotencyKey = storedKey;
+    resetKeyState,
+    getKeyState: () => keyState,
+    restoreKeyState(storedKeyState) {
+      keyState = storedKeyState;
     },
   };
 }

@@ -18,13 +18,18 @@ const createNetworkError = (code) => ({
 /** True for a network error or a 5xx status, after which a write may or may not have committed. */
 export const isOutcomeUnknown = ({ status }) => !status || status >= 500;
 
-/** Returns the response body. While offline it throws immediately: requests are never queued. */
-export async function sendRequest(config) {
+/**
+ * Returns the response body. While offline it throws immediately: requests are never queued.
+ * `onResponse` receives the whole response, whatever its status.
+ */
+export async function sendRequest({ onResponse, ...config }) {
   if (!isOnline()) throw createNetworkError('offline');
   try {
     const response = await http.request(config);
+    onResponse?.(response);
     return response.data;
   } catch ({ response }) {
+    if (response) onResponse?.(response);
     throw {
       ...createNetworkError('unreachable'),
       ...response?.data?.error,

@@ -74,7 +74,7 @@ export const defineFullListQuery = (pathTemplate) =>
 export const defineMutation = (route) =>
   defineEndpoint(route, (builder) =>
     builder.mutation({
-      query({ input, idempotencyKey }) {
+      query({ input, idempotencyKey, onResponse }) {
         const [method, pathTemplate] = route.split(' ');
         const { url, remainingInput } = interpolatePath(pathTemplate, input);
         return {
@@ -82,6 +82,7 @@ export const defineMutation = (route) =>
           url,
           data: remainingInput,
           headers: { 'Idempotency-Key': `${idempotencyKey} ${url}` },
+          onResponse,
         };
       },
       // Tags are invalidated after a 4xx response too, which often means the screen's data was stale.

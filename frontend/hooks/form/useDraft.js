@@ -19,15 +19,14 @@ export function useDraft(
     if (!storageKey) return;
     const changes = getChangedFields(getValues(), initialValues);
     if (Object.keys(changes).length === 0) await removeStoredValue(storageKey);
-    else
-      await writeStoredValue(storageKey, { changes, idempotencyKey: runner.getIdempotencyKey() });
+    else await writeStoredValue(storageKey, { changes, keyState: runner.getKeyState() });
   }, [storageKey, getValues, initialValues, runner]);
 
   useEffect(() => {
     if (!storageKey) return undefined;
     readStoredValue(storageKey).then((draft) => {
       if (!draft) return;
-      runner.setIdempotencyKey(draft.idempotencyKey);
+      runner.restoreKeyState(draft.keyState);
       for (const [name, value] of Object.entries(draft.changes))
         setValue(name, value, { shouldDirty: true, shouldTouch: true });
       setIsRestored(true);
@@ -42,6 +41,7 @@ export function useDraft(
 
   async function discard() {
     await clear();
+    runner.resetKeyState();
     reset(initialValues);
   }
 

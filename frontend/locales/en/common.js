@@ -40,5 +40,6 @@ export default {
     offline: "You're offline. Nothing was sent.",
     unreachable: "Gablebook can't be reached. Check your connection and try again.",
   },
+  alreadySaved: 'Your earlier try had gone through, so this was not sent a second time.',
   draft: { restored: 'We kept what you had typed.', discard: 'Discard' },
 };

@@ -1,0 +1,76 @@
+// The server commits a write, but its response never reaches the app.
+import { rentedUnit } from '../support/rentals.js';
+import { fillFields, getField, getText, openAs, pressButton } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+test.use({ serverOptions: { now: '2027-03-01' } });
+
+const interceptNextCharge = (page, handleRoute) =>
+  page.route('**/api/charges', handleRoute, { times: 1 });
+
+async function submitExpectingError(page, expectedMessage) {
+  await pressButton(page, 'Save charge');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(expectedMessage);
+}
+
+async function submitSuccessfully(page) {
+  await pressButton(page, 'Save charge');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Saves a $120 charge and drops the response. Returns a function that lists the saved amounts. */
+async function saveChargeWithLostResponse(page, server) {
+  const { landlord, lease, charged } = await rentedUnit(server);
+  await openAs(page, server, landlord, `/ledger/${lease.id}`);
+  await pressButton(page, 'Add charge');
+  await fillFields(page, { Amount: '120' });
+  await interceptNextCharge(page, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await submitExpectingError(page, "can't be reached");
+  return async () => (await charged('other')).map(([, amountCents]) => amountCents).sort();
+}
+
+test('a retry after a restart saves nothing more, and says so', async ({ page, server }) => {
+  const listAmounts = await saveChargeWithLostResponse(page, server);
+  await page.reload();
+  await pressButton(page, 'Add charge');
+  await expect(getText(page, 'We kept what you had typed.')).toBeVisible();
+  await submitSuccessfully(page);
+
+  await expect(getText(page, 'Your earlier try had gone through')).toBeVisible();
+  expect(await listAmounts()).toEqual([12_000]);
+});
+
+test('a rate-limited retry in between does not cause a duplicate', async ({ page, server }) => {
+  const listAmounts = await saveChargeWithLostResponse(page, server);
+  const error = { code: 'too_fast', message: 'Too many tries.' };
+  await interceptNextCharge(page, (route) => route.fulfill({ status: 429, json: { error } }));
+  await submitExpectingError(page, error.message);
+  await submitSuccessfully(page);
+
+  expect(await listAmounts()).toEqual([12_000]);
+});
+
+test('an edited retry is saved only after a warning about the first', async ({ page, server }) => {
+  const listAmounts = await saveChargeWithLostResponse(page, server);
+  await fillFields(page, { Amount: '150' });
+  await submitExpectingError(page, 'already saved');
+  expect(await listAmounts()).toEqual([12_000]);
+
+  await submitSuccessfully(page);
+  expect(await listAmounts()).toEqual([12_000, 15_000]);
+});
+
+test('after the draft is discarded, an identical charge is a new one', async ({ page, server }) => {
+  const listAmounts = await saveChargeWithLostResponse(page, server);
+  await page.reload();
+  await pressButton(page, 'Add charge');
+  await pressButton(page, 'Discard');
+  await expect(getField(page, 'Amount')).toHaveValue('');
+  await fillFields(page, { Amount: '120' });
+  await submitSuccessfully(page);
+
+  expect(await listAmounts()).toEqual([12_000, 12_000]);
+});
