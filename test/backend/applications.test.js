@@ -133,8 +133,8 @@ test('approving twice mails the decision once', async (t) => {
   await landlord.post(`${path}/approve`);
   const subjects = (await server.mailTo(applicantEmail)).map(({ subject }) => subject);
   assert.deepEqual(subjects, [
-    'You are approved for Alder Court · 2B',
-    'Your application for Alder Court · 2B',
+    'You are approved for 412 Alder Court · 2B',
+    'Your application for 412 Alder Court · 2B',
   ]);
 });
 

@@ -1,14 +1,14 @@
 import { dateIn } from '@gablebook/rules/calendar.js';
 import { formatDate } from '@gablebook/rules/date-text.js';
-import { placeName } from '@gablebook/rules/place.js';
+import { formatUnitAddress } from '@gablebook/rules/place.js';
 import { landlordNameOf } from '../leases/tenants.js';
 
 const DELETION_PROMPT = 'To have your details deleted, use your private link:';
 
 const renderReceipt = (application) => ({
-  subject: `Your application for ${placeName(application)}`,
+  subject: `Your application for ${formatUnitAddress(application)}`,
   paragraphs: [
-    `${landlordNameOf(application)} has received your application for ${placeName(application)}. We will e-mail you the decision.`,
+    `${landlordNameOf(application)} has received your application for ${formatUnitAddress(application)}. We will e-mail you the decision.`,
     application.consentAt
       ? 'You consented to screening. To see where the application stands, or have it deleted, use your private link:'
       : 'To consent to screening, see where the application stands, or have it deleted, use your private link:',
@@ -16,9 +16,9 @@ const renderReceipt = (application) => ({
 });
 
 const renderConsentRequest = (application) => ({
-  subject: `Your consent to screening for ${placeName(application)}`,
+  subject: `Your consent to screening for ${formatUnitAddress(application)}`,
   paragraphs: [
-    `${landlordNameOf(application)} asks for your consent to a check of your credit, eviction and criminal records, for ${placeName(application)}. Nothing is checked unless you agree.`,
+    `${landlordNameOf(application)} asks for your consent to a check of your credit, eviction and criminal records, for ${formatUnitAddress(application)}. Nothing is checked unless you agree.`,
     application.dob
       ? 'To give your consent, or have your application deleted, use your private link:'
       : 'To give your details and consent, or have this request deleted, use your private link:',
@@ -26,21 +26,21 @@ const renderConsentRequest = (application) => ({
 });
 
 const renderApproval = (application) => ({
-  subject: `You are approved for ${placeName(application)}`,
+  subject: `You are approved for ${formatUnitAddress(application)}`,
   paragraphs: [
     application.listingId
-      ? `${landlordNameOf(application)} has approved your application for ${placeName(application)}. The next step is the lease, which they will send you to sign.`
-      : `${landlordNameOf(application)} has reviewed and approved your details for ${placeName(application)}. There is nothing more to do.`,
+      ? `${landlordNameOf(application)} has approved your application for ${formatUnitAddress(application)}. The next step is the lease, which they will send you to sign.`
+      : `${landlordNameOf(application)} has reviewed and approved your details for ${formatUnitAddress(application)}. There is nothing more to do.`,
     DELETION_PROMPT,
   ],
 });
 
 const renderDecline = (application) => ({
-  subject: `The decision on your application for ${placeName(application)}`,
+  subject: `The decision on your application for ${formatUnitAddress(application)}`,
   paragraphs: [
     application.listingId
-      ? `${landlordNameOf(application)} has declined your application for ${placeName(application)}. Thank you for applying.`
-      : `${landlordNameOf(application)} has reviewed your details for ${placeName(application)} and declined to approve them. This notice does not end your current lease.`,
+      ? `${landlordNameOf(application)} has declined your application for ${formatUnitAddress(application)}. Thank you for applying.`
+      : `${landlordNameOf(application)} has reviewed your details for ${formatUnitAddress(application)} and declined to approve them. This notice does not end your current lease.`,
     ...(application.screening?.status === 'complete' ? renderAdverseActionNotice(application) : []),
     DELETION_PROMPT,
   ],

@@ -4,7 +4,7 @@ import { found } from '../../http/refusals.js';
 import { sha256 } from '../../http/secrets.js';
 
 const selectApplications = ({ now }) => sql`
-  select a.*, p.name as property_name, p.time_zone, ${propertyToday(now)} as today,
+  select a.*, p.name as property_name, p.street, p.time_zone, ${propertyToday(now)} as today,
     u.label as unit_label, u.archived_on is not null as is_unit_archived, o.name as landlord_name,
     listing.available_on, coalesce(listing.rent_cents, lease.rent_cents) as rent_cents
   from applications a

@@ -23,7 +23,6 @@ const commonFields = {
   listingId: idOut.nullable().describe('Null for the screening of a current tenant.'),
   status: z.enum(APPLICATION_STATUSES),
   fullName: z.string(),
-  propertyName: z.string(),
   unitLabel: z.string(),
   consentAt: instantOut.nullable(),
   createdAt: instantOut,
@@ -32,18 +31,25 @@ const commonFields = {
 export const applicationSummaryOut = z
   .object({
     ...commonFields,
+    propertyName: z.string(),
     screening: z.object({ status: z.enum(SCREENING_STATUSES) }).nullable(),
   })
   .meta({ id: 'ApplicationSummary' });
 
 // The address is unverified, so after a typo the link reaches a stranger. It shows no answers.
 export const publicApplicationOut = z
-  .object({ ...commonFields, applicantEmail: z.string(), landlordName: z.string() })
+  .object({
+    ...commonFields,
+    applicantEmail: z.string(),
+    street: z.string(),
+    landlordName: z.string(),
+  })
   .meta({ id: 'PublicApplication' });
 
 export const applicationOut = z
   .object({
     ...commonFields,
+    propertyName: z.string(),
     unitId: idOut,
     leaseId: idOut.nullable(),
     tenantId: idOut.nullable(),
