@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import ListingEditor from '@/components/landlord/listings/ListingEditor';
+import { Screen } from '@/components/ui';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { joinParts } from '@/services/formatting';
+import { getUnit } from '@/store/endpoints/properties';
+
+export default function NewListingScreen() {
+  const { t } = useTranslation('listings');
+  const { unitId } = useLocalSearchParams();
+  const query = useScreenQuery(getUnit, { id: unitId });
+  const unit = query.data;
+  const headerProps = { title: t('new'), back: unit ? `/units/${unit.id}` : '/properties' };
+  if (!unit) return <Screen narrow query={query} {...headerProps} />;
+
+  const defaultValues = {
+    unitId: unit.id,
+    title: '',
+    description: '',
+    rentCents: unit.rentCents,
+    availableOn: unit.status === 'occupied' ? null : unit.today,
+    photoIds: [],
+  };
+  return (
+    <ListingEditor
+      defaultValues={defaultValues}
+      subtitle={joinParts(unit.propertyName, unit.label)}
+      {...headerProps}
+    />
+  );
+}
