@@ -3,6 +3,8 @@ export default {
   currentTenant: 'Current tenant',
   statusFilter: 'Application status',
   oneListing: 'Showing one listing only.',
+  viewListing: 'View listing',
+  viewLease: 'View lease',
   showAll: 'Show all',
   status: {
     submitted: 'Submitted',

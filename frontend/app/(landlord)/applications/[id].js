@@ -35,6 +35,11 @@ export default function ApplicationScreen() {
       onConfirm: (mutate) => mutate(deleteApplication, { id }).then(() => goBack('/applications')),
     });
 
+  const getSourceLink = ({ listingId, leaseId }) =>
+    listingId
+      ? { label: t('viewListing'), href: `/listings/${listingId}` }
+      : { label: t('viewLease'), href: `/leases/${leaseId}` };
+
   const canDelete = application && !['pending', 'complete'].includes(screeningStatus);
   const hasFooter = application && hasDecisionButtons(application);
   return (
@@ -61,7 +66,7 @@ export default function ApplicationScreen() {
             <Section title={t('screening.title')}>
               <ScreeningCard application={application} />
             </Section>
-            <Section title={t('answers.title')}>
+            <Section title={t('answers.title')} action={getSourceLink(application)}>
               <AnswersCard application={application} />
             </Section>
           </>
