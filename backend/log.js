@@ -39,5 +39,6 @@ const hooks = {
   },
 };
 
-/** Returns a JSON logger that writes to `destination`, by default stdout. */
-export const createLog = (level, destination) => pino({ level, serializers, hooks }, destination);
+/** Returns a JSON logger. Writes to stdout are synchronous, so that a crash loses no line. */
+export const createLog = (level, destination = pino.destination({ sync: true })) =>
+  pino({ level, serializers, hooks }, destination);

@@ -38,6 +38,7 @@ export const environmentSchema = z.object({
   TRUST_PROXY: z
     .string()
     .refine(isProxyList, 'must be IP addresses or CIDR ranges, separated by commas')
+    .refine((value) => !/\/0\b/.test(value), 'must be narrower than /0, which trusts any caller')
     .optional(),
   LOG_LEVEL: z
     .string()

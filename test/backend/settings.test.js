@@ -15,7 +15,7 @@ const INVALID_VALUES = {
   MAIL_FROM: ['Gablebook'],
   PORT: ['http', '65536', '80.5'],
   LOG_LEVEL: ['verbose'],
-  TRUST_PROXY: ['true', '1', '10.0.0.0/33', '10.0.0.1 10.0.0.2'],
+  TRUST_PROXY: ['true', '1', '0.0.0.0/0', '10.0.0.0/33', '10.0.0.1 10.0.0.2'],
   SHUTDOWN_TIMEOUT_SECONDS: ['30s', '-1'],
 };
 
