@@ -2,10 +2,11 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import staticFiles from '@fastify/static';
+import { compressResponses } from '../http/compression.js';
 
 const PDFJS = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
-const FOLDERS = {
+const DIRECTORIES = {
   '': fileURLToPath(new URL('pdf-viewer', import.meta.url)),
   'pdfjs/': path.join(PDFJS, 'legacy/build'),
   'fonts/': path.join(PDFJS, 'standard_fonts'),
@@ -15,7 +16,8 @@ const FOLDERS = {
 
 /** Android's WebView and phones' browsers show no PDF in a frame, so the app frames this page. */
 export async function servePdfViewer(server) {
-  for (const [name, root] of Object.entries(FOLDERS)) {
+  await compressResponses(server);
+  for (const [name, root] of Object.entries(DIRECTORIES)) {
     await server.register(staticFiles, {
       root,
       prefix: `/pdf-viewer/${name}`,
