@@ -4,13 +4,19 @@ import { contextOf } from '../backend/context.js';
 import { sql } from '../backend/db/sql.js';
 import { signInDevice } from '../backend/features/accounts/sessions.js';
 import { userWithEmail } from '../backend/features/accounts/users.js';
+import { releaseAbandonedJobs } from '../backend/jobs/queue.js';
 import { runSchedule } from '../backend/workflows/scheduled-run.js';
+
+// Longer than the provider timeout, so a job locked for this long belongs to a killed server.
+const LOCK_TIMEOUT_MS = 40_000;
 
 /** Waits until no job is running or ready to run. One held by a killed server is not waited for. */
 export async function finishJobs({ database }) {
   const busy = sql`
     select from graphile_worker.jobs
-    where coalesce(locked_at > now() - interval '40 seconds', run_at <= now() and attempts < max_attempts)
+    where coalesce(
+      locked_at > now() - make_interval(secs => ${LOCK_TIMEOUT_MS / 1000}),
+      run_at <= now() and attempts < max_attempts)
     limit 1`;
   while (await database.run(busy)) await pause(5);
 }
@@ -26,6 +32,7 @@ export async function finishAllWork(site) {
 export async function moveClock(site, instant) {
   const { database, clock } = site;
   await finishAllWork(site);
+  await releaseAbandonedJobs(contextOf(site), { lockTimeoutMs: LOCK_TIMEOUT_MS });
   const shift = sql`make_interval(secs => ${(new Date(instant) - clock.now()) / 1000})`;
   await database.run(
     sql`update sessions set expires_at = greatest(expires_at, expires_at + ${shift})`,

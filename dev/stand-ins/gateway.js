@@ -16,8 +16,9 @@ export const pretendGateway = ({ store, callbacks, settings }) => ({
     const { paymentId } = order;
     const processorRef = `pay_${paymentId.slice(0, 13)}`;
     const status = STATUS_OF_SWITCH[await switchOf(store, 'payments')];
-    const isFirstCall = await store.add('debits', order, paymentId);
-    if (isFirstCall && status)
+    await store.add('debits', order, paymentId);
+    // Also sent on a retry, in case the server was killed right after the debit was recorded.
+    if (status)
       await callbacks.sendSoon('payments', { type: 'payment', paymentId, processorRef, status });
     return { processorRef };
   },
