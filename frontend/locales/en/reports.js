@@ -84,6 +84,7 @@ export default {
     includeOlder: 'Include',
     recordPayment: 'Record payment',
     sendReminder: 'Send reminder',
+    send: 'Send',
     reminderText: '{{tenants}} will be told what is past due today, with a link to pay it.',
     reminderSent: 'Reminder sent for {{amount}}.',
     empty: {

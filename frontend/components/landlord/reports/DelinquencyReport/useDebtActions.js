@@ -29,7 +29,7 @@ export function useDebtActions(sheet) {
       title: t('sendReminder'),
       subtitle: placeName(row),
       text: t('reminderText', { tenants: row.tenantNames }),
-      confirmLabel: t('sendReminder'),
+      confirmLabel: t('send'),
       async onConfirm(mutate) {
         const { amountCents } = await mutate(sendOverdueReminder, { id: row.leaseId });
         showToast(t('reminderSent', { amount: formatMoney(amountCents) }));
