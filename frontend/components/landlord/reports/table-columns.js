@@ -1,10 +1,10 @@
 // A screen column extends a column of rules/reports/ with `width` (its minimum), and optionally
-// `formatValue(row)`, `getTone(row)`, `renderCell(row)` and `dropOrder`.
+// `formatValue(row)`, `getTone(row)`, `renderCell(row)`, `dropOrder` and `isHiddenWhenZero`.
 import { getCellValue } from '@gablebook/rules/columns.js';
 import { compareNames } from '@gablebook/rules/lists.js';
 import { placeName } from '@gablebook/rules/place.js';
 
-const DEFAULT_WIDTHS = { text: 130, money: 104, date: 112, number: 64 };
+const DEFAULT_WIDTHS = { text: 130, money: 96, date: 112, number: 64 };
 
 /** Returns `columns` keyed by `key`, each with a default width and its entry in `overrides`. */
 export const createScreenColumns = (columns, overrides) =>

@@ -17,6 +17,7 @@ export const VIEW_KEYS = {
     'rentCents',
     'depositHeldCents',
     'balanceCents',
+    'otherBalanceCents',
   ],
   collections: [
     'unitLabel',
@@ -39,11 +40,11 @@ const getDebtTone = (cents) => (cents > 0 ? 'danger' : undefined);
 
 export const createColumns = (report) =>
   createScreenColumns(RENT_ROLL_COLUMNS, {
-    unitLabel: { width: report.propertyId ? 64 : 170, getValue: createUnitNameGetter(report) },
+    unitLabel: { width: report.propertyId ? 64 : 166, getValue: createUnitNameGetter(report) },
     status: { width: 108, dropOrder: 2, renderCell: (row) => <OccupancyPill row={row} /> },
-    tenantNames: { dropOrder: 5 },
+    tenantNames: { dropOrder: 6 },
     endOn: {
-      dropOrder: 4,
+      dropOrder: 5,
       getValue: (row) => (row.monthToMonth ? null : row.endOn),
       formatValue: (row) => (row.monthToMonth ? formatLeaseEnd(row) : null),
       getTone: (row) => (row.endsSoon ? 'warning' : undefined),
@@ -55,6 +56,10 @@ export const createColumns = (report) =>
       formatValue: hideWithoutLease,
       getTone: (row) => getDebtTone(row.balanceCents),
     },
-    otherBalanceCents: { dropOrder: 6, getTone: (row) => getDebtTone(row.otherBalanceCents) },
-    otherDepositHeldCents: { dropOrder: 1 },
+    otherBalanceCents: {
+      dropOrder: 4,
+      isHiddenWhenZero: true,
+      getTone: (row) => getDebtTone(row.otherBalanceCents),
+    },
+    otherDepositHeldCents: { dropOrder: 1, isHiddenWhenZero: true },
   });

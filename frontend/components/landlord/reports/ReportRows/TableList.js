@@ -35,10 +35,11 @@ export default function TableList({
   const [viewName, setViewName] = useState(views[0].value);
   const { fontScale } = useWindowDimensions();
   const { totals } = report;
+  const view = views.find(({ value }) => value === viewName);
   const visibleColumns = fitColumns(
-    views
-      .find(({ value }) => value === viewName)
-      .keys.map((key) => widenForTotal(columns[key], totals)),
+    view.keys
+      .filter((key) => !(columns[key].isHiddenWhenZero && totals[key] === 0))
+      .map((key) => widenForTotal(columns[key], totals)),
     (useContentWidth() - TABLE_INSET - size.touch) / fontScale,
   );
 

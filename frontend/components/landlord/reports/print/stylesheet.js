@@ -59,6 +59,14 @@ export const REPORT_STYLESHEET = html`<style>
   td.date {
     white-space: nowrap;
   }
+  .rows .money,
+  .rows .number {
+    width: 1%;
+  }
+  .money + .date,
+  .number + .text {
+    padding-left: 6pt;
+  }
   .heading {
     color: ${paperColor.accent};
     font-weight: 700;

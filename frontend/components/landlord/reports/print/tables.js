@@ -14,7 +14,7 @@ export function renderRowsTable(columns, { rows, totals }) {
     columns.map(
       (column, index) => html`<td class="${column.type}">${formatText(column, index)}</td>`,
     );
-  return html`<table>
+  return html`<table class="rows">
     <thead>
       <tr>
         ${columns.map(({ type, title }) => html`<th class="${type}">${title}</th>`)}
