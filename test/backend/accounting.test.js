@@ -65,6 +65,24 @@ test('each filter selects its entries, and the totals add up to them', async (t)
   }
 });
 
+test("the totals equal the income report's", async (t) => {
+  const { landlord, property, listEntries } = await createBooks(t);
+  const range = { from: '2027-03-01', to: '2027-04-01' };
+  const pickAmounts = ({ incomeCents, expenseCents, netCents }) => [
+    incomeCents,
+    expenseCents,
+    netCents,
+  ];
+  for (const filters of [
+    range,
+    { ...range, to: '2027-03-09' },
+    { ...range, propertyId: property.id },
+  ]) {
+    const report = await landlord.get(`/reports/income-expense?${new URLSearchParams(filters)}`);
+    assert.deepEqual(pickAmounts((await listEntries(filters)).totals), pickAmounts(report.totals));
+  }
+});
+
 test('search matches every term against note, category, property, unit, tenant and amount', async (t) => {
   const { listCategories } = await createBooks(t);
   const cases = [

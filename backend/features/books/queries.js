@@ -1,11 +1,12 @@
 import { pageOf } from '../../db/pages.js';
-import { sql } from '../../db/sql.js';
+import { empty, sql } from '../../db/sql.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
 import { buildEntryConditions } from './filters.js';
 import { getEntryTotals } from './totals.js';
 
 const LATEST_FIRST = { keys: { date: 'date', seq: 'bigint' }, descending: true };
+const MAX_RARE_MATCH_COUNT = 200;
 
 /** Returns the unordered query for the user's entries, aliased `t`, that match `filters`. */
 export const selectEntries = (ctx, filters = {}) => sql`
@@ -26,6 +27,9 @@ export async function listEntries(ctx, { limit, cursor, ...filters }) {
   const totals = cursor ? null : await getEntryTotals(ctx, filters);
   // Without a match, the page query would scan all of the user's entries.
   if (totals?.entryCount === 0) return { items: [], nextCursor: null, totals };
-  const page = await pageOf(ctx.db, selectEntries(ctx, filters), LATEST_FIRST, { limit, cursor });
+  // `offset 0` makes PostgreSQL filter before it sorts. Walking the date index for a rare match is slower.
+  const isRareMatch = filters.search && totals?.entryCount <= MAX_RARE_MATCH_COUNT;
+  const query = sql`${selectEntries(ctx, filters)} ${isRareMatch ? sql`offset 0` : empty}`;
+  const page = await pageOf(ctx.db, query, LATEST_FIRST, { limit, cursor });
   return { ...page, items: page.items.map(addReceiptUrl), totals };
 }
