@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
-import { anyText, id, line, optional } from './fields.js';
+import { anyText, date, id, line, optional } from './fields.js';
 
 export const DOCUMENT_STATUSES = ['draft', 'sent', 'signed', 'void'];
 
@@ -20,6 +20,8 @@ export const documentInput = documentFields
     path: ['terms'],
     error: 'Write the terms or add a PDF.',
   });
+
+export const paperCopyInput = z.object({ fileId: id('Add the signed copy.'), signedOn: date() });
 
 export const signatureInput = z.object({
   typedName: line('Type your full name.'),

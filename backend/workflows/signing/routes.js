@@ -1,9 +1,9 @@
 import {
   documentChanges,
   documentInput,
+  paperCopyInput,
   signatureInput,
 } from '@gablebook/rules/inputs/documents.js';
-import { paperSigningInput } from '@gablebook/rules/inputs/leases.js';
 import { documentOut, signatureOut } from '../../features/documents/shapes.js';
 import { route } from '../../http/routes.js';
 import { createDocument, deleteDocument, updateDocument } from './drafts.js';
@@ -41,7 +41,7 @@ export const signingRoutes = [
   route('POST /documents/:id/signed-on-paper', {
     summary: 'Complete a draft with the copy that everyone signed on paper',
     access: 'landlord',
-    body: paperSigningInput,
+    body: paperCopyInput,
     answer: documentOut,
     run: (ctx, { params, body }) => recordPaperDocument(ctx, params.id, body),
   }),

@@ -1,4 +1,4 @@
-import { paperSigningInput } from '@gablebook/rules/inputs/leases.js';
+import { paperCopyInput } from '@gablebook/rules/inputs/documents.js';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/fields';
 import { FormSheet } from '@/components/modals';
@@ -10,7 +10,7 @@ import FileField from '../../FileField';
 export default function PaperCopySheet({ document: { id, title, fileUrl }, onClose }) {
   const { t } = useTranslation('documents');
   const form = useInputForm({
-    schema: paperSigningInput,
+    schema: paperCopyInput,
     defaultValues: { fileId: toFormFile(fileUrl), signedOn: null },
     draftKey: `document:paper:${id}`,
     onSubmit: (input, mutate) => mutate(recordPaperDocument, { id, ...input }).then(onClose),
