@@ -131,6 +131,19 @@ test('a conversation sends each party one mail', async (t) => {
   }
 });
 
+test('messages left unread after the first mail are mailed together later', async (t) => {
+  const { server, landlord, sam, path } = await createThread(t);
+  for (const body of ['One', 'Two', 'Three']) await landlord.post(path, { body });
+  await sam.post(`${path}/read`);
+  await server.travelTo('2027-02-20T17:00:00Z');
+  await server.travelTo('2027-02-20T18:00:00Z');
+
+  const mail = await listMessageMail(server, RUTH);
+  assert.equal(mail.length, 2);
+  assert.match(mail[0].text, /^Dana Whitfield: Two\n\nDana Whitfield: Three/);
+  assert.equal((await listMessageMail(server, SAM)).length, 1);
+});
+
 test('reading a thread marks its inbox notice as read', async (t) => {
   const { landlord, sam, path } = await createThread(t);
   await landlord.post(path, { body: 'Hello' });

@@ -11,7 +11,13 @@ export default function FileContent({ url, title, style }) {
         isPdf ? (
           <PdfViewer key={url} uri={uri} title={title} style={style} />
         ) : (
-          <Image source={uri} alt={title} contentFit="contain" cachePolicy="memory" style={style} />
+          <Image
+            source={uri}
+            accessibilityLabel={title}
+            contentFit="contain"
+            cachePolicy="memory"
+            style={style}
+          />
         )
       }
     </QueryBoundary>

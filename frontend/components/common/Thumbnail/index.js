@@ -10,7 +10,7 @@ export default function Thumbnail({ file, style }) {
   return (
     <View style={[styles.container, style]}>
       {uri && !isPdf ? (
-        <Image source={uri} alt="" cachePolicy="memory" style={styles.image} />
+        <Image source={uri} accessibilityLabel="" cachePolicy="memory" style={styles.image} />
       ) : (
         <Icon name={isPdf ? 'document-text-outline' : 'image-outline'} size={26} />
       )}

@@ -43,7 +43,7 @@ function SignerRow({ signer, signature }) {
       {image ? (
         <Image
           source={image.uri}
-          alt={t('signatureOf', { name: signature.typedName })}
+          accessibilityLabel={t('signatureOf', { name: signature.typedName })}
           contentFit="contain"
           cachePolicy="memory"
           style={styles.signature}
