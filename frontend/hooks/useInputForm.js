@@ -25,6 +25,7 @@ export function useInputForm({
   const { runner, isPending } = useMutationRunner();
   const [initialValues] = useState(defaultValues);
   const [mountedFields] = useState(() => new Set());
+  const [pendingEdits] = useState(() => new Set());
   const [formError, setFormError] = useState(null);
 
   function validateValues(values) {
@@ -62,12 +63,21 @@ export function useInputForm({
     }
   }
 
+  /** Makes a submit wait for the asynchronous edit `promise`, and cancels it if that resolves to false. */
+  function trackPendingEdit(promise) {
+    pendingEdits.add(promise);
+    promise.finally(() => pendingEdits.delete(promise));
+  }
+
   /** Submits with `handler` in place of `onSubmit`, for a second submit button. */
-  const submitWith = (handler) =>
-    formMethods.handleSubmit(
+  async function submitWith(handler) {
+    const editResults = await Promise.all(pendingEdits);
+    if (editResults.includes(false)) return;
+    await formMethods.handleSubmit(
       (values) => submitValues(handler, values),
       () => showErrors({ fields: validateValues(formMethods.getValues()) }),
     )();
+  }
 
   /** Returns the properties of `input` that the user changed, so a PATCH leaves the rest alone. */
   function pickChanges(input) {
@@ -85,6 +95,7 @@ export function useInputForm({
     pickChanges,
     submit,
     submitWith,
+    trackPendingEdit,
   };
 }
 

@@ -5,7 +5,7 @@ export const FormContext = createContext(null);
 
 /** Binds the field `name` to the enclosing `Form`. */
 export function useField(name) {
-  const { control, mountedFields, submit } = useContext(FormContext);
+  const { control, mountedFields, submit, trackPendingEdit } = useContext(FormContext);
   const { field, fieldState } = useController({ name, control });
   useEffect(() => {
     mountedFields.add(name);
@@ -18,5 +18,6 @@ export function useField(name) {
     inputRef: field.ref,
     error: fieldState.error?.message,
     submit,
+    trackPendingEdit,
   };
 }

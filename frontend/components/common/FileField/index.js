@@ -29,7 +29,7 @@ export default function FileField({
   sources = ['camera', 'library'],
 }) {
   const { t } = useTranslation('files');
-  const { value, onChange, error } = useField(name);
+  const { value, onChange, error, trackPendingEdit } = useField(name);
   const files = [value ?? []].flat();
   const remainingCount = (maxCount ?? 1) - files.length;
   const setFiles = (nextFiles) => onChange(maxCount ? nextFiles : (nextFiles[0] ?? null));
@@ -65,7 +65,7 @@ export default function FileField({
               aria-label={t(`add.${source}`)}
               disabled={picker.isPending}
               style={styles.addButton}
-              onPress={() => picker.pickFrom(source)}
+              onPress={() => trackPendingEdit(picker.pickFrom(source))}
             >
               <Icon name={SOURCE_ICONS[source]} tone="good" size={24} />
               <Text variant="tiny" maxFontSizeMultiplier={1.2}>

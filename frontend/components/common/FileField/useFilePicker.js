@@ -4,7 +4,10 @@ import { pickPdf, pickPhotos, takePhoto } from '@/services/file-picker';
 
 const PICKERS = { camera: takePhoto, library: pickPhotos, pdf: pickPdf };
 
-/** `pickFrom(source)` opens a picker, and calls `onPick` with at most `remainingCount` files. */
+/**
+ * `pickFrom(source)` opens a picker, and calls `onPick` with at most `remainingCount` files. It
+ * resolves to false if it set `errorReason`.
+ */
 export function useFilePicker({ remainingCount, onPick }) {
   const [isPending, setIsPending] = useState(false);
   const [errorReason, setErrorReason] = useState(null);
@@ -19,8 +22,10 @@ export function useFilePicker({ remainingCount, onPick }) {
       excessFiles.forEach(({ key }) => deleteDraftFile(key));
       if (excessFiles.length > 0) setErrorReason('tooMany');
       if (files.length > 0) onPick(files);
+      return excessFiles.length === 0;
     } catch (error) {
       setErrorReason(error?.reason ?? 'unreadable');
+      return false;
     } finally {
       setIsPending(false);
     }
