@@ -11,7 +11,8 @@ export default function DocumentBody({ document: { title, keyTerms, terms, fileU
       {keyTerms.length > 0 && <KeyTermsCard terms={keyTerms} />}
       {Boolean(terms) && (
         <Section title={t('writtenTerms')}>
-          <Card>
+          {/* Focusable, so that a keyboard can scroll a page that has no other control. */}
+          <Card tabIndex={0}>
             <Text selectable>{terms}</Text>
           </Card>
         </Section>

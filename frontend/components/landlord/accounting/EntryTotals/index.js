@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { Amount, Card, KeyValue, Stack, Text } from '@/components/ui';
+import { Amount, Card, Grid, KeyValue, Stack, Text } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
 import styles from './styles';
 
 /** Returns net income with its two parts, or only the part that the entries have. */
@@ -16,27 +17,29 @@ function getNetFigures({ incomeCents, expenseCents, netCents, belowNet }) {
 const renderFigure = (figure) => <KeyValue key={figure.label} {...figure} />;
 
 export default function EntryTotals({ totals, isStale }) {
+  const isWide = useIsWide();
   const netFigures = getNetFigures(totals);
   const belowNetFigures = totals.belowNet.map(({ category, amountCents }) => ({
     label: t(`categories:${category}`),
     cents: amountCents,
     tone: 'secondary',
   }));
-  const headline = netFigures[0] ?? belowNetFigures[0];
-  const isDetail = (figure) => figure !== headline;
+  const [headline, ...details] = netFigures.length > 0 ? netFigures : belowNetFigures;
   return (
     <Card variant="hero" style={isStale && styles.stale}>
-      <Stack gap="xs">
-        <Text variant="label">{headline.label}</Text>
-        <Amount variant="figure" cents={headline.cents} />
-        {netFigures.filter(isDetail).map(renderFigure)}
+      <Grid minWidth={260} gap={isWide ? 'xl' : 'ms'}>
+        <Stack gap="xs">
+          <Text variant="label">{headline.label}</Text>
+          <Amount variant="figure" cents={headline.cents} />
+          {details.map(renderFigure)}
+        </Stack>
         {belowNetFigures.length > 0 && (
-          <Text variant="tiny" style={styles.belowNetLabel}>
-            {t('accounting:categoryHint.belowNet')}
-          </Text>
+          <Stack gap="xs">
+            <Text variant="label">{t('accounting:categoryHint.belowNet')}</Text>
+            {netFigures.length > 0 && belowNetFigures.map(renderFigure)}
+          </Stack>
         )}
-        {belowNetFigures.filter(isDetail).map(renderFigure)}
-      </Stack>
+      </Grid>
     </Card>
   );
 }
