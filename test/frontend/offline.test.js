@@ -3,6 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRental, createVacantUnit } from './support/accounts';
 import { fillField, followLink, launchApp, launchSignedIn, pressButton } from './support/app';
 import { keychain, setConnected } from './support/device';
+import { deviceFiles } from './support/file-system';
+import { waitForSharedFile } from './support/sharing';
 
 const readStorage = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -17,6 +19,14 @@ function restartOffline(path) {
   screen.unmount();
   setConnected(false);
   launchApp(path);
+}
+
+async function signOut() {
+  await followLink('Settings');
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Cancel' });
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await screen.findByLabelText('E-mail');
 }
 
 test('a list is readable after a cold start with no connection', async () => {
@@ -60,13 +70,31 @@ test('signing out offline wipes the device at once, and drops the credential on 
   await launchSignedIn(tenant);
   await waitForCacheWrite('/home');
   setConnected(false);
-  await followLink('Settings');
-  await pressButton('Sign out');
-  await screen.findByRole('button', { name: 'Cancel' });
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-  await screen.findByLabelText('E-mail');
+  await signOut();
   await waitFor(async () => expect(await readStorage()).not.toMatch(/Alder Court|Sam Ferreira/));
 
   setConnected(true);
   await waitFor(() => expect(keychain.size).toBe(0));
+});
+
+test("signing out deletes exported files and drafts' photos", async () => {
+  const { tenant } = await createRental();
+  await launchSignedIn(tenant);
+  await followLink(/Lease for Alder Court/);
+  await pressButton('Save a copy');
+  await pressButton('Save attached PDF');
+  await waitForSharedFile();
+  await pressButton('Close');
+  await pressButton('Back');
+  await followLink(/No messages yet/);
+  await pressButton('Add a photo');
+  await pressButton('Open camera');
+  await screen.findByLabelText('Remove file 1');
+  const listAppFiles = () =>
+    [...deviceFiles.keys()].filter((uri) => /exports|draft-files/.test(uri));
+  expect(listAppFiles()).toHaveLength(2);
+
+  await pressButton('Back');
+  await signOut();
+  await waitFor(() => expect(listAppFiles()).toEqual([]));
 });
