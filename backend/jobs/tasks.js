@@ -1,5 +1,6 @@
 import { mailSignInCode } from '../features/accounts/sign-in.js';
 import { applicationTasks } from '../features/applications/tasks.js';
+import { sendCreditReport } from '../features/credit/reports.js';
 import { mailInvite } from '../features/leases/invites.js';
 import { noticeTasks } from '../features/notices/tasks.js';
 import { sendPaymentToGateway } from '../features/payments/online.js';
@@ -12,5 +13,6 @@ export const tasks = {
   mailInvite,
   ...applicationTasks,
   sendPaymentToGateway,
+  sendCreditReport,
   runSchedule,
 };

@@ -1,9 +1,12 @@
 import { sweepSessions } from '../features/accounts/sessions.js';
 import { sweepSignInCodes } from '../features/accounts/sign-in.js';
 import { applicationSteps } from '../features/applications/scheduled-steps.js';
+import { queueCreditReports } from '../features/credit/reports.js';
 import { sweepLooseFiles } from '../features/media/files.js';
 import { sendDeferredMessageNotices } from '../features/messages/notices.js';
+import { releaseHeldPushes } from '../features/notices/push.js';
 import { resendUnsentPayments } from '../features/payments/online.js';
+import { sendReminders } from '../features/payments/reminders.js';
 import { workOrderSteps } from '../features/work-orders/scheduled-steps.js';
 import { sweepStoredAnswers } from '../http/idempotency.js';
 import { sweepRateLimits } from '../http/rate-limits.js';
@@ -17,9 +20,12 @@ const STEPS = [
   startRenewals,
   runLedgers,
   endLeases,
+  sendReminders,
+  queueCreditReports,
   ...applicationSteps,
   ...workOrderSteps,
   sendDeferredMessageNotices,
+  releaseHeldPushes,
   sweepSignInCodes,
   sweepSessions,
   sweepRateLimits,

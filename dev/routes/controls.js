@@ -32,6 +32,19 @@ export async function controlRoutes(server, { site }) {
     items: await outboxOf(site, read({ to: optional(email()) }, query).to),
   }));
 
+  server.get('/dev/credit-reports', async () => {
+    await finishJobs(site);
+    const reports = await site.store.list('creditReports');
+    return {
+      items: reports.map(({ leaseId, tenantId, month, amountCents }) => ({
+        leaseId,
+        tenantId,
+        month,
+        amountCents,
+      })),
+    };
+  });
+
   server.post('/dev/tokens', async ({ body }) => {
     const { token, user } = await signInAs(site, read({ email: email() }, body).email);
     return { token, user };

@@ -4,4 +4,7 @@ export const recordingNotifier = ({ store, onMail }) => ({
     await store.add('outbox', { to, channel: 'email', subject, text });
     onMail?.({ to, subject, text });
   },
+  async sendPush(push) {
+    await store.add('outbox', { ...push, channel: 'push' });
+  },
 });

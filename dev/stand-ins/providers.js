@@ -1,3 +1,4 @@
+import { createFakeCreditReporter } from './credit-reporter.js';
 import { pretendGateway } from './gateway.js';
 import { recordingNotifier } from './notifier.js';
 import { createFakeScreeningProvider } from './screening.js';
@@ -7,4 +8,5 @@ export const standInProviders = (kit) => ({
   notifier: recordingNotifier(kit),
   paymentGateway: pretendGateway(kit),
   screeningProvider: createFakeScreeningProvider(kit),
+  creditReporter: createFakeCreditReporter(kit),
 });

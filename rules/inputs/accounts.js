@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { email, line, oneOf, pastedCode } from './fields.js';
+import { NOTIFICATION_CHANNELS, NOTIFICATION_TOPICS } from '../notifications.js';
+import { email, flag, line, oneOf, pastedCode } from './fields.js';
 
 export const codeRequestInput = z.object({ email: email() });
 
@@ -13,6 +14,18 @@ export const signInInput = z.object({
 
 export const profileInput = z.object({ name: line('Enter your name.') });
 
+const notificationPreferences = z
+  .partialRecord(oneOf(NOTIFICATION_TOPICS), z.partialRecord(oneOf(NOTIFICATION_CHANNELS), flag()))
+  .describe('Such as {"reminders": {"email": false}}. Topics and channels left out are unchanged.');
+
 export const profileChange = profileInput
-  .extend({ role: z.literal('landlord', 'Tenants join through an invite code.') })
+  .extend({
+    role: z.literal('landlord', 'Tenants join through an invite code.'),
+    notificationPreferences,
+  })
   .partial();
+
+export const pushTokenInput = z.object({
+  token: line('Give the device token.', 512),
+  platform: oneOf(['ios', 'android']),
+});

@@ -1,22 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { contextOf } from '../../backend/context.js';
-import { runSchedule } from '../../backend/workflows/scheduled-run.js';
+import { leasesWithIds } from '../../backend/features/leases/queries.js';
+import { catchUp } from '../../backend/features/ledger/catch-up.js';
+import { loadLedgers } from '../../backend/features/ledger/load.js';
 import { addMethod } from '../../dev/acting/steps.js';
-import { enableAutopay, renewLease } from '../support/rent-options.js';
-import { DANA, RUTH, SAM, rentedUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
-
-async function createRental(t, terms) {
-  const server = await worldFor(t);
-  const rental = await rentedUnit(server, terms);
-  return { server, ...rental, path: `/leases/${rental.lease.id}/autopay` };
-}
+import {
+  createRental,
+  enableAutopay,
+  renewLease,
+  retryFailedJobs,
+  runScheduleConcurrently,
+} from '../support/rent-options.js';
+import { DANA, RUTH, SAM } from '../support/rentals.js';
 
 async function createAutopayRental(t, terms) {
   const rental = await createRental(t, terms);
   await enableAutopay(rental);
-  return rental;
+  return { ...rental, path: `/leases/${rental.lease.id}/autopay` };
 }
 
 /** Returns the autopay payments of `lease` as `[autopayDueOn, amountCents, status]`. */
@@ -55,9 +56,7 @@ test('autopay takes nothing when the rent was paid early', async (t) => {
 
 test('concurrent scheduled runs debit once', async (t) => {
   const { server } = await createAutopayRental(t);
-  await server.clock.set('2027-03-01T16:00:00Z');
-  await Promise.all([runSchedule(contextOf(server)), runSchedule(contextOf(server))]);
-  await server.finishWork();
+  await runScheduleConcurrently(server, '2027-03-01');
   assert.equal((await server.store.list('debits')).length, 1);
 });
 
@@ -144,7 +143,8 @@ test("a roommate cannot replace or disable another tenant's autopay", async (t) 
 });
 
 test("autopay requires one of the tenant's own payment methods", async (t) => {
-  const { tenants, path } = await createRental(t, { tenants: [SAM, RUTH] });
+  const { tenants, lease } = await createRental(t, { tenants: [SAM, RUTH] });
+  const path = `/leases/${lease.id}/autopay`;
   await assert.rejects(tenants[0].put(path, { active: true }), { status: 400 });
   const input = { active: true, paymentMethodRef: tenants[1].bankRef };
   await assert.rejects(tenants[0].put(path, input), { status: 404 });
@@ -225,4 +225,26 @@ test('signing a backdated renewal causes no immediate debit', async (t) => {
   const rental = await createAutopayRental(t, MARCH_ONLY);
   await rental.server.travelTo('2027-04-10');
   assert.deepEqual(await listDebits(await renewLease(rental)), []);
+});
+
+test('a debit replayed from an earlier database state has the same payment id', async (t) => {
+  const { server, lease, ledger } = await createAutopayRental(t);
+  const ctx = contextOf(server);
+  const [backup] = await loadLedgers(ctx, await leasesWithIds(ctx, [lease.id]));
+  await server.travelTo('2027-03-01');
+  catchUp({ ...backup, today: '2027-03-02' });
+  assert.equal(backup.payments[0].id, (await ledger()).payments[0].id);
+});
+
+test('a retried debit sends the same order after the payout account is replaced', async (t) => {
+  const { server, landlord } = await createAutopayRental(t);
+  const createPayment = t.mock.method(server.providers.paymentGateway, 'createPayment');
+  createPayment.mock.mockImplementationOnce(async () => {
+    await addMethod(server, landlord, 'payout');
+    throw new Error('Gateway timeout');
+  });
+  await server.travelTo('2027-03-01');
+  await retryFailedJobs(server);
+  const [firstCall, secondCall] = createPayment.mock.calls;
+  assert.deepEqual(secondCall.arguments, firstCall.arguments);
 });

@@ -1,5 +1,9 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
-import { leaseOut } from './rentals.js';
+import { contextOf } from '../../backend/context.js';
+import { sql } from '../../backend/db/sql.js';
+import { runSchedule } from '../../backend/workflows/scheduled-run.js';
+import { leaseOut, rentedUnit } from './rentals.js';
+import { worldFor } from './world.js';
 
 export const enableAutopay = ({ tenant, lease }) =>
   tenant.put(`/leases/${lease.id}/autopay`, { active: true, paymentMethodRef: tenant.bankRef });
@@ -12,3 +16,28 @@ export const renewLease = (rental, terms) =>
     rentCents: 110_000,
     ...terms,
   });
+
+export const setCreditReporting = ({ tenant, lease }, active) =>
+  tenant.put(`/leases/${lease.id}/credit-reporting`, { active });
+
+/** Returns `rentedUnit`'s result plus its `server`, which closes when the test `t` ends. */
+export async function createRental(t, terms, { property, ...serverOptions } = {}) {
+  const server = await worldFor(t, serverOptions);
+  return { server, ...(await rentedUnit(server, terms, { property })) };
+}
+
+/** Sets the clock to `date` and runs the schedule twice at once, as two servers would. */
+export async function runScheduleConcurrently(server, date) {
+  await server.clock.set(`${date}T16:00:00Z`);
+  await Promise.all([runSchedule(contextOf(server)), runSchedule(contextOf(server))]);
+  await server.finishWork();
+}
+
+/** Runs the failed jobs now, without their backoff, and clears the errors that they logged. */
+export async function retryFailedJobs(server) {
+  await server.finishWork();
+  server.loggedErrors.length = 0;
+  await server.database.run(sql`
+    select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs`);
+  await server.finishWork();
+}

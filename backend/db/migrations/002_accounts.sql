@@ -4,9 +4,11 @@ create table users (
   email text unique check (email = lower(email)),
   name text not null default '',
   role text check (role in ('landlord', 'tenant')),
+  notification_preferences jsonb not null default '{}',
   created_at timestamptz not null,
   deletion_requested_at timestamptz
 );
+create index on users (deletion_requested_at) where deletion_requested_at is not null and email is not null;
 
 create table sign_in_codes (
   id uuid primary key,
@@ -22,6 +24,8 @@ create table devices (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
   credential_hash text not null unique,
+  push_token text unique,
+  push_platform text check (push_platform in ('ios', 'android')),
   expires_at timestamptz not null
 );
 create index on devices (user_id);

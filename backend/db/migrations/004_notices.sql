@@ -12,3 +12,14 @@ create table notices (
 );
 create index on notices (user_id, seq);
 create index on notices (user_id) where read_at is null;
+
+-- One row per notice and device, deleted once it is sent, so that a retry reaches no device twice.
+create table push_deliveries (
+  id uuid primary key default gen_random_uuid(),
+  notice_id uuid not null references notices on delete cascade,
+  device_id uuid not null references devices on delete cascade,
+  held_until timestamptz,
+  unique (notice_id, device_id)
+);
+create index on push_deliveries (device_id);
+create index on push_deliveries (held_until) where held_until is not null;

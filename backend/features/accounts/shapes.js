@@ -1,3 +1,4 @@
+import { NOTIFICATION_CHANNELS, NOTIFICATION_TOPICS } from '@gablebook/rules/notifications.js';
 import * as z from 'zod';
 import { idOut, instantOut } from '../../http/shapes.js';
 
@@ -9,6 +10,10 @@ export const userOut = z
     role: z.enum(['landlord', 'tenant']).nullable(),
     createdAt: instantOut,
     deletionRequestedAt: instantOut.nullable(),
+    notificationPreferences: z.record(
+      z.enum(NOTIFICATION_TOPICS),
+      z.record(z.enum(NOTIFICATION_CHANNELS), z.boolean()),
+    ),
     services: z
       .object({
         payments: z.boolean(),

@@ -1,6 +1,7 @@
 import { sql } from '../../db/sql.js';
 import { refused } from '../../http/refusals.js';
 import { servicesSetUp } from '../../providers/calls.js';
+import { resolvePreferences } from './preferences.js';
 
 export const userWithEmail = ({ db, now }, email) =>
   db.first(sql`
@@ -8,20 +9,30 @@ export const userWithEmail = ({ db, now }, email) =>
     on conflict (email) do update set email = excluded.email
     returning *`);
 
-export const presentUser = (ctx, user) => ({ ...user, services: servicesSetUp(ctx.providers) });
+export const presentUser = (ctx, user) => ({
+  ...user,
+  notificationPreferences: resolvePreferences(user.notificationPreferences),
+  services: servicesSetUp(ctx.providers),
+});
 
 export async function changeProfile(ctx, changes) {
   const { db } = ctx;
-  const thisUser = sql`select * from users where id = ${ctx.user.id}`;
-  const { role } = await db.first(sql`${thisUser} for no key update`);
+  const userQuery = sql`select * from users where id = ${ctx.user.id}`;
+  const { role, notificationPreferences } = await db.first(sql`${userQuery} for no key update`);
   if (changes.role && role && role !== changes.role) {
     throw refused(
       'role_chosen',
       "This is a tenant's account. Use another e-mail address to be a landlord.",
     );
   }
-  await db.update('users', ctx.user.id, changes);
-  return presentUser(ctx, await db.first(thisUser));
+  await db.update('users', ctx.user.id, {
+    ...changes,
+    notificationPreferences: resolvePreferences(
+      notificationPreferences,
+      changes.notificationPreferences,
+    ),
+  });
+  return presentUser(ctx, await db.first(userQuery));
 }
 
 /** Reads the row again, because a deletion request may have committed since `ctx.user` was loaded. */

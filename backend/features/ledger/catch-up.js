@@ -5,6 +5,7 @@ import { balanceOf } from '@gablebook/rules/ledger/allocation.js';
 import { isScheduledRent, isVoid } from '@gablebook/rules/ledger/charge.js';
 import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
 import { lastDayOf, rentSchedule } from '@gablebook/rules/rent-schedule.js';
+import { sha256 } from '../../http/secrets.js';
 import { enterCharge, enterPayment } from './entries.js';
 import { addLateFees, comingFeeDates, dropUnearnedFees } from './late-fees.js';
 import { creditUnpaidDeposit, depositCreditDate, dropRentAfterEnd } from './lease-end.js';
@@ -83,6 +84,7 @@ function runAutopay(ledger, day) {
   enterPayment(
     ledger,
     {
+      id: deriveDebitId(ledger.lease.id, dueOn),
       payerId,
       method,
       methodLabel,
@@ -93,4 +95,25 @@ function runAutopay(ledger, day) {
     },
     due,
   );
+}
+
+/**
+ * Returns a name-based UUID (version 8). After a database restore the gateway then receives the same
+ * payment id again, and does not debit twice.
+ */
+function deriveDebitId(leaseId, dueOn) {
+  const digest = sha256(`autopay ${leaseId} ${dueOn}`);
+  return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+/** Returns what autopay will take on `dueOn` if nothing changes, by catching up a copy of `ledger`. */
+export function forecastAutopayCents(ledger, dueOn) {
+  const { charges, payments, depositEntries, autopay } = ledger;
+  const copy = {
+    ...ledger,
+    ...structuredClone({ charges, payments, depositEntries, autopay }),
+    today: dueOn,
+  };
+  catchUp(copy);
+  return copy.payments.find(({ autopayDueOn }) => autopayDueOn === dueOn)?.amountCents ?? 0;
 }

@@ -1,29 +1,49 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from '../../db/sql.js';
 import { queueJobs } from '../../jobs/queue.js';
+import { createPushDeliveries } from './push.js';
 
 /**
- * Tells users something, in the app's inbox and through the Notifier. Each notice is
- * `{userIds, topic, subject, text, link}`. `link` is the path of the screen that it opens, and
- * `topic` is `payments`, `reminders`, `leases`, `workOrders`, `messages` or `applications`.
- * With `alreadyMailed`, the caller sends its own mail.
+ * Adds each notice to its users' inboxes, and queues its e-mail and push. A notice has:
+ *
+ * - `userIds`, `subject`, `text`.
+ * - `topic`: one of `NOTIFICATION_TOPICS`, which the user's preferences are keyed on.
+ * - `link`: the path of the screen that it opens.
+ * - `alreadyMailed` (optional): the caller sends its own e-mail.
+ * - `quietHoursPropertyId` (optional): holds the push until morning in that property's time zone.
  */
 export async function notify(ctx, ...notices) {
-  const rows = notices.flatMap(({ userIds, topic, subject, text, link, alreadyMailed }) =>
-    userIds.map((userId) => ({
-      id: randomUUID(),
-      userId,
-      topic,
-      subject,
-      text,
-      link,
-      createdAt: ctx.now,
-      mailedAt: alreadyMailed ? ctx.now : null,
-    })),
-  );
-  await ctx.db.insertMany('notices', rows);
-  await queueJobs(
+  const activeUserIds = await filterActiveUserIds(
     ctx,
-    'mailNotice',
-    rows.map(({ id }) => id),
+    notices.flatMap(({ userIds }) => userIds),
   );
+  const copies = notices.flatMap((notice) =>
+    notice.userIds
+      .filter((userId) => activeUserIds.has(userId))
+      .map((userId) => ({ ...notice, id: randomUUID(), userId })),
+  );
+  if (copies.length === 0) return;
+  const rows = copies.map(({ id, userId, topic, subject, text, link, alreadyMailed }) => ({
+    id,
+    userId,
+    topic,
+    subject,
+    text,
+    link,
+    createdAt: ctx.now,
+    mailedAt: alreadyMailed ? ctx.now : null,
+  }));
+  await ctx.db.insertMany('notices', rows);
+  const unmailedIds = rows.filter(({ mailedAt }) => !mailedAt).map(({ id }) => id);
+  await queueJobs(ctx, 'mailNotice', unmailedIds);
+  if (ctx.providers.notifier.sendPush) await createPushDeliveries(ctx, copies);
+}
+
+/** Returns the subset of `userIds` whose accounts are not deleted. */
+async function filterActiveUserIds({ db }, userIds) {
+  if (userIds.length === 0) return new Set();
+  const users = await db.all(
+    sql`select id from users where id = any(${userIds}) and email is not null`,
+  );
+  return new Set(users.map(({ id }) => id));
 }

@@ -1,8 +1,10 @@
+import { pushTokenInput } from '@gablebook/rules/inputs/accounts.js';
 import { id, optional } from '@gablebook/rules/inputs/fields.js';
 import * as z from 'zod';
 import { route } from '../../http/routes.js';
 import { idOut, instantOut, listQuery, pageOut } from '../../http/shapes.js';
 import { listNotices, markNoticesRead } from './inbox.js';
+import { registerPushToken } from './push.js';
 
 const noticeOut = z
   .object({
@@ -28,5 +30,10 @@ export const noticeRoutes = [
     body: z.object({ id: optional(id()) }),
     answer: z.object({ unreadNotices: z.int() }),
     run: (ctx, { body }) => markNoticesRead(ctx, body),
+  }),
+  route('PUT /me/push-token', {
+    summary: 'Register this device for push, until it signs out',
+    body: pushTokenInput,
+    run: (ctx, { body }) => registerPushToken(ctx, body),
   }),
 ];

@@ -1,12 +1,14 @@
 import { sql } from '../../db/sql.js';
 import { sendEmail } from '../../providers/notifier.js';
+import { resolvePreferences } from '../accounts/preferences.js';
+import { deliverPush } from './push.js';
 
 async function mailNotice(ctx, id) {
   const notice = await ctx.db.first(sql`
-    select n.subject, n.text, n.link, u.email
+    select n.topic, n.subject, n.text, n.link, u.email, u.notification_preferences
     from notices n join users u on u.id = n.user_id
     where n.id = ${id} and n.mailed_at is null and u.email is not null`);
-  if (!notice) return;
+  if (!notice || !resolvePreferences(notice.notificationPreferences)[notice.topic].email) return;
   await sendEmail(ctx, {
     to: notice.email,
     subject: notice.subject,
@@ -15,4 +17,4 @@ async function mailNotice(ctx, id) {
   await ctx.db.update('notices', id, { mailedAt: ctx.now });
 }
 
-export const noticeTasks = { mailNotice };
+export const noticeTasks = { mailNotice, deliverPush };

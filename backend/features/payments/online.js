@@ -45,18 +45,27 @@ export async function startOnlinePayment(ctx, { leaseId, amountCents, method, pa
   return getPayment(ctx, payment.id);
 }
 
-/** A throw leaves the outcome unknown, so the job is retried with the same payment id. */
+/** An error leaves the outcome unknown, so the job is retried with an identical order. */
 export async function sendPaymentToGateway(ctx, paymentId) {
   const payment = await ctx.db.first(sql`
     select * from payments where id = ${paymentId} and status = 'pending' and processor_ref is null`);
   if (!payment) return;
   const { amountCents, method, paymentMethodRef } = payment;
-  const payout = await payoutAccountOf(ctx, payment.ownerId);
-  const order = { paymentId, amountCents, method, paymentMethodRef, payoutRef: payout?.ref };
-  const { processorRef, status = 'pending' } = payout
+  const payoutRef = await pinPayoutRef(ctx, payment);
+  const order = { paymentId, amountCents, method, paymentMethodRef, payoutRef };
+  const { processorRef, status = 'pending' } = payoutRef
     ? await callProvider(ctx, () => gatewayOf(ctx).createPayment(order))
     : { status: 'failed' };
   await inTransaction(ctx, (tx) => applyGatewayReport(tx, { paymentId, status, processorRef }));
+}
+
+/** Stores the landlord's payout account on `payment` unless it has one. Returns the stored ref. */
+async function pinPayoutRef(ctx, payment) {
+  const payoutAccount = await payoutAccountOf(ctx, payment.ownerId);
+  const { payoutRef } = await ctx.db.first(sql`
+    update payments set payout_ref = coalesce(payout_ref, ${payoutAccount?.ref ?? null})
+    where id = ${payment.id} returning payout_ref`);
+  return payoutRef;
 }
 
 /** Queues again the payments that the gateway has still not acknowledged. */

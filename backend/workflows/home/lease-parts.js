@@ -1,5 +1,7 @@
 // Each part of a lease on a tenant's Home is `{shape, load(ctx, lease)}`.
 import * as z from 'zod';
+import { getCreditReporting } from '../../features/credit/enrollments.js';
+import { creditReportingOut } from '../../features/credit/shapes.js';
 import { chargeOut, ledgerTotals } from '../../features/ledger/shapes.js';
 import { statementOf } from '../../features/ledger/statement.js';
 import { getAutopayState } from '../../features/payments/autopay-state.js';
@@ -21,4 +23,9 @@ export const balancePart = {
 export const autopayPart = {
   shape: { autopay: autopayOut },
   load: async (ctx, lease) => ({ autopay: await getAutopayState(ctx, lease) }),
+};
+
+export const creditReportingPart = {
+  shape: { creditReporting: creditReportingOut },
+  load: async (ctx, lease) => ({ creditReporting: await getCreditReporting(ctx, lease) }),
 };

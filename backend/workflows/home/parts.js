@@ -1,6 +1,6 @@
 import { applicationParts } from './application-parts.js';
 import { expiringPart, rentPart, setUpPart } from './landlord-parts.js';
-import { autopayPart, balancePart } from './lease-parts.js';
+import { autopayPart, balancePart, creditReportingPart } from './lease-parts.js';
 import { messageParts } from './message-parts.js';
 import { repairParts } from './repair-parts.js';
 import { inboxPart, signingPart } from './shared-parts.js';
@@ -16,4 +16,4 @@ export const LANDLORD_PARTS = [
   expiringPart,
 ];
 
-export const TENANT_LEASE_PARTS = [balancePart, autopayPart, ...repairParts];
+export const TENANT_LEASE_PARTS = [balancePart, autopayPart, creditReportingPart, ...repairParts];

@@ -1,0 +1,58 @@
+import { monthStart } from '@gablebook/rules/calendar.js';
+import { matching, sql } from '../../db/sql.js';
+import { refused } from '../../http/refusals.js';
+import { getCreditReporter } from '../../providers/credit-reporter.js';
+import { assertNoPendingDeletion } from '../accounts/users.js';
+import { lockLease } from '../leases/queries.js';
+
+export async function setCreditReporting(ctx, leaseId, { active }) {
+  const lease = await lockLease(ctx, leaseId);
+  if (active) await enrollTenant(ctx, lease);
+  else await cancelEnrollments(ctx, { tenantId: ctx.user.id, tenancyId: lease.tenancyId });
+  return getCreditReporting(ctx, lease);
+}
+
+async function enrollTenant(ctx, lease) {
+  getCreditReporter(ctx);
+  if (lease.status !== 'active') {
+    throw refused(
+      'lease_not_active',
+      'Credit reporting needs a lease that is signed and has not ended.',
+    );
+  }
+  await assertNoPendingDeletion(ctx);
+  await ctx.db.run(sql`
+    insert into credit_enrollments as e (tenancy_id, tenant_id, status, opted_in_at, next_month_on)
+    values (${lease.tenancyId}, ${ctx.user.id}, 'active', ${ctx.now}, ${monthStart(lease.today)})
+    on conflict (tenant_id, tenancy_id) do update
+    set status = 'active', opted_in_at = excluded.opted_in_at, next_month_on = excluded.next_month_on
+    where e.status = 'cancelled'`);
+}
+
+/** Cancels the enrollments that match `filters`, and discards their unsent reports. */
+export const cancelEnrollments = ({ db }, filters) =>
+  db.run(sql`
+    with cancelled as (
+      update credit_enrollments e set status = 'cancelled'
+      where status = 'active' ${matching('e', filters)} returning id)
+    delete from credit_reports where sent_at is null and enrollment_id in (select id from cancelled)`);
+
+/** Returns the signed-in tenant's `creditReportingOut` for `lease`. */
+export async function getCreditReporting({ db, user }, lease) {
+  const enrollment = await db.first(sql`
+    select status, opted_in_at, array(
+      select json_build_object('month', to_char(month_on, 'YYYY-MM'), 'amountCents', amount_cents)
+      from credit_reports where enrollment_id = e.id and sent_at is not null order by month_on desc
+    ) as reports
+    from credit_enrollments e where tenant_id = ${user.id} and tenancy_id = ${lease.tenancyId}`);
+  const { status = null, optedInAt = null, reports = [] } = enrollment ?? {};
+  return {
+    leaseId: lease.id,
+    tenantId: user.id,
+    active: status === 'active',
+    status,
+    optedInAt,
+    lastReportedMonth: reports[0]?.month ?? null,
+    reports,
+  };
+}
