@@ -15,6 +15,7 @@ import { reportRoutes } from './features/reports/routes.js';
 import { workOrderRoutes } from './features/work-orders/routes.js';
 import { healthRoute } from './http/health.js';
 import { openApiRoute } from './http/openapi.js';
+import { accountDeletionRoutes } from './workflows/account-deletion/routes.js';
 import { entryEditingRoutes } from './workflows/entry-editing.js';
 import { homeRoute } from './workflows/home/routes.js';
 import { propertyRemovalRoutes } from './workflows/property-removal.js';
@@ -44,5 +45,6 @@ export const routeTable = [
   ...propertyRemovalRoutes,
   ...signingRoutes,
   ...tenancyRoutes,
+  ...accountDeletionRoutes,
   homeRoute,
 ];

@@ -1,3 +1,4 @@
+import { mailDeletionConfirmation } from '../features/accounts/deletion.js';
 import { mailSignInCode } from '../features/accounts/sign-in.js';
 import { applicationTasks } from '../features/applications/tasks.js';
 import { sendCreditReport } from '../features/credit/reports.js';
@@ -9,6 +10,7 @@ import { runSchedule } from '../workflows/scheduled-run.js';
 /** Each task is `(ctx, id)`. It may run more than once, so it first checks that it is still needed. */
 export const tasks = {
   mailSignInCode,
+  mailDeletionConfirmation,
   ...noticeTasks,
   mailInvite,
   ...applicationTasks,

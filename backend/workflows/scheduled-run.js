@@ -11,12 +11,15 @@ import { workOrderSteps } from '../features/work-orders/scheduled-steps.js';
 import { sweepStoredAnswers } from '../http/idempotency.js';
 import { sweepRateLimits } from '../http/rate-limits.js';
 import { releaseAbandonedJobs } from '../jobs/queue.js';
+import { removeDueAccounts } from './account-deletion/removal.js';
 import { endLeases, runLedgers, startRenewals } from './lease-steps.js';
 
-// Renewals come before ledgers, so that autopay has moved over when the first new rent falls due.
+// Removals and renewals precede ledgers, which must see ended leases and transferred autopays.
+// Reminders follow ledgers, so that they see today's autopay payments and late fees.
 const STEPS = [
   releaseAbandonedJobs,
   resendUnsentPayments,
+  removeDueAccounts,
   startRenewals,
   runLedgers,
   endLeases,

@@ -16,8 +16,12 @@ const HABITS = {
   pendingThisMonth: (month) => ({ daysLate: 3, staysPending: month === THIS_MONTH }),
 };
 
+const AUTOPAY_TENANTS = ['Ruth Okafor', 'Maja Lindqvist', 'Marcus Bell'];
+const CREDIT_REPORTING_TENANTS = ['Ruth Okafor', 'Sam Ferreira', 'Farah Haddad'];
+
 export function planRent(story) {
   for (const tenancy of story.tenancies) {
+    planRentOptions(story, tenancy);
     const lastMonth = tenancy.leaves ? tenancy.from + 11 : THIS_MONTH;
     for (let month = Math.max(0, tenancy.from); month <= lastMonth; month += 1) {
       const habit = HABITS[tenancy.pays](month, story.random);
@@ -29,6 +33,20 @@ export function planRent(story) {
       }
     }
   }
+}
+
+/** The tenant opts in the day before moving in. Autopay then leaves their habit nothing to pay. */
+function planRentOptions(story, tenancy) {
+  const [{ name }] = tenancy.tenants;
+  const date = plusDays(tenancy.startOn, -1);
+  const enableOption = (option) =>
+    tenancy.tenant.put(`/leases/${tenancy.lease.id}/${option}`, {
+      active: true,
+      ...tenancy.payWith,
+    });
+  if (AUTOPAY_TENANTS.includes(name)) story.on(date, () => enableOption('autopay'));
+  if (CREDIT_REPORTING_TENANTS.includes(name))
+    story.on(date, () => enableOption('credit-reporting'));
 }
 
 /** A lease that starts or renews in mid-month has rent due on that day. */

@@ -10,6 +10,7 @@ export const userOut = z
     role: z.enum(['landlord', 'tenant']).nullable(),
     createdAt: instantOut,
     deletionRequestedAt: instantOut.nullable(),
+    deletionDueAt: instantOut.nullable(),
     notificationPreferences: z.record(
       z.enum(NOTIFICATION_TOPICS),
       z.record(z.enum(NOTIFICATION_CHANNELS), z.boolean()),

@@ -1,6 +1,7 @@
 import { sql } from '../../db/sql.js';
 import { refused } from '../../http/refusals.js';
 import { servicesSetUp } from '../../providers/calls.js';
+import { getDeletionDueAt } from './deletion.js';
 import { resolvePreferences } from './preferences.js';
 
 export const userWithEmail = ({ db, now }, email) =>
@@ -11,6 +12,7 @@ export const userWithEmail = ({ db, now }, email) =>
 
 export const presentUser = (ctx, user) => ({
   ...user,
+  deletionDueAt: getDeletionDueAt(user),
   notificationPreferences: resolvePreferences(user.notificationPreferences),
   services: servicesSetUp(ctx.providers),
 });

@@ -21,4 +21,26 @@ export default {
     changeMethod: 'Use another account or card',
     action: 'Turn off autopay',
   },
+  credit: {
+    title: 'Build credit',
+    detail: 'Report your rent payments',
+    notSetUp: 'Credit reporting is not set up',
+    optIn: {
+      title: 'Report your rent?',
+      text: "When a month ends, we send the credit reporting service your name, your address and how much of that month's rent was paid. It starts with this month, it is free, and you can stop at any time.",
+      action: 'Start reporting',
+    },
+    optOut: {
+      title: 'Stop reporting your rent?',
+      text: 'Nothing more is sent, not even this month. Months that were already sent stay on your credit record.',
+      action: 'Stop reporting',
+    },
+    months: {
+      count_one: '{{count}} month reported',
+      count_other: '{{count}} months reported',
+      latest: 'Latest: {{month}}',
+      title: 'Months reported',
+      subtitle: 'The rent paid for each month',
+    },
+  },
 };

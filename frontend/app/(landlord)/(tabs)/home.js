@@ -1,5 +1,6 @@
 import { monthName } from '@gablebook/rules/date-text.js';
 import { useTranslation } from 'react-i18next';
+import DeletionBanner from '@/components/common/settings/DeletionBanner';
 import Dashboard from '@/components/landlord/home/Dashboard';
 import PropertySheet from '@/components/landlord/properties/PropertySheet';
 import { EmptyState, Screen } from '@/components/ui';
@@ -33,18 +34,21 @@ export default function LandlordHomeScreen() {
         actions={[inboxAction]}
         query={query}
       >
-        {(home) =>
-          hasProperties ? (
-            <Dashboard home={home} />
-          ) : (
-            <EmptyState
-              icon="business-outline"
-              title={t('empty.title')}
-              text={t('empty.text')}
-              action={addPropertyAction}
-            />
-          )
-        }
+        {(home) => (
+          <>
+            <DeletionBanner />
+            {hasProperties ? (
+              <Dashboard home={home} />
+            ) : (
+              <EmptyState
+                icon="business-outline"
+                title={t('empty.title')}
+                text={t('empty.text')}
+                action={addPropertyAction}
+              />
+            )}
+          </>
+        )}
       </Screen>
       {sheet.element}
     </>

@@ -1,5 +1,6 @@
 import { placeName } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
+import DeletionBanner from '@/components/common/settings/DeletionBanner';
 import LeaseScope from '@/components/tenant/LeaseScope';
 import PortalContent from '@/components/tenant/portal/PortalContent';
 import { Screen } from '@/components/ui';
@@ -22,9 +23,12 @@ export default function TenantHomeScreen() {
       query={query}
     >
       {(home) => (
-        <LeaseScope leases={leases} lease={lease}>
-          <PortalContent home={home} lease={lease} />
-        </LeaseScope>
+        <>
+          <DeletionBanner />
+          <LeaseScope leases={leases} lease={lease}>
+            <PortalContent home={home} lease={lease} />
+          </LeaseScope>
+        </>
       )}
     </Screen>
   );

@@ -3,8 +3,10 @@ import { Stack, useSegments } from 'expo-router';
 import { View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useUser } from '@/hooks/useUser';
+import { isPushSupported } from '@/services/push';
 import { color } from '@/styles/theme';
 import AccessGuard from '../AccessGuard';
+import PushListener from '../PushListener';
 import Sidebar from '../Sidebar';
 import styles from './styles';
 
@@ -18,7 +20,9 @@ const renderGuardedScreen = ({ route, children }) => (
 );
 
 export default function AppNavigator() {
-  const role = useUser()?.role;
+  const user = useUser();
+  const role = user?.role;
+  const usesPush = Boolean(role) && user.services.push && isPushSupported();
   const isPublicRoute = useSegments()[0] === '(public)';
   const hasSidebar = useIsWide() && Boolean(role) && !isPublicRoute;
   return (
@@ -26,6 +30,7 @@ export default function AppNavigator() {
       <View style={styles.container}>
         {hasSidebar && <Sidebar userRole={role} />}
         <Stack screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen} />
+        {usesPush && <PushListener />}
       </View>
     </ThemeProvider>
   );

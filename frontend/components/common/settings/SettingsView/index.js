@@ -1,11 +1,14 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet } from '@/components/modals';
 import { Row, RowGroup, Screen } from '@/components/ui';
 import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
-import { signOut } from '@/store/session';
+import { reloadUser, signOut } from '@/store/session';
+import DeletionBanner from '../DeletionBanner';
+import DeletionSheet from '../DeletionSheet';
 import ProfileSheet from '../ProfileSheet';
 
 /** The settings common to both roles, around the role's own sections in `children`. */
@@ -14,6 +17,13 @@ export default function SettingsView({ back, children }) {
   const dispatch = useDispatch();
   const user = useUser();
   const sheet = useSheet();
+
+  useFocusEffect(
+    useCallback(() => {
+      // Another device may have changed the profile. If the request fails, the stored one stays.
+      dispatch(reloadUser()).catch(() => {});
+    }, [dispatch]),
+  );
 
   function handleSignOut() {
     dispatch(signOut());
@@ -38,6 +48,12 @@ export default function SettingsView({ back, children }) {
           detail={user.email}
           onPress={() => sheet.open(ProfileSheet)}
         />
+        <Row
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          detail={t('notifications.detail')}
+          href="/notification-settings"
+        />
       </RowGroup>
       {children}
       <RowGroup>
@@ -47,7 +63,16 @@ export default function SettingsView({ back, children }) {
           title={t('signOut.action')}
           onPress={confirmSignOut}
         />
+        {!user.deletionDueAt && (
+          <Row
+            icon="trash-outline"
+            tone="danger"
+            title={t('deletion.action')}
+            onPress={() => sheet.open(DeletionSheet)}
+          />
+        )}
       </RowGroup>
+      <DeletionBanner />
       {sheet.element}
     </Screen>
   );

@@ -24,7 +24,7 @@ export default function PortalContent({ home, lease }) {
         ) : (
           <Banner text={t('notActive')} />
         )}
-        {lease.status === 'active' && <RentOptions lease={lease} />}
+        {Boolean(lease.activatedOn) && <RentOptions lease={lease} />}
       </Stack>
       <Stack gap="md">
         <Section title={t('yourHome')}>

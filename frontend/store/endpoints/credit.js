@@ -1,0 +1,3 @@
+import { defineMutation } from '../define-endpoint';
+
+export const setCreditReporting = defineMutation('PUT /leases/:id/credit-reporting');
