@@ -1,4 +1,4 @@
-import { oneOf } from '@gablebook/rules/inputs/fields.js';
+import { id, oneOf } from '@gablebook/rules/inputs/fields.js';
 import { SAVED_METHODS, methodSetupInput, paymentInput } from '@gablebook/rules/inputs/ledger.js';
 import { autopayInput } from '@gablebook/rules/inputs/rent-options.js';
 import * as z from 'zod';
@@ -16,7 +16,8 @@ import { setAutopay } from './autopay.js';
 import { removeMethod } from './method-removal.js';
 import { listMethods, saveMethod, startMethodSetup } from './methods.js';
 import { startOnlinePayment } from './online.js';
-import { autopayOut, methodOut } from './shapes.js';
+import { listSentReminders } from './reminders.js';
+import { autopayOut, methodOut, reminderOut } from './shapes.js';
 
 export const paymentRoutes = [
   route('POST /payments', {
@@ -60,6 +61,12 @@ export const paymentRoutes = [
     body: autopayInput,
     answer: autopayOut,
     run: (ctx, { params, body }) => setAutopay(ctx, params.id, body),
+  }),
+  route('GET /reminders', {
+    summary: 'List the rent reminders that were sent, latest first',
+    query: listQuery({ leaseId: id() }),
+    answer: pageOut(reminderOut),
+    run: (ctx, { query }) => listSentReminders(ctx, query),
   }),
   route('POST /callbacks/payments', {
     summary: "The gateway's callback, in its own format",

@@ -1,6 +1,6 @@
 import { SAVED_METHODS } from '@gablebook/rules/inputs/ledger.js';
 import * as z from 'zod';
-import { dateOut, idOut } from '../../http/shapes.js';
+import { dateOut, idOut, instantOut } from '../../http/shapes.js';
 
 export const methodOut = z
   .object({
@@ -25,3 +25,15 @@ export const autopayOut = z
       .describe('While inactive, the date of the first debit if it were turned on now.'),
   })
   .meta({ id: 'Autopay' });
+
+export const reminderOut = z
+  .object({
+    id: idOut,
+    leaseId: idOut,
+    chargeId: idOut.nullable().describe('Null if the rent was not a charge yet.'),
+    kind: z.enum(['upcoming', 'due', 'overdue']),
+    dueOn: dateOut,
+    sendOn: dateOut,
+    sentAt: instantOut,
+  })
+  .meta({ id: 'Reminder' });
