@@ -128,10 +128,12 @@ create table ledger_outlooks (
   owner_id uuid not null,
   property_id uuid not null,
   next_work_on date,
+  next_reminder_on date,
   next_rent_on date,
   next_rent_cents bigint
 );
 create index on ledger_outlooks (next_work_on) where next_work_on is not null;
+create index on ledger_outlooks (next_reminder_on) where next_reminder_on is not null;
 create index on ledger_outlooks (owner_id, next_rent_on) where next_rent_on is not null;
 
 -- One row per stretch of days over which a charge had the same unpaid amount. As of a day D,

@@ -7,6 +7,7 @@ import { queueJobs } from '../../jobs/queue.js';
 import { bookPaymentIncome, unbookPayments } from '../books/payment-income.js';
 import { comingRent, nextWorkDay } from './catch-up.js';
 import { rebuildHeldDeposits } from './held-deposits.js';
+import { findNextReminderDate } from './reminder-schedule.js';
 import {
   allocationRows,
   chargeRow,
@@ -106,6 +107,7 @@ function outlookOf(ledger) {
     ownerId,
     propertyId,
     nextWorkOn: nextWorkDay(ledger),
+    nextReminderOn: findNextReminderDate(ledger, ledger.today),
     nextRentOn: rent?.dueOn ?? null,
     nextRentCents: rent?.amountCents ?? null,
   };

@@ -22,8 +22,10 @@ const renderGuardedScreen = ({ route, children }) => (
 export default function AppNavigator() {
   const user = useUser();
   const role = user?.role;
-  const usesPush = Boolean(role) && user.services.push && isPushSupported();
-  const isPublicRoute = useSegments()[0] === '(public)';
+  const [routeGroup] = useSegments();
+  const isPublicRoute = routeGroup === '(public)';
+  // The index route has no group. Its redirect would replace a screen that a push had opened.
+  const usesPush = Boolean(role && routeGroup) && user.services.push && isPushSupported();
   const hasSidebar = useIsWide() && Boolean(role) && !isPublicRoute;
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
