@@ -1,7 +1,7 @@
 export default {
   title: 'Autopay',
   status: {
-    off: 'Pays your balance from {{date}}',
+    off: 'Turn on to start {{date}}',
     on: 'Next on {{date}}, from {{methodLabel}}',
     onWithoutRent: 'No more rent is due. It carries over if you renew.',
     roommate: '{{tenantName}} has autopay on',

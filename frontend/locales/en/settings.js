@@ -25,9 +25,9 @@ export default {
   },
   notifications: {
     title: 'Notifications',
-    detail: 'Choose what reaches you by e-mail and push',
+    detail: 'E-mail and push',
     intro:
-      'Everything also appears under the bell on Home. Sign-in codes and invites are always e-mailed.',
+      'Everything also appears under the bell on Home. Sign-in codes and invites are always sent.',
     channels: {
       email: { title: 'E-mail', switchLabel: '{{title}} by e-mail' },
       push: { title: 'Push to your phone', switchLabel: '{{title}} by push' },
