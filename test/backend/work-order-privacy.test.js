@@ -115,6 +115,19 @@ test("a landlord's order and its photos are visible to a tenant only while it na
   assert.deepEqual(await getStatusCodes(), [404, 404]);
 });
 
+test("a comment for one lease's tenants does not follow the order to another lease", async (t) => {
+  const { server, ...rental } = await setUpTicket(t, MARCH_ONLY);
+  const { landlord, unit, lease } = rental;
+  const photo = await uploadPhoto(landlord, 'Carpet');
+  const path = `/work-orders/${(await createOrder(landlord, unit, { leaseId: lease.id })).id}`;
+  await landlord.post(`${path}/comments`, { body: 'Sam, this stain is new', photoIds: [photo.id] });
+  const nextRental = await leaseOut(server, rental, { tenants: [RUTH], startOn: '2027-04-01' });
+  await landlord.patch(path, { leaseId: nextRental.lease.id });
+
+  assert.doesNotMatch(JSON.stringify(await nextRental.tenant.get(path)), /stain/);
+  assert.equal(await getStatusCode(nextRental.tenant, photo.url), 404);
+});
+
 test("a tenant's ticket cannot be moved off their lease", async (t) => {
   const { landlord, path } = await setUpTicket(t);
   await assert.rejects(landlord.patch(path, { leaseId: null }), { code: 'lease_locked' });

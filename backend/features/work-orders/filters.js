@@ -1,4 +1,4 @@
-import { join, matching, propertyToday, sql } from '../../db/sql.js';
+import { join, latestToday, matching, propertyToday, sql } from '../../db/sql.js';
 import { splitSearchTerms } from '../../db/text-search.js';
 import { buildVisibilityCondition } from './queries.js';
 
@@ -11,8 +11,6 @@ export function buildFilterCondition(
   { search, vendorName, active, overdue, unposted, ...columns },
 ) {
   const isActive = sql`w.closed_on is null`;
-  const isOverdue = sql`${isActive} and w.target_on <
-    (select ${propertyToday(ctx.now)} from properties p where p.id = w.property_id)`;
   // Scoped to the user's own costs, so the filter reveals nothing to a tenant.
   const hasUnpostedCosts = sql`w.id in
     (select work_order_id from unposted_costs where owner_id = ${ctx.user.id})`;
@@ -21,11 +19,17 @@ export function buildFilterCondition(
     search && buildSearchCondition(search),
     vendorName && sql`lower(w.vendor_name) = lower(${vendorName})`,
     applyFlag(active, isActive),
-    applyFlag(overdue, isOverdue),
+    applyFlag(overdue, buildOverdueCondition(ctx)),
     applyFlag(unposted, hasUnpostedCosts),
   ];
   return sql`${join(conditions.filter(Boolean), ' and ')} ${matching('w', columns)}`;
 }
+
+/** Only a target within two days of `now` depends on the time zone, so only those rows look it up. */
+export const buildOverdueCondition = ({ now }) => sql`
+  w.closed_on is null and w.target_on < ${latestToday(now)} and (
+    w.target_on < ${latestToday(now)} - 2
+    or w.target_on < (select ${propertyToday(now)} from properties p where p.id = w.property_id))`;
 
 function applyFlag(flag, condition) {
   if (typeof flag !== 'boolean') return null;

@@ -40,11 +40,17 @@ export async function getOverview(ctx, filters) {
 /** Returns earlier orders' vendors: first those used for `category`, then the most recent. */
 export async function listVendors({ db, user }, { category = null }) {
   const items = await db.all(sql`
-    select (array_agg(vendor_name order by number desc))[1] as name,
-      (array_agg(vendor_phone order by number desc) filter (where vendor_phone is not null))[1] as phone
-    from work_orders
-    where owner_id = ${user.id} and vendor_name is not null
-    group by lower(vendor_name)
-    order by bool_or(category = ${category}) desc, max(number) desc`);
+    select
+      (select vendor_name from work_orders where owner_id = ${user.id} and number = latest_number) as name,
+      (select vendor_phone from work_orders where owner_id = ${user.id} and number = latest_number_with_phone) as phone
+    from (
+      select max(number) as latest_number,
+        max(number) filter (where vendor_phone is not null) as latest_number_with_phone,
+        bool_or(category = ${category}) as has_category
+      from work_orders
+      where owner_id = ${user.id} and vendor_name is not null
+      group by lower(vendor_name)
+    ) as vendors
+    order by has_category desc, latest_number desc`);
   return { items };
 }

@@ -25,6 +25,19 @@ export async function updatePhotoAudience(ctx, order) {
   await replaceFileAudience(ctx, holderIds, getAudienceIds(order));
 }
 
+/** Comments were written for the order's current tenants, so they turn private when it leaves their lease. */
+export async function makeCommentsPrivate(ctx, order) {
+  const comments = await ctx.db.all(sql`
+    update work_order_events set is_private = true
+    where work_order_id = ${order.id} and kind = 'comment'
+    returning id`);
+  await replaceFileAudience(
+    ctx,
+    comments.map(({ id }) => id),
+    [order.ownerId],
+  );
+}
+
 /** Throws unless `leaseId` is a signed lease, active or ended, of the unit `unitId`. */
 export async function checkLeaseOfUnit(ctx, { leaseId, unitId }) {
   const lease = await getLease(ctx, leaseId);

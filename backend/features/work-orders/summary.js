@@ -1,7 +1,7 @@
 import { LIMITS } from '@gablebook/rules/limits.js';
 import { sumCents } from '@gablebook/rules/money.js';
 import { propertyToday, sql } from '../../db/sql.js';
-import { buildFilterCondition } from './filters.js';
+import { buildFilterCondition, buildOverdueCondition } from './filters.js';
 
 /** Summarizes the inclusive range `from` to `to`. Either bound may be omitted. */
 export async function getSummary(ctx, { from, to, ...filters }) {
@@ -66,9 +66,9 @@ async function sumSpend({ db, user }, condition, { from, to }) {
 /** Returns the counts of active orders and unposted costs for the landlord's Home. */
 export const countOutstandingWork = ({ db, now, user }) =>
   db.first(sql`
-    with active as (
-      select w.priority = 'urgent' as is_urgent, w.target_on < ${propertyToday(now)} as is_overdue
-      from work_orders w join properties p on p.id = w.property_id
+    with active as materialized (
+      select w.priority = 'urgent' as is_urgent, ${buildOverdueCondition({ now })} as is_overdue
+      from work_orders w
       where w.owner_id = ${user.id} and w.closed_on is null
     ), unposted as (
       select work_order_id, amount_cents from unposted_costs where owner_id = ${user.id}

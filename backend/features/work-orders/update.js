@@ -2,7 +2,7 @@ import { getDefaultTargetDate, isActiveStatus } from '@gablebook/rules/work-orde
 import { getVisitReminderDate } from '@gablebook/rules/work-orders/visit.js';
 import { refused } from '../../http/refusals.js';
 import { notifyOtherParty } from './notices.js';
-import { checkLeaseChange, updatePhotoAudience } from './sharing.js';
+import { checkLeaseChange, makeCommentsPrivate, updatePhotoAudience } from './sharing.js';
 import { recordEvent } from './timeline.js';
 import { checkExpectedValues, checkLandlordChanges, checkTenantChanges } from './update-checks.js';
 
@@ -37,7 +37,10 @@ export async function updateOrder(ctx, order, { expected = {}, ...input }) {
   if ('leaseId' in changes) await checkLeaseChange(ctx, order, changes.leaseId);
 
   await ctx.db.update('workOrders', order.id, columns);
-  if ('leaseId' in changes) await updatePhotoAudience(ctx, updatedOrder);
+  if ('leaseId' in changes) {
+    if (order.leaseId) await makeCommentsPrivate(ctx, order);
+    await updatePhotoAudience(ctx, updatedOrder);
+  }
   await notifyOtherParty(ctx, updatedOrder, await recordChanges(ctx, updatedOrder, changes));
 }
 

@@ -124,6 +124,7 @@ export default {
     edit: 'Change the hold reason',
     pill: 'On hold',
     reason: 'Reason',
+    readersOnceShared: 'If you share this work order, the tenant can read this.',
     resume: 'Resume',
     reasons: {
       part: 'Waiting on a part',

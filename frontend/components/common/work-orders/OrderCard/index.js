@@ -41,5 +41,12 @@ function OrderThumbnail({ order }) {
   const thumbnail = useUploadedFile(order.photoUrls[0], 'thumbnail').data;
   if (!thumbnail)
     return <IconSquare icon={CATEGORY_ICONS[order.category]} tone={getOrderTone(order)} />;
-  return <Image source={thumbnail.uri} alt="" cachePolicy="memory" style={styles.thumbnail} />;
+  return (
+    <Image
+      source={thumbnail.uri}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      style={styles.thumbnail}
+    />
+  );
 }

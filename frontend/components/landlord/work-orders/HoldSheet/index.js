@@ -16,6 +16,9 @@ export default function HoldSheet({ order, onClose }) {
     onSaved: onClose,
   });
   const reasons = PRESET_REASONS.map((name) => t(`hold.reasons.${name}`));
+  const readersHint = order.leaseId
+    ? t('comment.readers.landlord', { names: order.tenantNames })
+    : t('hold.readersOnceShared');
   return (
     <FormSheet
       form={form}
@@ -25,11 +28,7 @@ export default function HoldSheet({ order, onClose }) {
       submitLabel={t('save')}
       onClose={onClose}
     >
-      <TextField
-        name="holdReason"
-        label={t('hold.reason')}
-        hint={order.leaseId && t('comment.readers.landlord', { names: order.tenantNames })}
-      />
+      <TextField name="holdReason" label={t('hold.reason')} hint={order.unitId && readersHint} />
       <Stack row wrap gap="sm">
         {reasons.map((reason) => (
           <Chip
