@@ -1,6 +1,7 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
 import { formatMoney } from '@gablebook/rules/money.js';
-import { captionedPicture, pdfWith } from '../acting/files.js';
+import { pdfWith } from '../acting/files.js';
+import { renderRepairPicture } from './repair-pictures.js';
 import { PAST_REPAIRS, VENDORS_BY_CATEGORY } from './repairs.js';
 
 export function planWorkOrders(story) {
@@ -13,13 +14,13 @@ export function planWorkOrders(story) {
 }
 
 /** Returns `{tenant, path}`: the reporting tenant's API client and the new order's URL. */
-async function reportProblem(story, firstName, { photoCaptions = [], ...ticket }) {
+async function reportProblem(story, firstName, { pictures = [], ...ticket }) {
   const { tenant, unit } = story.tenancies.find(({ tenants }) =>
     tenants[0].name.startsWith(firstName),
   );
   const photoIds = [];
-  for (const caption of photoCaptions)
-    photoIds.push((await tenant.upload(await captionedPicture(caption))).id);
+  for (const picture of pictures)
+    photoIds.push((await tenant.upload(await renderRepairPicture(picture))).id);
   const { id } = await tenant.post('/work-orders', {
     unitId: unit.id,
     entryPermitted: true,
@@ -110,7 +111,7 @@ function planScheduledVisit(story) {
       category: 'appliance',
       description: 'Dishwasher will not drain. An inch of water is left after every cycle.',
       entryNote: 'Cat at home, please keep the door shut',
-      photoCaptions: ['Standing water', 'Model label'],
+      pictures: ['dishwasher', 'modelLabel'],
     });
     await startWork(story, path, 'appliance', {
       visitOn: plusDays(story.today, 2),
@@ -131,7 +132,7 @@ function planNewTickets(story) {
       category: 'plumbing',
       priority: 'urgent',
       description: 'Leak under the kitchen sink. I closed the valve and put a bucket under it.',
-      photoCaptions: ['Under the sink'],
+      pictures: ['leakingTrap'],
     }),
   );
   story.on(story.daysAgo(1), () =>
