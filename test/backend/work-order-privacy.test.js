@@ -92,6 +92,26 @@ test("the unit's next tenant cannot see the previous lease's ticket or photos", 
   await assert.rejects(nextTenant.post(`${path}/comments`, { body: 'Hi' }), { status: 404 });
 });
 
+test('a former tenant can neither read nor change the entry note', async (t) => {
+  const { server, landlord, tenant, path } = await setUpTicket(t, MARCH_ONLY);
+  await server.travelTo('2027-04-02');
+  await landlord.patch(path, { entryNote: 'Key is in the lockbox' });
+
+  const responses = [
+    await tenant.get(path),
+    await tenant.get('/home'),
+    await tenant.get('/notices'),
+  ];
+  assert.doesNotMatch(JSON.stringify(responses), /lockbox/);
+  await assert.rejects(tenant.patch(path, { entryNote: null }), { code: 'lease_not_active' });
+});
+
+test('a former tenant can still cancel their open ticket', async (t) => {
+  const { server, tenant, path } = await setUpTicket(t, MARCH_ONLY);
+  await server.travelTo('2027-04-02');
+  assert.equal((await tenant.patch(path, { status: 'cancelled' })).status, 'cancelled');
+});
+
 test('another landlord can neither read nor change the order', async (t) => {
   const { server, unit, path } = await setUpTicket(t);
   const otherLandlord = await joinAsLandlord(server, RUTH);

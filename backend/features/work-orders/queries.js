@@ -24,6 +24,7 @@ export async function loadOrders({ db, now }, condition) {
       p.name as property_name, p.street, p.city, p.state, p.zip, ${propertyToday(now)} as today,
       (select label from units where id = w.unit_id) as unit_label,
       (select tenant_names from leases where id = w.lease_id) as tenant_names,
+      coalesce((select last_day from leases where id = w.lease_id) < ${propertyToday(now)}, false) as has_lease_ended,
       (select coalesce(sum(amount_cents), 0) from work_order_costs where work_order_id = w.id) as cost_cents,
       (select coalesce(sum(amount_cents), 0) from unposted_costs where work_order_id = w.id) as unposted_cents,
       (select coalesce(sum(amount_cents - credited_cents), 0) from charges
@@ -42,8 +43,11 @@ export async function loadOrders({ db, now }, condition) {
 }
 
 /** Strips the fields that the signed-in user may not read. */
-export const presentOrder = ({ user }, order) =>
-  user.role === 'landlord' ? order : ticketOut.parse(order);
+export function presentOrder({ user }, order) {
+  if (user.role === 'landlord') return order;
+  // A former tenant must not learn the unit's current door code.
+  return ticketOut.parse({ ...order, entryNote: order.hasLeaseEnded ? null : order.entryNote });
+}
 
 async function getOrder(ctx, id) {
   const [order] = await loadOrders(ctx, sql`w.id = ${id} and ${buildVisibilityCondition(ctx)}`);

@@ -20,6 +20,7 @@ export const ticketOut = z.object({
   unitId: idOut.nullable(),
   unitLabel: nullableText,
   leaseId: idOut.nullable(),
+  hasLeaseEnded: z.boolean(),
   tenantNames: nullableText,
   createdBy: idOut.nullable(),
   creatorRole: roleOut,

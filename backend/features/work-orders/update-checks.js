@@ -15,6 +15,11 @@ export function checkTenantChanges(order, input) {
     (field) => input[field] !== undefined && !TENANT_FIELDS.includes(field),
   );
   if (hasLandlordField) throw wrongRole('landlord');
+  if (order.hasLeaseEnded && ('entryPermitted' in input || 'entryNote' in input))
+    throw refused(
+      'lease_not_active',
+      'Entry details can be changed only while the lease is active.',
+    );
   if (input.status && input.status !== order.status) checkTenantTransition(order, input.status);
 }
 

@@ -68,7 +68,10 @@ async function recordChanges(ctx, updatedOrder, changes) {
   const events = [];
   for (const [kind, fields] of Object.entries(FIELDS_BY_EVENT_KIND)) {
     if (!fields.some((field) => field in changes)) continue;
-    const details = Object.fromEntries(fields.map((field) => [field, updatedOrder[field]]));
+    // The entry note may hold a door code, so the shared timeline keeps no copy of it.
+    const { entryNote, ...details } = Object.fromEntries(
+      fields.map((field) => [field, updatedOrder[field]]),
+    );
     events.push(await recordEvent(ctx, updatedOrder, { kind, details }));
   }
   return events;

@@ -44,7 +44,7 @@ export default {
     column: 'None',
   },
   filters: {
-    search: 'Search number, unit or vendor',
+    search: 'Search #, unit or vendor',
     title: 'Filters',
     clear: 'Clear filters',
     remove: 'Remove filter: {{label}}',

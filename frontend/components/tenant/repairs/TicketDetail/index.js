@@ -35,7 +35,7 @@ export default function TicketDetail({ query }) {
             {isActiveStatus(ticket.status) && (
               <RowGroup>
                 <VisitRow ticket={ticket} />
-                <EntryRow order={ticket} openSheet={sheet.open} />
+                {!ticket.hasLeaseEnded && <EntryRow order={ticket} openSheet={sheet.open} />}
               </RowGroup>
             )}
             <Timeline events={ticket.timeline} />
