@@ -2,7 +2,7 @@
 import { html } from '@gablebook/rules/html.js';
 import sharp from 'sharp';
 
-const drawing = (width, height, shapes) =>
+export const renderSvg = (width, height, shapes) =>
   sharp(
     Buffer.from(
       `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`,
@@ -14,7 +14,7 @@ export function signaturePicture(name) {
   const loops = [...name]
     .slice(0, 12)
     .map((letter) => `q 14 ${((letter.codePointAt(0) * 37) % 150) - 85} 34 0`);
-  return drawing(
+  return renderSvg(
     520,
     160,
     `<path d="M 40 95 ${loops.join(' ')}" fill="none" stroke="#111827" stroke-width="4"/>`,
@@ -24,7 +24,7 @@ export function signaturePicture(name) {
 }
 
 export const captionedPicture = (caption, color = '#475569') =>
-  drawing(
+  renderSvg(
     800,
     600,
     html`<rect width="800" height="600" fill="${color}" /><text

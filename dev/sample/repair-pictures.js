@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { renderSvg } from '../acting/files.js';
 
 const SHAPES_BY_NAME = {
   leakingTrap: `
@@ -28,10 +28,4 @@ const SHAPES_BY_NAME = {
 };
 
 export const renderRepairPicture = (name) =>
-  sharp(
-    Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">${SHAPES_BY_NAME[name]}</svg>`,
-    ),
-  )
-    .jpeg()
-    .toBuffer();
+  renderSvg(800, 600, SHAPES_BY_NAME[name]).jpeg().toBuffer();
