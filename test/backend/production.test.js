@@ -95,6 +95,11 @@ test('the optional services report that they are not set up', async () => {
   await assert.rejects(visitor.post('/callbacks/payments', {}), expected);
   await assert.rejects(landlord.post(`/applications/${application.id}/screening`), expected);
   await assert.rejects(visitor.post('/callbacks/screening', {}), expected);
+  await assert.rejects(
+    tenant.put(`/leases/${lease.id}/credit-reporting`, { active: true }),
+    expected,
+  );
+  await assert.rejects(tenant.put('/me/push-token', { token: 'token', platform: 'ios' }), expected);
   assert.deepEqual((await tenant.get('/me')).services, {
     payments: false,
     screening: false,
@@ -118,6 +123,13 @@ test('successful and failed responses have the security headers', async () => {
     assert.equal(headers.get('x-frame-options'), 'SAMEORIGIN');
     assert.equal(headers.get('referrer-policy'), 'no-referrer');
   }
+});
+
+test("the PDF viewer's scripts are compressed", async () => {
+  const response = await fetch(`${server.url}/pdf-viewer/pdfjs/pdf.min.mjs`);
+
+  assert.match(response.headers.get('content-encoding'), /^(br|gzip)$/);
+  assert.match(await response.text(), /getDocument/);
 });
 
 test('API responses are not cacheable', async () => {

@@ -2,16 +2,18 @@ import { dateIn, plusDays } from '@gablebook/rules/calendar.js';
 import { rentedUnit } from '../rentals.js';
 
 /**
- * Seeds a lease whose only charge is `balanceCents`. It starts in the future, so that no rent or
+ * Creates a lease whose only charge is `balanceCents`. It starts in the future, so that no rent or
  * late fee depends on the real date.
  */
+export async function createRentalWithBalance(server, balanceCents) {
+  const startOn = plusDays(dateIn('UTC', server.clock.now()), 60);
+  const rental = await rentedUnit(server, { startOn, endOn: plusDays(startOn, 364) });
+  await rental.charge(balanceCents);
+  return rental;
+}
+
 export const seedBalance = (deployment, balanceCents) =>
-  deployment.seed(async (server) => {
-    const startOn = plusDays(dateIn('UTC', server.clock.now()), 60);
-    const rental = await rentedUnit(server, { startOn, endOn: plusDays(startOn, 364) });
-    await rental.charge(balanceCents);
-    return { landlord: rental.landlord, tenant: rental.tenant, lease: rental.lease };
-  });
+  deployment.seed((server) => createRentalWithBalance(server, balanceCents));
 
 /** Sends the tenant's payment. Returns `{status, body}`, with status 0 if the connection fails. */
 export function sendPayment(server, { tenant, lease }, amountCents, idempotencyKey) {
