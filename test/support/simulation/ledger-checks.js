@@ -91,10 +91,13 @@ const sortByKey = (items, getKey) =>
 const describeCharge = ({ kind, dueOn, amountCents, paidCents, pendingCents, creditedCents }) =>
   `${kind} ${dueOn} ${amountCents}: paid ${paidCents}, pending ${pendingCents}, credited ${creditedCents}`;
 
+/** Compares the payments, and copies the ids of those that autopay started to the tally. */
 function checkPayments(ledger, lease) {
   const describePayments = ({ payments }) =>
     payments.map(({ paidOn, amountCents, status }) => `${paidOn} ${amountCents} ${status}`).sort();
   assert.deepEqual(describePayments(ledger), describePayments(lease));
+  for (const { id, autopayDueOn } of ledger.payments.filter((payment) => payment.autopayDueOn))
+    lease.payments.find((payment) => payment.autopayDueOn === autopayDueOn).id = id;
 }
 
 export function checkTotals(totals, lease, today) {

@@ -1,14 +1,14 @@
 // Each step sends requests, and applies the accepted ones to the tally. It returns true if it did.
 import { checkChange, pickItem, sendWrite } from './simulation.js';
+import * as autopay from './tally/autopay.js';
 import { addCharge, getPayableCents, sumPayableCents } from './tally/charges.js';
 import { addDays } from './tally/dates.js';
 import { findNextRent } from './tally/leases.js';
 import * as payments from './tally/payments.js';
-
-const MIN_PAYMENT_CENTS = 100;
+import { getLastDay } from './tally/rent.js';
 
 const getPaymentCents = (payableCents, percent) =>
-  Math.max(MIN_PAYMENT_CENTS, Math.ceil((payableCents * percent) / 100));
+  Math.max(payments.MIN_PAYMENT_CENTS, Math.ceil((payableCents * percent) / 100));
 
 const pickLeaseWithBalance = ({ leases, today }, index) =>
   pickItem(
@@ -18,7 +18,9 @@ const pickLeaseWithBalance = ({ leases, today }, index) =>
 
 function pickPayment({ leases }, index, isCandidate) {
   const candidates = leases.flatMap((lease) =>
-    lease.payments.filter(isCandidate).map((payment) => ({ lease, payment })),
+    lease.payments
+      .filter((payment) => payment.id && isCandidate(payment))
+      .map((payment) => ({ lease, payment })),
   );
   return pickItem(candidates, index);
 }
@@ -40,6 +42,20 @@ export async function payOnline(simulation, step) {
   const payment = { id: response.id, amountCents, method: 'ach', status: 'pending', paidOn: today };
   payments.addPayment(lease, payment, lease.charges, today);
   await server.finishWork();
+  await checkChange(simulation, lease);
+  return true;
+}
+
+export async function enableAutopay(simulation, { index }) {
+  const { server, leases, today } = simulation;
+  const activeLeases = leases.filter((candidate) => getLastDay(candidate) >= today);
+  const lease = pickItem(activeLeases, index);
+  if (!lease) return false;
+  const { tenant, paymentMethodRef } = lease.unit;
+  const client = await server.signIn(tenant.email);
+  await client.put(`/leases/${lease.id}/autopay`, { active: true, paymentMethodRef });
+
+  autopay.enableAutopay(lease, today);
   await checkChange(simulation, lease);
   return true;
 }

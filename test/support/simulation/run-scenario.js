@@ -19,8 +19,10 @@ const STEP_RUNNERS = {
   ...paymentSteps,
 
   async advanceClock(simulation, { dayCount, scheduleRunCount }) {
+    // An autopay payment is dated the day it ran, which the tally cannot know after a skipped run.
+    const minRunCount = simulation.leases.some(({ autopayFromOn }) => autopayFromOn) ? 1 : 0;
     await setClock(simulation, addDays(simulation.today, dayCount));
-    await runSchedules(simulation, scheduleRunCount);
+    await runSchedules(simulation, Math.max(minRunCount, scheduleRunCount));
     return true;
   },
 
@@ -41,6 +43,7 @@ const STEP_RUNNERS = {
         landlord.get('/transactions.csv'),
         ...leases.map((lease) => fetchLedger(simulation, lease)),
       ]);
+    await server.finishWork();
     const stateBefore = await fetchState();
     for (const payment of leases.flatMap(({ payments }) => payments)) {
       for (const status of payment.reportedStatuses ?? [])

@@ -55,6 +55,7 @@ const step = fc.oneof(
       fc.array(fc.constantFrom('succeeded', 'failed', 'refunded'), { minLength: 1, maxLength: 3 }),
     ),
   }),
+  defineStep('enableAutopay', 1, { index }),
   defineWrite('payOnline', 10, { percent }),
   defineWrite('recordPayment', 16, {
     percent,
@@ -79,10 +80,10 @@ const step = fc.oneof(
   defineWrite('renewLease', 4, { terms, gapDays: fc.oneof(fc.constant(0), createInteger(-40, 9)) }),
   defineWrite('startLease', 1, newLeaseFields),
   defineWrite('settleDeposit', 4, { percent }),
-  defineWrite('undoSettlement', 1),
+  defineStep('undoSettlement', 2, { index }),
 );
 
-/** One lease for each of two units, and about seven months of steps. */
+/** One lease for each of two units, and about six months of steps. */
 export const scenarioArbitrary = fc.noBias(
   fc.record({
     firstLeases: fc.array(fc.record(newLeaseFields), { minLength: 2, maxLength: 2 }),

@@ -1,7 +1,6 @@
 import { getCreditedCents, sumBy, sumReductions } from './charges.js';
 import { addDays } from './dates.js';
-
-const ONE_DOLLAR_CENTS = 100;
+import { MIN_PAYMENT_CENTS } from './payments.js';
 
 export function getFeeCents({ lateFeeType, lateFeeValue, rentCents }, rent) {
   const feeCents =
@@ -25,7 +24,9 @@ export function findFeeDate(lease, rent) {
 }
 
 const isInTime = (payment, graceEnd, day) =>
-  payment?.paidOn <= graceEnd && !payment.isMistake && !(payment.endedOn && payment.endedOn <= day);
+  (payment?.autopayDueOn ?? payment?.paidOn) <= graceEnd &&
+  !payment.isMistake &&
+  !(payment.endedOn && payment.endedOn <= day);
 
 /** Compares the charges `owed` with the payments on the charges `paid` that still stand on `day`. */
 function isCovered({ owed, paid, graceEnd, day }) {
@@ -33,7 +34,7 @@ function isCovered({ owed, paid, graceEnd, day }) {
   const paidCents = sumBy(paid, (rent) =>
     sumReductions(rent, ({ payment }) => isInTime(payment, graceEnd, day)),
   );
-  return owedCents - paidCents < ONE_DOLLAR_CENTS;
+  return owedCents - paidCents < MIN_PAYMENT_CENTS;
 }
 
 /** An offline payment entered after grace counts whichever month's rent it went to. */

@@ -1,3 +1,4 @@
+import { runAutopay, transferAutopay } from './autopay.js';
 import {
   addCharge,
   getPayableCents,
@@ -58,12 +59,26 @@ export const findNextRent = (lease, today) => listUnchargedRents(lease, addMonth
 
 /** Applies everything that follows from the facts by `today`, as if the schedule never missed a run. */
 export function updateLease(lease, today) {
-  for (const rent of listUnchargedRents(lease, today)) addCharge(lease, { kind: 'rent', ...rent });
-  for (const rent of listRentCharges(lease)) {
-    if (isAfterEnd(lease, rent)) cancelRent(rent, today);
-    updateLateFee(lease, rent, today);
+  const autopayDates = [...listRentCharges(lease), ...listUnchargedRents(lease, today)]
+    .filter((rent) => isRentOwed(lease, rent))
+    .map(({ dueOn }) => dueOn)
+    .filter((dueOn) => dueOn >= lease.autopayFromOn && dueOn <= today);
+  for (const dueOn of autopayDates) {
+    updateCharges(lease, { throughDate: dueOn, today });
+    runAutopay(lease, dueOn, today);
   }
-  creditUnpaidDeposits(lease.chain, today);
+  updateCharges(lease, { throughDate: today, today });
+  transferAutopay(lease, today);
+}
+
+function updateCharges(lease, dates) {
+  for (const rent of listUnchargedRents(lease, dates.throughDate))
+    addCharge(lease, { kind: 'rent', ...rent });
+  for (const rent of listRentCharges(lease)) {
+    if (isAfterEnd(lease, rent)) cancelRent(rent, dates.today);
+  }
+  for (const rent of listRentCharges(lease)) updateLateFee(lease, rent, dates);
+  creditUnpaidDeposits(lease, dates);
 }
 
 function cancelRent(rent, today) {
@@ -72,11 +87,11 @@ function cancelRent(rent, today) {
   else if (cents > 0) reduceCharge(rent, { cents, date: getEarliest(rent.dueOn, today) }, today);
 }
 
-function updateLateFee(lease, rent, today) {
+function updateLateFee(lease, rent, { throughDate, today }) {
   const dueOn = isRentOwed(lease, rent) ? findFeeDate(lease, rent) : undefined;
   const amountCents = getFeeCents(lease, rent);
   const { fee } = rent;
-  if (!fee && dueOn <= today && amountCents > 0) {
+  if (!fee && dueOn <= throughDate && amountCents > 0) {
     rent.fee = addCharge(lease, { kind: 'late_fee', amountCents, dueOn, rent });
   } else if (fee && !dueOn && !hasPayments(fee) && getUnpaidCents(fee, today) > 0) {
     fee.isVoid = true;
@@ -85,14 +100,15 @@ function updateLateFee(lease, rent, today) {
 }
 
 /** Deposit that was settled and then reversed stays owed. The rest is credited on the last day. */
-function creditUnpaidDeposits(chain, today) {
+function creditUnpaidDeposits({ chain, charges }, { throughDate, today }) {
   const lastDay = getLastDay(chain.at(-1));
-  if (today < lastDay) return;
+  if (throughDate < lastDay) return;
   let overdrawnCents = -getNetDepositCents(chain, NO_END);
   for (const charge of listDepositCharges(chain)) {
     const payableCents = getPayableCents(charge, today);
     const cents = payableCents - Math.max(0, overdrawnCents);
-    if (cents > 0) reduceCharge(charge, { cents, date: lastDay }, today);
+    if (cents > 0 && charges.includes(charge))
+      reduceCharge(charge, { cents, date: lastDay }, today);
     overdrawnCents -= payableCents;
   }
 }

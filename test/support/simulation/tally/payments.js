@@ -1,5 +1,7 @@
 import { getPayableCents, reduceCharge } from './charges.js';
 
+export const MIN_PAYMENT_CENTS = 100;
+
 const INCOME_CATEGORIES = {
   rent: 'rent',
   late_fee: 'late_fee',
