@@ -27,6 +27,7 @@ async function joinTenancy(ctx, { tenancyId, email }) {
     update lease_tenants t set user_id = ${user.id}
     from leases l
     where l.id = t.lease_id and l.tenancy_id = ${tenancyId} and t.email = ${email}
+      and (t.user_id is null or t.user_id = ${user.id})
     returning t.id, t.lease_id`);
   for (const party of parties) await linkSigner(ctx, party.id, user.id);
   const leases = await leasesWithIds(

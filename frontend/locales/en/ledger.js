@@ -95,7 +95,8 @@ export default {
   voidCharge: {
     title: 'Void charge',
     detail: 'It should never have been charged',
-    hasPayments: 'Money is paid or pending on it. Credit the rest, or undo the payment first.',
+    hasPayments:
+      "A charge with money paid or pending on it can't be voided. Credit what is unpaid, or undo the payment first.",
     question: 'Void this charge?',
     text: 'It leaves the balance and every report, as if it had never been charged. The history keeps it, crossed out.',
     rentText:

@@ -53,6 +53,7 @@ export default {
     detail: 'Set the day they move out',
     detail_ended: 'If they moved out earlier',
     submit: 'End lease',
+    submit_ended: 'Save last day',
     toast: 'The last day is {{date}}.',
     endOn: 'Last day',
     endOnHint: 'No rent is charged for later periods. Anything owed stays payable.',

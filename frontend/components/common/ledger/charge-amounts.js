@@ -8,6 +8,8 @@ export const getUnpaidCents = ({ amountCents, paidCents, creditedCents }) =>
 /** Returns the unpaid amount that no pending payment has reserved. */
 export const getPayableCents = (charge) => getUnpaidCents(charge) - charge.pendingCents;
 
+export const hasPayments = ({ paidCents, pendingCents }) => paidCents + pendingCents > 0;
+
 export const getPayableCharges = (charges) =>
   charges.filter((charge) => charge.status === 'open' && getPayableCents(charge) > 0);
 

@@ -1,17 +1,16 @@
 import { formatMoney } from '@gablebook/rules/money.js';
 import { t } from 'i18next';
-import { getPayableCents } from '@/components/common/ledger/charge-amounts';
+import { getPayableCents, hasPayments } from '@/components/common/ledger/charge-amounts';
 import { getChargeTitle } from '@/components/common/ledger/charge-text';
 import { ConfirmSheet } from '@/components/modals';
 import { joinParts } from '@/services/formatting';
 import { voidCharge } from '@/store/endpoints/ledger';
 import CreditSheet from './CreditSheet';
 
-/** Returns the menu items that correct `charge`. A disabled one says what to do instead. */
+/** Returns the menu items that correct `charge`. */
 export function getChargeActions(charge, today, openSheet) {
   if (charge.status === 'void') return [];
   const subtitle = joinParts(getChargeTitle(charge, today), formatMoney(charge.amountCents));
-  const hasPayments = charge.paidCents + charge.pendingCents > 0;
   const confirmVoid = () =>
     openSheet(ConfirmSheet, {
       danger: true,
@@ -30,13 +29,11 @@ export function getChargeActions(charge, today, openSheet) {
       detail: t('ledger:credit.detail'),
       onPress: () => openSheet(CreditSheet, { charge, subtitle }),
     },
-    {
+    !hasPayments(charge) && {
       icon: 'ban-outline',
       tone: 'danger',
       title: t('ledger:voidCharge.title'),
-      detail: t(hasPayments ? 'ledger:voidCharge.hasPayments' : 'ledger:voidCharge.detail'),
-      disabled: hasPayments,
-      chevron: !hasPayments,
+      detail: t('ledger:voidCharge.detail'),
       onPress: confirmVoid,
     },
   ];

@@ -24,12 +24,12 @@ export default function LeaseScreen() {
             {Boolean(lease.activatedOn) && (
               <TenancyActions lease={lease} ledger={ledger} renewal={renewal} />
             )}
+            <LeaseTenants lease={lease} />
+          </Stack>
+          <Stack gap="md">
             <Section title={t('terms')}>
               <KeyTermsCard terms={moneyTerms(lease)} />
             </Section>
-          </Stack>
-          <Stack gap="md">
-            <LeaseTenants lease={lease} />
             {lease.status === 'draft' ? (
               <DraftActions lease={lease} />
             ) : (

@@ -1,7 +1,6 @@
-import { formatDate } from '@gablebook/rules/date-text.js';
 import { useTranslation } from 'react-i18next';
 import { getChargeActions } from '@/components/landlord/ledger/charge-actions';
-import { Banner, Card, KeyValue } from '@/components/ui';
+import { Banner, Card, KeyValue, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import {
   formatDateRange,
@@ -9,7 +8,7 @@ import {
   formatTimestamp,
   joinParts,
 } from '@/services/formatting';
-import { getUnpaidCents, listAllocatedItems } from '../charge-amounts';
+import { getUnpaidCents, hasPayments, listAllocatedItems } from '../charge-amounts';
 import { getChargeTitle } from '../charge-text';
 import DetailSheet from '../DetailSheet';
 
@@ -40,7 +39,7 @@ export default function ChargeDetailSheet({ charge, ledger, openSheet, onClose }
       tone="neutral"
       title={getChargeTitle(charge, today)}
       subtitle={joinParts(
-        t('dueOn', { date: formatDate(charge.dueOn) }),
+        t('dueOn', { date: formatShortDate(charge.dueOn, today) }),
         charge.periodStart &&
           t('chargeFor', {
             subject: formatDateRange({ from: charge.periodStart, to: charge.periodEnd }),
@@ -77,6 +76,9 @@ export default function ChargeDetailSheet({ charge, ledger, openSheet, onClose }
           cents={charge.status === 'open' ? getUnpaidCents(charge) : 0}
         />
       </Card>
+      {isLandlord && hasPayments(charge) && (
+        <Text variant="caption">{t('voidCharge.hasPayments')}</Text>
+      )}
     </DetailSheet>
   );
 }

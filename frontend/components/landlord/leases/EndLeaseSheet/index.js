@@ -31,9 +31,9 @@ export default function EndLeaseSheet({ lease, ledger, renewal, onClose }) {
       form={form}
       icon="exit-outline"
       tone="danger"
-      title={t('ending.title')}
+      title={t('ending.title', { context: lease.status })}
       subtitle={lease.tenantNames}
-      submitLabel={t('ending.submit')}
+      submitLabel={t('ending.submit', { context: lease.status })}
       onClose={onClose}
     >
       {renewal?.status === 'active' && (
