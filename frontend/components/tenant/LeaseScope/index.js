@@ -20,15 +20,15 @@ export default function LeaseScope({ leases, lease, children }) {
       />
     );
   const selectLease = (leaseId) => router.setParams({ leaseId });
-  const hasSeveralHomes = leases.some(({ unitId }) => unitId !== lease.unitId);
+  const currentUnitId = leases[0].unitId;
   const options = leases.map((option) => ({
     value: option.id,
     label: joinParts(
-      hasSeveralHomes && placeName(option),
       t(`leaseOptions.${getLeasePhase(option)}`, {
         start: formatShortDate(option.startOn, option.today),
         end: formatShortDate(option.endOn, option.today),
       }),
+      option.unitId !== currentUnitId && placeName(option),
     ),
   }));
   return (
