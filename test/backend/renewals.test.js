@@ -149,3 +149,19 @@ test('settling a renewal waits for a payment pending on the earlier lease', asyn
 
   await assertRefused(tenancy, () => tenancy.settleDeposit(0, renewal), 'payments_pending');
 });
+
+test('autopay includes the rise in deposit of a renewal activated on its first day', async (t) => {
+  const { server, tenant, lease, receive, renewLease, getLedger } = await createTenancy(
+    t,
+    MARCH_LEASE,
+  );
+  await receive(200_000);
+  await tenant.put(`/leases/${lease.id}/autopay`, {
+    active: true,
+    paymentMethodRef: tenant.bankRef,
+  });
+  await server.travelTo('2027-04-01');
+  const renewal = await renewLease(APRIL_RENEWAL);
+
+  assert.equal((await getLedger(renewal)).pendingCents, 120_000);
+});

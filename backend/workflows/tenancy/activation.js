@@ -26,8 +26,9 @@ export async function activateLease(ctx, lease) {
   if (previous) await catchUpTenancy(ctx, lease);
 
   const active = { ...lease, ...changes };
-  if (previous && lease.startOn <= lease.today) await takeOver(ctx, [active]);
+  // The ledger opens first, so that an autopay taken over today finds the deposit charge.
   await openLedger(ctx, active);
+  if (previous && lease.startOn <= lease.today) await takeOver(ctx, [active]);
   if (status === 'active') await closeUnitListings(ctx, lease.unitId);
 }
 
