@@ -310,6 +310,17 @@ for (const [deletedRole, remainingRole] of [
   ['tenant', 'landlord'],
   ['landlord', 'tenant'],
 ]) {
+  test(`the ${remainingRole} keeps the description of a deleted ${deletedRole}'s work order`, async (t) => {
+    const rental = await createPaidRental(t);
+    const reader = rental[remainingRole];
+    await addPersonalData(rental, rental[deletedRole]);
+    const [{ id }] = (await reader.get('/work-orders')).items;
+    await deleteAccount(rental.server, rental[deletedRole]);
+
+    const { description, photoUrls } = await reader.get(`/work-orders/${id}`);
+    assert.deepEqual([description, photoUrls], ['The sink leaks.', []]);
+  });
+
   test(`the ${remainingRole} keeps the ledger and signed lease of a deleted ${deletedRole}`, async (t) => {
     const rental = await createPaidRental(t);
     const reader = rental[remainingRole];
@@ -382,4 +393,28 @@ test("tenants are told of their landlord's removal", async (t) => {
   const { server, landlord } = await createPaidRental(t);
   await deleteAccount(server, landlord);
   assert.equal((await server.mailTo(SAM.email))[0].subject, 'Your landlord has left Gablebook');
+});
+
+test("a deleted landlord's unsigned replacement gives way to the signed lease document", async (t) => {
+  const { server, landlord, tenant, lease } = await createPaidRental(t);
+  await landlord.post(`/documents/${lease.documentId}/void`);
+  const replacement = await landlord.post('/documents', {
+    leaseId: lease.id,
+    replacesId: lease.documentId,
+    title: 'Lease',
+    terms: 'No pets.',
+  });
+  await landlord.post(`/documents/${replacement.id}/send`);
+  await deleteAccount(server, landlord);
+  assert.equal((await tenant.get(`/leases/${lease.id}`)).documentId, lease.documentId);
+});
+
+test("a deleted tenant's pending payment is still booked when it succeeds", async (t) => {
+  const { server, tenant, pay, ledger } = await createPaidRental(t);
+  await reachEndOfWithdrawalPeriod(server, tenant);
+  await server.setProviders({ payments: 'hold' });
+  const payment = await pay(105_000);
+  await server.travelTo(DAY_30);
+  await server.gatewayReports(payment, 'succeeded');
+  assert.equal((await ledger()).balanceCents, 0);
 });

@@ -248,3 +248,9 @@ test('a retried debit sends the same order after the payout account is replaced'
   const [firstCall, secondCall] = createPayment.mock.calls;
   assert.deepEqual(secondCall.arguments, firstCall.arguments);
 });
+
+test('a payment method is no longer marked as used by autopay once the lease has ended', async (t) => {
+  const { server, tenant } = await createAutopayRental(t, MARCH_ONLY);
+  await server.travelTo('2027-04-01');
+  assert.equal((await tenant.get('/payment-methods')).items[0].isUsedByAutopay, false);
+});

@@ -1,3 +1,4 @@
+import { addMethod } from '../../dev/acting/steps.js';
 import { enableAutopay } from '../support/rent-options.js';
 import { RUTH, SAM, rentedUnit } from '../support/rentals.js';
 import { openAs, pressButton } from './support/actions.js';
@@ -42,6 +43,19 @@ test('autopay is turned off from Home', async ({ page, server }) => {
   await pressButton(page, 'Turn off autopay');
 
   await expect(getAutopaySwitch(page)).not.toBeChecked();
+});
+
+test('autopay is moved to another payment method', async ({ page, server }) => {
+  const rental = await rentedUnit(server);
+  await enableAutopay(rental);
+  await addMethod(server, rental.tenant, 'card');
+  await openAs(page, server, rental.tenant);
+  await getAutopaySwitch(page).click();
+  await pressButton(page, 'Use another account or card');
+  await page.getByRole('radio', { name: /Visa/ }).click();
+  await pressButton(page, 'Save autopay');
+
+  await expect(getAutopaySwitch(page)).toContainText('from Visa');
 });
 
 test("a roommate's autopay is shown read-only", async ({ page, server }) => {

@@ -10,6 +10,8 @@ import { resolvePreferences } from '../accounts/preferences.js';
 const QUIET_HOURS_END = 8;
 // A push that could not be delivered within this time is stale, and is dropped.
 const PUSH_TTL_HOURS = 24;
+// APNs and FCM reject a payload over 4 kB.
+const MAX_PUSH_TEXT_LENGTH = 300;
 
 /** Stores `token` on the session's device row, so signing out deletes it. */
 export async function registerPushToken({ db, user, providers }, { token, platform }) {
@@ -79,7 +81,7 @@ async function sendToDevice(
     to: email,
     token: pushToken,
     platform: pushPlatform,
-    subject,
+    subject: truncatePushText(subject),
     text: truncatePushText(text),
     data: { link, noticeId },
   });
@@ -88,9 +90,6 @@ async function sendToDevice(
     sql`update devices set push_token = null, push_platform = null where push_token = ${pushToken}`,
   );
 }
-
-// APNs and FCM reject a payload over 4 kB.
-const MAX_PUSH_TEXT_LENGTH = 300;
 
 function truncatePushText(text) {
   const codePoints = [...text];

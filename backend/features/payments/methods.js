@@ -9,7 +9,9 @@ export const listMethods = ({ db, user }, { method, ...page }) =>
     db,
     sql`
       select m.*, exists (
-        select from autopays where tenant_id = m.user_id and payment_method_ref = m.ref and active
+        select from autopays a join leases l on l.id = a.lease_id
+        where a.tenant_id = m.user_id and a.payment_method_ref = m.ref and a.active
+          and exists (select from leases where tenancy_id = l.tenancy_id and status = 'active')
       ) as is_used_by_autopay
       from payment_methods m where user_id = ${user.id} ${matching('m', { method })}`,
     NEWEST_FIRST,

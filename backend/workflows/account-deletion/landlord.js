@@ -31,13 +31,17 @@ async function discardUnsignedLeases(ctx, ownerId) {
   for (const { id } of leases) await discardUnsignedLease(ctx, id);
 }
 
-const deleteUnsignedDocuments = ({ db }, ownerId) =>
-  db.run(sql`
+async function deleteUnsignedDocuments({ db }, ownerId) {
+  await db.run(sql`
+    update leases l set document_id = d.replaces_id
+    from documents d where l.owner_id = ${ownerId} and d.id = l.document_id and d.status = 'sent'`);
+  await db.run(sql`
     with deleted as (
       delete from documents where owner_id = ${ownerId} and status in ('draft', 'sent') returning id)
     delete from attachments where holder_id in (
       select id from deleted
       union all select id from signers where document_id in (select id from deleted))`);
+}
 
 async function endAllLeases(ctx, ownerId) {
   await ctx.db.run(sql`
