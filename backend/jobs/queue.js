@@ -30,3 +30,11 @@ export const releaseAbandonedJobs = ({ db }, { lockTimeoutMs = LOCK_TIMEOUT_MS }
     where locked_at < now() - make_interval(secs => ${lockTimeoutMs / 1000})
       and task_identifier <> 'runSchedule'
     having count(*) > 0`);
+
+/** Deletes the jobs that have had no attempts left for `retentionDays`. The queue keeps them forever. */
+export const deleteExhaustedJobs = ({ db }, { retentionDays = 30 } = {}) =>
+  db.run(sql`
+    select graphile_worker.complete_jobs(array_agg(id))
+    from graphile_worker.jobs
+    where attempts >= max_attempts and updated_at < now() - make_interval(days => ${retentionDays})
+    having count(*) > 0`);

@@ -29,7 +29,7 @@ async function createLeaseBeforeDowntime(seedServer) {
 const deployment = await openDeployment();
 after(deployment.close);
 const { database, smtp } = deployment;
-const { lease, property, sessions } = await deployment.seed(createLeaseBeforeDowntime);
+const { lease, property, sessions } = await deployment.withLocalServer(createLeaseBeforeDowntime);
 const server = await deployment.startServer({ TRUST_PROXY: '127.0.0.1', LOG_LEVEL: 'debug' });
 const [landlord, tenant] = sessions.map(server.createClient);
 const visitor = server.createClient();

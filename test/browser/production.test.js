@@ -18,7 +18,7 @@ const test = baseTest.extend({
   },
 
   async server({ deployment }, provide) {
-    const rental = await deployment.seed(createRentalWithApplication);
+    const rental = await deployment.withLocalServer(createRentalWithApplication);
     const { url } = await deployment.startServer({ PUBLIC_URL: 'http://127.0.0.1' });
     await provide({ url, rental });
   },

@@ -66,13 +66,13 @@ export async function openDeployment() {
     gateway,
     spawnServer,
     startServer,
-    /** Calls `createData` with a temporary in-process server at the real time. Returns its result. */
-    async seed(createData) {
+    /** Calls `callback` with a temporary in-process server that has the stand-ins. Returns its result. */
+    async withLocalServer(callback) {
       const server = await openWorld({ databaseUrl, now: new Date().toISOString() });
       try {
-        const data = await createData(server);
+        const result = await callback(server);
         await server.finishWork();
-        return data;
+        return result;
       } finally {
         await server.close();
       }

@@ -13,7 +13,7 @@ export async function createRentalWithBalance(server, balanceCents) {
 }
 
 export const seedBalance = (deployment, balanceCents) =>
-  deployment.seed((server) => createRentalWithBalance(server, balanceCents));
+  deployment.withLocalServer((server) => createRentalWithBalance(server, balanceCents));
 
 /** Sends the tenant's payment. Returns `{status, body}`, with status 0 if the connection fails. */
 export function sendPayment(server, { tenant, lease }, amountCents, idempotencyKey) {
