@@ -10,7 +10,7 @@ import { sendReminders } from '../features/payments/reminders.js';
 import { workOrderSteps } from '../features/work-orders/scheduled-steps.js';
 import { sweepStoredAnswers } from '../http/idempotency.js';
 import { sweepRateLimits } from '../http/rate-limits.js';
-import { releaseAbandonedJobs } from '../jobs/queue.js';
+import { deleteExhaustedJobs, releaseAbandonedJobs } from '../jobs/queue.js';
 import { removeDueAccounts } from './account-deletion/removal.js';
 import { endLeases, runLedgers, startRenewals } from './lease-steps.js';
 
@@ -34,6 +34,7 @@ const STEPS = [
   sweepRateLimits,
   sweepStoredAnswers,
   sweepLooseFiles,
+  deleteExhaustedJobs,
 ];
 
 /** Does everything that is due by `ctx.now`. It is safe to run twice, late, or on two servers. */

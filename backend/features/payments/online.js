@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { inTransaction } from '../../context.js';
-import { sql } from '../../db/sql.js';
+import { matching, sql } from '../../db/sql.js';
 import { found, invalid, refused } from '../../http/refusals.js';
 import { queueJobs } from '../../jobs/queue.js';
 import { callProvider } from '../../providers/calls.js';
@@ -47,11 +47,11 @@ export async function startOnlinePayment(ctx, { leaseId, amountCents, method, pa
 
 /** An error leaves the outcome unknown, so the job is retried with an identical order. */
 export async function sendPaymentToGateway(ctx, paymentId) {
+  await pinPayoutRefs(ctx, { id: paymentId });
   const payment = await ctx.db.first(sql`
     select * from payments where id = ${paymentId} and status = 'pending' and processor_ref is null`);
   if (!payment) return;
-  const { amountCents, method, paymentMethodRef } = payment;
-  const payoutRef = await pinPayoutRef(ctx, payment);
+  const { amountCents, method, paymentMethodRef, payoutRef } = payment;
   const order = { paymentId, amountCents, method, paymentMethodRef, payoutRef };
   const { processorRef, status = 'pending' } = payoutRef
     ? await callProvider(ctx, () => gatewayOf(ctx).createPayment(order))
@@ -59,14 +59,13 @@ export async function sendPaymentToGateway(ctx, paymentId) {
   await inTransaction(ctx, (tx) => applyGatewayReport(tx, { paymentId, status, processorRef }));
 }
 
-/** Stores the landlord's payout account on `payment` unless it has one. Returns the stored ref. */
-async function pinPayoutRef(ctx, payment) {
-  const payoutAccount = await payoutAccountOf(ctx, payment.ownerId);
-  const { payoutRef } = await ctx.db.first(sql`
-    update payments set payout_ref = coalesce(payout_ref, ${payoutAccount?.ref ?? null})
-    where id = ${payment.id} returning payout_ref`);
-  return payoutRef;
-}
+/** Stores the landlord's payout account on the pending payments that match `filters` and have none. */
+export const pinPayoutRefs = ({ db }, filters) =>
+  db.run(sql`
+    update payments p set payout_ref = m.ref
+    from payment_methods m
+    where m.user_id = p.owner_id and m.method = 'payout'
+      and p.status = 'pending' and p.payout_ref is null ${matching('p', filters)}`);
 
 /** Queues again the payments that the gateway has still not acknowledged. */
 export async function resendUnsentPayments(ctx) {

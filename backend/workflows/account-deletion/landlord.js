@@ -6,6 +6,8 @@ import { leasesWithIds } from '../../features/leases/queries.js';
 import { catchUpLedgers } from '../../features/ledger/change.js';
 import { retireLandlordListings } from '../../features/listings/listings.js';
 import { notify } from '../../features/notices/notify.js';
+import { pinPayoutRefs } from '../../features/payments/online.js';
+import { takeOver } from '../tenancy/takeover.js';
 import { cancelOpenWorkOrders } from './work-orders.js';
 
 // Bounds the number of ledgers in memory.
@@ -16,8 +18,9 @@ export async function closePortfolio(ctx, landlord) {
   const ownerId = landlord.id;
   await discardUnsignedLeases(ctx, ownerId);
   await deleteUnsignedDocuments(ctx, ownerId);
-  // Dated by the deadline instead of the clock, so that a late run produces the same charges.
+  // Leases end on the deadline's date, whatever the clock says, so a late run charges the same.
   await endAllLeases({ ...ctx, now: new Date(getDeletionDueAt(landlord)) }, ownerId);
+  await pinPayoutRefs(ctx, { ownerId });
   await cancelOpenWorkOrders(ctx, ownerId);
   await retireLandlordListings(ctx, ownerId);
   await ctx.db.run(sql`delete from listings where owner_id = ${ownerId}`);
@@ -44,30 +47,34 @@ async function deleteUnsignedDocuments({ db }, ownerId) {
 }
 
 async function endAllLeases(ctx, ownerId) {
-  await ctx.db.run(sql`
-    delete from autopays where lease_id in (select id from leases where owner_id = ${ownerId})`);
   const rows = await ctx.db.all(sql`
     select distinct tenancy_id from leases where owner_id = ${ownerId} and status = 'active'`);
   const tenancyIds = rows.map(({ tenancyId }) => tenancyId);
   for (let start = 0; start < tenancyIds.length; start += TENANCY_BATCH_SIZE)
     await endTenancies(ctx, tenancyIds.slice(start, start + TENANCY_BATCH_SIZE));
+  await ctx.db.run(sql`
+    delete from autopays where lease_id in (select id from leases where owner_id = ${ownerId})`);
 }
 
 /**
- * A running lease ends yesterday. A lease cannot end before it starts, so one that has not started
- * is cut to its first day, with billing moved past that day.
+ * A running lease ends on the date of `ctx.now`. A lease cannot end before it starts, so one that
+ * has not started is cut to its first day, with billing moved past that day.
  */
 async function endTenancies(ctx, tenancyIds) {
   const rows = await ctx.db.all(sql`select id from leases where tenancy_id = any(${tenancyIds})`);
   const leaseIds = rows.map(({ id }) => id);
   const leases = await leasesWithIds(ctx, leaseIds);
+  await takeOver(
+    ctx,
+    leases.filter(({ startOn, today }) => startOn <= today),
+  );
   await catchUpLedgers(ctx, leases);
   const today = propertyToday(ctx.now);
   await ctx.db.run(sql`
     update leases l
     set status = 'ended', month_to_month = false, awaits_takeover = false,
-      end_on = least(l.last_day, greatest(l.start_on, ${today} - 1)),
-      bill_from = case when l.start_on < ${today} then l.bill_from else l.start_on + 1 end
+      end_on = least(l.last_day, greatest(l.start_on, ${today})),
+      bill_from = case when l.start_on <= ${today} then l.bill_from else l.start_on + 1 end
     from properties p
     where p.id = l.property_id and l.id = any(${leaseIds}) and l.status = 'active'`);
   await catchUpLedgers(ctx, await leasesWithIds(ctx, leaseIds));
