@@ -1,7 +1,11 @@
+import { globalAgent } from 'node:http';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { findInMail } from './accounts';
+
+// Compiling the app blocks the event loop for so long that the server may close an idle socket.
+globalAgent.keepAlive = false;
 
 /** Renders the whole app at `path`. `renderRouter` is not used, because its fake timers stall real requests. */
 export const launchApp = (path = '/') =>
