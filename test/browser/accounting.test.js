@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { captionedPicture, pdfWith } from '../../dev/acting/files.js';
+import { pdfWith } from '../../dev/acting/files.js';
 import { booked, rentedUnit, vacantUnit } from '../support/rentals.js';
 import {
   attachFiles,
+  attachPhoto,
   fillFields,
   followLink,
   getField,
@@ -45,11 +46,7 @@ test('a new expense is listed with its receipt photo', async ({ page, server }) 
   await pressButton(page, 'Add your first expense');
   await fillFields(page, { Amount: '1,234.5', Note: 'Roof patch' });
   await getField(page, 'Category').selectOption('Repairs');
-  await attachFiles(page, 'Choose photos', {
-    name: 'receipt.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await captionedPicture('Receipt'),
-  });
+  await attachPhoto(page);
   await pressButton(page, 'Save expense');
   await followLink(page, /Roof patch.*-\$1,234\.50/);
 

@@ -1,7 +1,6 @@
-import { captionedPicture } from '../../dev/acting/files.js';
 import { rentedUnit } from '../support/rentals.js';
 import {
-  attachFiles,
+  attachPhoto,
   fillFields,
   followLink,
   getField,
@@ -56,11 +55,7 @@ test('a photo is sent without text and opens full screen', async ({ page, server
   const { tenant } = await rentedUnit(server);
   await openAs(page, server, tenant, '/chat');
   await pressButton(page, 'Add a photo');
-  await attachFiles(page, 'Choose photos', {
-    name: 'gate.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await captionedPicture('Gate'),
-  });
+  await attachPhoto(page);
   await pressButton(page, 'Send');
   await pressButton(page, 'Photo from Sam');
 
@@ -79,6 +74,20 @@ test('text typed while a message is being sent stays in the field', async ({ pag
 
   await expect(page.getByRole('log')).toContainText('First.');
   await expect(getField(page, 'Message')).toHaveValue('Second.');
+});
+
+test('a draft sent from Home is gone from the Messages tab', async ({ page, server }) => {
+  const { tenant } = await rentedUnit(server);
+  await openAs(page, server, tenant, '/chat');
+  await fillFields(page, { Message: 'The gate sticks.' });
+  await openTab(page, 'Home');
+  await followLink(page, /No messages yet/);
+  await pressButton(page, 'Send');
+  await expect(page.getByRole('log')).toContainText('The gate sticks.');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Messages');
+
+  await expect(getField(page, 'Message')).toHaveValue('');
 });
 
 test('scrolling up a long thread loads its earlier messages', async ({ page, server }) => {

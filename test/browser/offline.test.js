@@ -1,8 +1,7 @@
-import { captionedPicture } from '../../dev/acting/files.js';
 import { acceptInvite } from '../../dev/acting/steps.js';
 import { RUTH, SAM, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
 import {
-  attachFiles,
+  attachPhoto,
   fillFields,
   followLink,
   getField,
@@ -33,11 +32,7 @@ async function draftExpense(page) {
   await pressButton(page, 'Add expense');
   await fillFields(page, { Amount: '300', Note: 'Water heater' });
   await getField(page, 'Category').selectOption('Repairs');
-  await attachFiles(page, 'Choose photos', {
-    name: 'receipt.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await captionedPicture('Receipt'),
-  });
+  await attachPhoto(page);
   await expect(page.getByRole('button', { name: 'Remove file 1' })).toBeVisible();
 }
 

@@ -1,3 +1,4 @@
+import { captionedPicture } from '../../../dev/acting/files.js';
 import { installSession } from '../../../dev/browser-session.js';
 import { expect } from './fixtures.js';
 
@@ -35,6 +36,12 @@ export async function attachFiles(page, buttonName, files) {
   const fileChooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   await (await fileChooserPromise).setFiles(files);
+}
+
+/** Attaches one generated JPEG through the "Choose photos" button. */
+export async function attachPhoto(page) {
+  const buffer = await captionedPicture('Photo');
+  await attachFiles(page, 'Choose photos', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 /** Completes the sign-in form on the current page with the e-mailed code. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Banner, Button, QueryBoundary, ScreenFrame, Stack, useColumnStyle } from '@/components/ui';
@@ -20,6 +21,8 @@ export default function ThreadView({ thread, back }) {
   const leaseId = thread.id;
   const query = usePagedQuery(listMessages, { leaseId }, { pollingInterval: POLLING_INTERVAL_MS });
   const latestOwnMessage = query.data?.find(({ senderId }) => senderId === user.id);
+  // A thread can be mounted as a tab and as a stack screen. Remounting on focus reloads their shared draft.
+  const composerKey = String(useIsFocused());
   useMarkRead(leaseId, query);
 
   const renderMessage = ({ item }) => (
@@ -36,7 +39,7 @@ export default function ThreadView({ thread, back }) {
       back={back}
       title={getThreadTitle(thread, user)}
       subtitle={getThreadSubtitle(thread)}
-      footer={<Composer leaseId={leaseId} />}
+      footer={<Composer key={composerKey} leaseId={leaseId} />}
     >
       <FlatList
         inverted
