@@ -78,7 +78,7 @@ export async function markThreadRead(ctx, leaseId, { throughId }) {
     from messages m
     where m.id = r.message_id and r.lease_id = ${leaseId} and r.read_at is null
       and ${isOwnRecipientRow(ctx)}
-      ${throughId ? sql`and m.seq <= (select seq from messages where id = ${throughId})` : empty}`);
+      ${throughId ? sql`and m.seq <= (select seq from messages where id = ${throughId} and lease_id = ${leaseId})` : empty}`);
   await db.run(sql`
     update notices set read_at = ${now}
     where user_id = ${user.id} and read_at is null and link = ${getThreadPath(leaseId)}`);
