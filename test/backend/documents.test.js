@@ -184,6 +184,25 @@ test("a signed replacement becomes the lease's document and changes nothing else
   assert.equal((await tenant.get(`/documents/${voided.id}`)).replacementId, id);
 });
 
+test("an unsigned replacement does not block the deletion of the landlord's account", async (t) => {
+  const { server, landlord, tenant, lease } = await createDraftDocument(t);
+  await landlord.post(`/documents/${lease.documentId}/void`);
+  const { id } = await landlord.post('/documents', {
+    ...ADDENDUM,
+    leaseId: lease.id,
+    replacesId: lease.documentId,
+  });
+  await landlord.post(`/documents/${id}/send`);
+  await landlord.post('/me/deletion');
+  await server.travelTo('2027-03-23');
+
+  await assert.rejects(landlord.get('/me'), { status: 401 });
+  assert.deepEqual(
+    (await tenant.get('/documents')).items.map(({ status }) => status),
+    ['void'],
+  );
+});
+
 test('only a voided document can be replaced, and only once', async (t) => {
   const { landlord, lease } = await createDraftDocument(t);
   const replaceLease = () =>

@@ -194,3 +194,13 @@ test("deleteUserMessages removes the user's text and photos, and leaves other se
   assert.equal((await sam.send('GET', photo.url)).status, 404);
   assert.doesNotMatch(JSON.stringify(await landlord.get('/notices')), /gate code/);
 });
+
+test('a message is rejected when every other party has deleted their account', async (t) => {
+  const server = await worldFor(t);
+  const { landlord, tenant, lease } = await rentedUnit(server);
+  await landlord.post('/me/deletion');
+  await server.travelTo('2027-03-23');
+  await assert.rejects(tenant.post(`/leases/${lease.id}/messages`, { body: 'Hello' }), {
+    code: 'no_recipient',
+  });
+});

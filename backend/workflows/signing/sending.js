@@ -7,6 +7,7 @@ import { landlordNameOf, partiesOf } from '../../features/leases/tenants.js';
 import { notify } from '../../features/notices/notify.js';
 import { invalid, refused } from '../../http/refusals.js';
 import { lockDraftDocument } from './locks.js';
+import { applySignedDocument } from './signing.js';
 
 export async function sendDocument(ctx, id) {
   const { document, lease } = await lockDraftDocument(ctx, id);
@@ -28,6 +29,7 @@ export async function recordPaperDocument(ctx, id, { fileId, signedOn }) {
     throw invalid({ signedOn: "The day it was signed can't be in the future." });
   await issueDocument(ctx, document, lease, { fileId, terms: null });
   await addPaperSignatures(ctx, id, signedOn);
+  await applySignedDocument(ctx, document, lease);
   return getDocument(ctx, id);
 }
 
@@ -38,5 +40,4 @@ async function issueDocument(ctx, draft, lease, changes) {
   const keyTerms = draft.isLease ? keyTermsOf(lease) : [];
   const document = await updateDraftDocument(ctx, draft, { ...changes, keyTerms });
   await openForSigning(ctx, document, partiesOf(lease));
-  if (document.isLease) await ctx.db.update('leases', lease.id, { documentId: document.id });
 }

@@ -8,11 +8,18 @@ import { lockDocument } from './locks.js';
 export async function signDocument(ctx, id, signature) {
   const { document, lease } = await lockDocument(ctx, id);
   const isLast = await addSignature(ctx, document, signature);
-  if (isLast && lease.status === 'sent' && lease.documentId === id) await activateLease(ctx, lease);
+  if (isLast) await applySignedDocument(ctx, document, lease);
 
   const signed = await getDocument(ctx, id);
   await tellOtherParties(ctx, signed, signature.typedName);
   return signed.signatures.find(({ userId }) => userId === ctx.user.id);
+}
+
+/** A fully signed lease document activates a sent lease, or replaces the voided one of a signed lease. */
+export async function applySignedDocument(ctx, { id, isLease }, lease) {
+  if (!isLease) return;
+  if (lease.status === 'sent') await activateLease(ctx, lease);
+  else await ctx.db.update('leases', lease.id, { documentId: id });
 }
 
 /** Everyone hears when it is complete. Until then, only the landlord follows each signature. */
