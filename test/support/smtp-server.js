@@ -46,8 +46,13 @@ export async function startSmtpServer() {
       if (smtp.mode === 'reject') callback(new Error(`Mailbox <${address}> is unavailable`));
     },
     async onData(stream, { envelope }, callback) {
-      smtp.messages.push(parseMessage(await readText(stream), envelope));
-      callback();
+      try {
+        smtp.messages.push(parseMessage(await readText(stream), envelope));
+        callback();
+      } catch (error) {
+        // The stream fails when a client process is killed in the middle of a message.
+        callback(error);
+      }
     },
   });
   // Killing a client process resets its connections.

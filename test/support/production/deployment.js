@@ -20,12 +20,11 @@ const NODE_COMMAND = [process.execPath, 'backend/main.js'];
  * and a payment gateway, which a server uses only if it is started with `gateway.env`.
  */
 export async function openDeployment() {
-  const [directory, { url: databaseUrl, drop: dropDatabase }, smtp, gateway] = await Promise.all([
-    createReleaseDirectory(),
-    freshDatabase(),
-    startSmtpServer(),
-    startGatewayServer(),
-  ]);
+  // The database comes first: if it fails, no listening socket keeps the test process alive.
+  const { url: databaseUrl, drop: dropDatabase } = await freshDatabase();
+  const directory = await createReleaseDirectory();
+  const smtp = await startSmtpServer();
+  const gateway = await startGatewayServer();
   const database = openDatabase(databaseUrl, { connections: 2 });
   const servers = [];
   const defaultEnv = {
