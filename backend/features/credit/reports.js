@@ -4,30 +4,45 @@ import { queueJobs } from '../../jobs/queue.js';
 import { callProvider } from '../../providers/calls.js';
 import { getCreditReporter } from '../../providers/credit-reporter.js';
 
+const BATCH_SIZE = 250;
+
+const toMonthStart = (date) => sql`date_trunc('month', ${date})::date`;
+
 /** A step of the scheduled run. */
 export async function queueCreditReports(ctx) {
   if (!ctx.providers.creditReporter) return;
-  await inTransaction(ctx, async (tx) => {
-    const reportIds = (await insertDueReports(tx)).map(({ id }) => id);
-    await queueJobs(tx, 'sendCreditReport', reportIds);
-  });
+  const enrollments = await listDueEnrollments(ctx);
+  for (let start = 0; start < enrollments.length; start += BATCH_SIZE) {
+    await inTransaction(ctx, async (tx) => {
+      const reports = await insertDueReports(tx, enrollments.slice(start, start + BATCH_SIZE));
+      await queueJobs(tx, 'sendCreditReport', getIds(reports));
+    });
+  }
 }
+
+const getIds = (rows) => rows.map(({ id }) => id);
+
+const listDueEnrollments = ({ db, now }) =>
+  db.all(sql`
+    select e.id, ${toMonthStart(propertyToday(now))} as current_month_on
+    from credit_enrollments e
+    join leases l on l.id = e.tenancy_id
+    join properties p on p.id = l.property_id
+    where e.status = 'active'
+      and e.next_month_on < ${toMonthStart(latestToday(now))}
+      and e.next_month_on < ${toMonthStart(propertyToday(now))}`);
 
 /**
  * Inserts a report for each finished month that has succeeded payments and no pending one. Each
  * enrollment then advances to its first month that still awaits a payment, so that a later run
  * reads only those. `skip locked` leaves an enrollment to the server that is already processing it.
  */
-const insertDueReports = ({ db, now }) =>
+const insertDueReports = ({ db }, enrollments) =>
   db.all(sql`
     with due as (
-      select e.*, date_trunc('month', ${propertyToday(now)})::date as current_month_on
-      from credit_enrollments e
-      join leases l on l.id = e.tenancy_id
-      join properties p on p.id = l.property_id
-      where e.status = 'active'
-        and e.next_month_on < date_trunc('month', ${latestToday(now)})::date
-        and e.next_month_on < date_trunc('month', ${propertyToday(now)})::date
+      select e.*, batch."currentMonthOn" as current_month_on
+      from json_to_recordset(${JSON.stringify(enrollments)}) as batch (id uuid, "currentMonthOn" date)
+      join credit_enrollments e on e.id = batch.id and e.status = 'active'
       for no key update of e skip locked
     ), unreported as (
       select due.id as enrollment_id, rent.*
