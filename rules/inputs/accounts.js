@@ -15,7 +15,11 @@ export const signInInput = z.object({
 export const profileInput = z.object({ name: line('Enter your name.') });
 
 const notificationPreferences = z
-  .partialRecord(oneOf(NOTIFICATION_TOPICS), z.partialRecord(oneOf(NOTIFICATION_CHANNELS), flag()))
+  .partialRecord(
+    oneOf(NOTIFICATION_TOPICS),
+    z.partialRecord(oneOf(NOTIFICATION_CHANNELS), flag(), 'Choose email or push.'),
+    'Choose a notification topic that exists.',
+  )
   .describe('Such as {"reminders": {"email": false}}. Topics and channels left out are unchanged.');
 
 export const profileChange = profileInput

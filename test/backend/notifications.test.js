@@ -92,7 +92,10 @@ test('a preference change keeps earlier changes', async (t) => {
 
 test('an unknown topic is rejected', async (t) => {
   const { tenant } = await createRental(t);
-  await assert.rejects(setPreferences(tenant, { offers: { email: false } }), { status: 400 });
+  await assert.rejects(setPreferences(tenant, { offers: { email: false } }), {
+    status: 400,
+    message: 'PATCH /me: 400 Choose a notification topic that exists.',
+  });
 });
 
 test("signing out ends that device's push only", async (t) => {

@@ -38,7 +38,7 @@ export default {
       repairs: { title: 'Repairs', detail: 'Tickets, visits and updates' },
       messages: { title: 'Messages', detail: 'New messages on a lease' },
       leases: { title: 'Leases and documents', detail: 'Signatures and changes' },
-      applications: { title: 'Applications', detail: 'Applicants and screening results' },
+      applications: { title: 'Applications', detail: 'Applying and screening' },
     },
     pushNotSetUp: 'Push is not set up on this server.',
     pushBlocked: 'This phone blocks notifications from Gablebook.',

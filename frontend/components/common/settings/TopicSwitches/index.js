@@ -8,13 +8,16 @@ import { useUser } from '@/hooks/useUser';
 import { updateOwnProfile } from '@/store/endpoints/accounts';
 import { reloadUser } from '@/store/session';
 
-// The one topic that each role never receives.
-const HIDDEN_TOPICS = { landlord: 'reminders', tenant: 'applications' };
+// A landlord gets no rent reminders, and a screening request is always e-mailed to its tenant.
+const HIDDEN_TOPICS = {
+  landlord: { email: 'reminders', push: 'reminders' },
+  tenant: { email: 'applications' },
+};
 
 /** One switch per notification topic, for the `email` or `push` channel. */
 export default function TopicSwitches({ channel }) {
   const { role } = useUser();
-  const topics = NOTIFICATION_TOPICS.filter((topic) => topic !== HIDDEN_TOPICS[role]);
+  const topics = NOTIFICATION_TOPICS.filter((topic) => topic !== HIDDEN_TOPICS[role][channel]);
   return (
     <RowGroup>
       {topics.map((topic) => (
