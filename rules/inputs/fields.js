@@ -16,19 +16,20 @@ const storable = (value) =>
     found.length === 2 ? found : '',
   );
 
-const cleanText = (missing, max, tidy) =>
+/** A value over `max` skips all later checks, whose patterns may take quadratic time. */
+const createTextField = (missing, max, normalizeText) =>
   z
     .string(missing)
-    .overwrite((value) => tidy(storable(value)).trim())
-    .max(max, `Use at most ${max.toLocaleString('en-US')} characters.`);
+    .overwrite((value) => normalizeText(storable(value)).trim())
+    .max(max, { error: `Use at most ${max.toLocaleString('en-US')} characters.`, abort: true });
 
 /** One line, which may be empty. Runs of white space become one space. */
 export const anyLine = (max = LIMITS.nameLength, missing = 'Enter text.') =>
-  cleanText(missing, max, (value) => value.replace(/\s+/g, ' '));
+  createTextField(missing, max, (value) => value.replace(/\s+/g, ' '));
 
 /** Text with line breaks, which may be empty. */
 export const anyText = (max = LIMITS.noteLength, missing = 'Enter text.') =>
-  cleanText(missing, max, (value) => value.replace(/\r\n?/g, '\n'));
+  createTextField(missing, max, (value) => value.replace(/\r\n?/g, '\n'));
 
 export const line = (missing, max) => anyLine(max, missing).min(1, missing);
 export const text = (missing, max) => anyText(max, missing).min(1, missing);
@@ -42,9 +43,20 @@ export const optional = (field) =>
     )
     .optional();
 
+// Soft hyphens, zero-width characters and direction marks, which copying from mail or contacts adds.
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** Returns the address in `Dana <dana@example.com>` or `mailto:dana@example.com`, or else `value`. */
+function extractAddress(value) {
+  const visibleText = value.replace(INVISIBLE_CHARACTERS, '').trim();
+  const address = /^[^<>@]*<([^<>]*)>$/.exec(visibleText)?.[1] ?? visibleText;
+  return address.replace(/^mailto:/i, '');
+}
+
 export const email = () =>
   z
     .string('Enter an e-mail address.')
+    .overwrite(extractAddress)
     .trim()
     .toLowerCase()
     .max(254, { error: 'That e-mail address is too long.', abort: true })
@@ -75,12 +87,16 @@ export const date = () =>
       abort: true,
     });
 
+/** Returns the code in `value`, which may be a whole invite link, without spaces and punctuation. */
+const extractCode = (value) =>
+  value
+    .slice(value.lastIndexOf('/') + 1)
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[\s.\-\u2010-\u2015]/g, '');
+
 /** A code from an e-mail, however it was pasted. */
 export const pastedCode = (pattern, message) =>
-  z
-    .string(message)
-    .overwrite((value) => value.replace(/[\s-]/g, '').toUpperCase())
-    .regex(pattern, message);
+  z.string(message).overwrite(extractCode).toUpperCase().regex(pattern, message);
 
 export const photoIds = (max) =>
   z.array(id(), 'Give a list of photos.').max(max, `Add at most ${max} photos.`);

@@ -53,21 +53,28 @@ export const workOrderInput = z
     error: 'Choose a property or a unit.',
   });
 
+const editableFields = {
+  ...problemFields,
+  title: line('Give the work order a title.'),
+  status: oneOf(WORK_ORDER_STATUSES),
+  leaseId: optional(id()),
+  holdReason: optional(anyLine()),
+  targetOn: optional(date()).describe('Null restores the date that the priority sets.'),
+  vendorName: optional(anyLine()),
+  vendorPhone: optional(phoneField),
+  visitOn: optional(date()),
+  visitStartTime: optional(timeField),
+  visitEndTime: optional(timeField),
+};
+
+const lastReadValue = z.union([z.string(), z.boolean(), z.null()]);
+
 export const workOrderChange = z
   .object({
-    ...problemFields,
-    title: line('Give the work order a title.'),
-    status: oneOf(WORK_ORDER_STATUSES),
-    leaseId: optional(id()),
-    holdReason: optional(anyLine()),
-    targetOn: optional(date()).describe('Null restores the date that the priority sets.'),
-    vendorName: optional(anyLine()),
-    vendorPhone: optional(phoneField),
-    visitOn: optional(date()),
-    visitStartTime: optional(timeField),
-    visitEndTime: optional(timeField),
+    ...editableFields,
     expected: z
-      .record(z.string(), z.union([z.string(), z.boolean(), z.null()]))
+      .object(Object.fromEntries(Object.keys(editableFields).map((name) => [name, lastReadValue])))
+      .partial()
       .describe('The changed fields as last read. A mismatch is refused with 409 edit_conflict.'),
   })
   .partial();
