@@ -32,6 +32,37 @@ test('a file is judged by its content and size, not by its name', async (t) => {
   );
 });
 
+test('photos from cameras, scanners and editors are accepted', async (t) => {
+  const { landlord } = await vacantUnit(await worldFor(t));
+  const jpeg = await sharp(await captionedPicture('Sink'))
+    .resize(80)
+    .toBuffer();
+  const photos = {
+    cmyk: await sharp(jpeg).toColourspace('cmyk').toBuffer(),
+    progressive: await sharp(jpeg).jpeg({ progressive: true }).toBuffer(),
+    withAppendedVideo: Buffer.concat([jpeg, Buffer.alloc(1000, 7)]),
+    sixteenBit: await sharp(jpeg).toColourspace('rgb16').png().toBuffer(),
+    webp: await sharp(jpeg).webp().toBuffer(),
+  };
+  for (const [kind, photo] of Object.entries(photos)) {
+    const { bytes } = await landlord.send('GET', (await landlord.upload(photo)).url);
+    assert.equal((await sharp(bytes).metadata()).width, 80, kind);
+  }
+});
+
+test('a PDF with blank lines before its header is stored unchanged', async (t) => {
+  const { landlord } = await vacantUnit(await worldFor(t));
+  const pdf = Buffer.concat([Buffer.from('\r\n\r\n'), pdfWith(['Invoice'])]);
+  const { headers, bytes } = await landlord.send('GET', (await landlord.upload(pdf)).url);
+  assert.deepEqual([headers['content-type'], bytes], ['application/pdf', pdf]);
+});
+
+test('a partly downloaded file is rejected with its cause', async (t) => {
+  const { landlord } = await vacantUnit(await worldFor(t));
+  await assert.rejects(landlord.upload(pdfWith(['Lease']).subarray(0, 200)), /PDF is incomplete/);
+  await assert.rejects(landlord.upload(Buffer.alloc(0)), /file is empty/);
+});
+
 test("a lease's file is for its parties, and a receipt for the landlord alone", async (t) => {
   const world = await worldFor(t);
   const rental = await vacantUnit(world);

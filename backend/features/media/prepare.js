@@ -6,16 +6,19 @@ import { Refusal } from '../../http/refusals.js';
 export const PDF = 'application/pdf';
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
 const THUMBNAIL_PIXELS = 320;
+// PDF readers accept this many bytes before the header, and some billing sites emit blank lines there.
+const PDF_HEADER_SEARCH_BYTES = 1024;
 
 // No upload is read twice, so a cache would only hold memory.
 sharp.cache(false);
 
 const wrongType = (message) => new Refusal(415, 'wrong_type', message);
 
-/** Judges a file by its content, and answers what to store: `{contentType, content, thumbnail}`. */
+/** Detects the type of `bytes`, and returns what to store: `{contentType, content, thumbnail}`. */
 export async function prepareFile(bytes) {
+  if (bytes.length === 0) throw wrongType('That file is empty. Save or download it again.');
   const { mime } = (await fileTypeFromBuffer(bytes)) ?? {};
-  if (mime === PDF) return { contentType: PDF, content: bytes, thumbnail: null };
+  if (mime === PDF || (!mime && hasPdfHeader(bytes))) return preparePdf(bytes);
   if (mime?.startsWith('image/hei'))
     throw wrongType('HEIC photos are not supported. Save it as a JPEG first.');
   if (!IMAGE_TYPES.includes(mime)) throw wrongType('Choose a photo (JPEG, PNG or WebP) or a PDF.');
@@ -30,6 +33,15 @@ export async function prepareFile(bytes) {
       `A photo can have at most ${LIMITS.imagePixels / 1e6} megapixels.`,
     );
   }
+}
+
+const hasPdfHeader = (bytes) => bytes.subarray(0, PDF_HEADER_SEARCH_BYTES).includes('%PDF-');
+
+/** A PDF is stored unchanged. Without its end marker it is a partial download that will not open. */
+function preparePdf(bytes) {
+  if (bytes.lastIndexOf('%%EOF') === -1)
+    throw wrongType('That PDF is incomplete. Save or download it again.');
+  return { contentType: PDF, content: bytes, thumbnail: null };
 }
 
 /** Drawing the picture anew turns it upright and drops its metadata, the location included. */
