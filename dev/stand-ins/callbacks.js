@@ -7,14 +7,19 @@ const DELAY_MS = 1200;
 export function callbackLine({ store, inject }) {
   const secret = randomBytes(32);
   const signatureOf = (body) => createHmac('sha256', secret).update(body).digest('hex');
+  const buildHeaders = (payload) => ({
+    'content-type': 'application/json',
+    'x-signature': signatureOf(payload),
+  });
 
   function send(route, event) {
     const payload = JSON.stringify(event);
-    const headers = { 'content-type': 'application/json', 'x-signature': signatureOf(payload) };
+    const headers = buildHeaders(payload);
     return inject({ method: 'POST', url: `/api/callbacks/${route}`, headers, payload });
   }
 
   return {
+    buildHeaders,
     send,
     sendSoon: (route, event) =>
       store.add('callbacks', { id: randomUUID(), route, event, dueAt: Date.now() + DELAY_MS }),
