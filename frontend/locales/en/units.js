@@ -11,7 +11,13 @@ export default {
   currentLease: 'Current lease',
   otherLeases: 'Other leases',
   newLeaseDetail: 'Set the terms, then have them signed',
-  invite: { title: 'Invite tenant', detail: 'To sign, pay and report repairs' },
+  invite: {
+    title: 'Invite tenant',
+    detail: 'To sign, pay and report repairs',
+    startLease: 'Start with their lease',
+    finishDraft: 'Finish the draft lease first',
+    allJoined: 'Everyone on the lease has joined',
+  },
   status: { vacant: 'Vacant', listed: 'Listed', occupied: 'Occupied' },
   empty: {
     title: 'No units yet',
