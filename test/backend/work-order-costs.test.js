@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { booked } from '../support/rentals.js';
+import { signLease } from '../../dev/acting/steps.js';
+import { booked, usualTerms } from '../support/rentals.js';
 import { createOrder, listOrderNumbers, setUpTicket, uploadPhoto } from '../support/work-orders.js';
 
 const LABOR = { description: 'Labor', amountCents: 30_000 };
@@ -160,6 +161,23 @@ test('a voided bill no longer counts as billed', async (t) => {
   assert.equal((await landlord.get(path)).billedCents, 12_000);
   await landlord.post(`/charges/${charge.id}/void`);
   assert.equal((await landlord.get(path)).billedCents, 0);
+});
+
+test('a bill still names its own lease after a renewal takes over the order', async (t) => {
+  const { server, landlord, unit, lease, path } = await setUpTicket(t, { endOn: '2027-03-31' });
+  await landlord.post(`${path}/charge`, { amountCents: 12_000 });
+  await signLease(
+    server,
+    landlord,
+    usualTerms(unit, { startOn: '2027-04-01', previousLeaseId: lease.id }),
+  );
+  await server.travelTo('2027-04-01');
+
+  const order = await landlord.get(path);
+  assert.notEqual(order.leaseId, lease.id);
+  assert.deepEqual(order.bills, [
+    { leaseId: lease.id, tenantNames: 'Sam Ferreira', amountCents: 12_000 },
+  ]);
 });
 
 test('an order with no lease cannot be billed', async (t) => {

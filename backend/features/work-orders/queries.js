@@ -80,6 +80,14 @@ export const listJoinedTenants = ({ db }, orders) =>
     select lease_id, user_id from lease_tenants
     where lease_id = any(${orders.map(({ leaseId }) => leaseId)}) and user_id is not null`);
 
+/** A renewal takes over an open order but not its charges, so bills can be on several leases. */
+const listBills = ({ db }, orderId) =>
+  db.all(sql`
+    select l.id as lease_id, l.tenant_names, sum(c.amount_cents - c.credited_cents) as amount_cents
+    from charges c join leases l on l.id = c.lease_id
+    where c.work_order_id = ${orderId} and c.status <> 'void' and c.amount_cents > c.credited_cents
+    group by l.id order by l.start_on`);
+
 export async function getOrderDetail(ctx, id) {
   const order = presentOrder(ctx, await getOrder(ctx, id));
   const timeline = await listEvents(ctx, id);
@@ -89,6 +97,7 @@ export async function getOrderDetail(ctx, id) {
     ...order,
     timeline,
     costs: await listCosts(ctx, id),
+    bills: await listBills(ctx, id),
     hasJoinedTenant: joinedTenants.length > 0,
   };
 }

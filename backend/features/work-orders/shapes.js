@@ -92,6 +92,9 @@ export const workOrderDetailOut = workOrderOut
   .extend({
     timeline: z.array(eventOut),
     costs: markLandlordOnly(z.array(costOut)),
+    bills: markLandlordOnly(
+      z.array(z.object({ leaseId: idOut, tenantNames: z.string(), amountCents: centsOut })),
+    ),
     hasJoinedTenant: markLandlordOnly(z.boolean()),
   })
   .meta({ id: 'WorkOrderDetail' });

@@ -47,16 +47,17 @@ export default function CostSection({ order, openSheet }) {
           </Row>
         ))}
         {costs.length > 0 && <CostTotal order={order} />}
-        {order.billedCents > 0 && (
+        {order.bills.map(({ leaseId, tenantNames, amountCents }) => (
           <Row
+            key={leaseId}
             chevron
             title={t('bill.billed')}
-            detail={order.tenantNames}
-            href={`/ledger/${order.leaseId}`}
+            detail={tenantNames}
+            href={`/ledger/${leaseId}`}
           >
-            <Amount cents={order.billedCents} />
+            <Amount cents={amountCents} />
           </Row>
-        )}
+        ))}
       </RowGroup>
       {(canPost || canBill) && (
         <Stack row wrap>
