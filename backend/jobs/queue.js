@@ -12,11 +12,17 @@ export const JOB_PRIORITIES = { runSchedule: -2, mailSignInCode: -1 };
  */
 export async function queueJobs({ db }, task, ids) {
   if (ids.length === 0) return;
+  const specs = [...new Set(ids)].map((id) => ({
+    identifier: task,
+    payload: { id },
+    job_key: `${task} ${id}`,
+    priority: JOB_PRIORITIES[task] ?? 0,
+  }));
+  // The queue is usually empty when PostgreSQL plans these functions, so each call scans all of it.
+  // One `add_job` call per id would therefore take quadratic time on the first of the month.
   await db.run(sql`
-    select graphile_worker.add_job(
-      ${task}, json_build_object('id', id),
-      job_key => ${task} || ' ' || id, priority => ${JOB_PRIORITIES[task] ?? 0})
-    from unnest(${ids}::text[]) as id`);
+    select from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})))`);
 }
 
 /**
