@@ -1,6 +1,7 @@
 import { problemsByField } from '@gablebook/rules/inputs/fields.js';
 import { useState } from 'react';
 import { get, set, useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { replaceFilesWithIds, uploadFormFiles } from './form/form-files';
 import { getChangedFields, useDraft } from './form/useDraft';
@@ -46,7 +47,10 @@ export function useInputForm({
     fieldNames.forEach((name, index) =>
       formMethods.setError(name, { message: fieldErrors[name] }, { shouldFocus: index === 0 }),
     );
-    setFormError(fieldNames.length > 0 ? null : (message ?? Object.values(fieldErrors)[0]));
+    const firstError = fieldErrors[fieldNames[0]] ?? message ?? Object.values(fieldErrors)[0];
+    setFormError(fieldNames.length > 0 ? null : firstError);
+    // VoiceOver and TalkBack do not announce an element with the `alert` role.
+    if (firstError) AccessibilityInfo.announceForAccessibility(firstError);
   }
 
   async function submitValues(handler, values) {
