@@ -15,36 +15,39 @@ export function lastDayOfGrace(lease, dueOn) {
 }
 
 /**
- * The date of the late fee that a scheduled rent charge draws, or null while it is covered.
- * It depends on stored facts alone, so it is the same whenever it is asked, and may lie ahead.
+ * Returns the date of the late fee for the scheduled charge `rent`, or null while it is covered.
+ * The result depends only on stored facts, not on the clock, and may be in the future.
  */
-export function lateFeeDate(lease, rent, charges) {
+export function findLateFeeDate(lease, rent, charges) {
   const graceEnd = lastDayOfGrace(lease, rent.dueOn);
-  const shortOn = firstDayShort([rent], rent.amountCents, graceEnd);
-  const behindOn = shortOn && firstDayBehind(rent, charges, graceEnd);
-  return behindOn && laterOf(shortOn, behindOn);
+  const shortOn = findShortfallDate([rent], listSharesWithinGrace([rent], graceEnd), graceEnd);
+  const arrearsOn = shortOn && findArrearsDate(rent, charges, graceEnd);
+  return arrearsOn && laterOf(shortOn, arrearsOn);
 }
 
-/** The first day after grace on which the money given within grace fell short of `owedCents`. */
-function firstDayShort(charges, owedCents, graceEnd) {
-  const credits = charges.flatMap((charge) => charge.credits);
-  const given = allocationsWithinGrace(charges, graceEnd);
-  const creditedInTime = sumCents(credits.filter(({ creditedOn }) => creditedOn <= graceEnd));
-  let shortCents = owedCents - creditedInTime - sumCents(given);
+/** Returns the first day after `graceEnd` on which `shares` did not cover `rents`, or null. */
+function findShortfallDate(rents, shares, graceEnd) {
+  let shortCents = sumOwedCents(rents, graceEnd) - sumCents(shares);
   // A remainder below the smallest payment could not have been paid by itself.
   if (shortCents >= MIN_PAYMENT_CENTS) return plusDays(graceEnd, 1);
 
-  const lost = given.filter(({ payment }) => payment.endedOn);
-  lost.sort((a, b) => compareDates(a.payment.endedOn, b.payment.endedOn));
-  for (const { amountCents, payment } of lost) {
+  const reversedShares = shares.filter(({ payment }) => payment.endedOn);
+  reversedShares.sort((a, b) => compareDates(a.payment.endedOn, b.payment.endedOn));
+  for (const { amountCents, payment } of reversedShares) {
     shortCents += amountCents;
     if (shortCents >= MIN_PAYMENT_CENTS) return payment.endedOn;
   }
   return null;
 }
 
-/** Money that was pending or had succeeded when grace ended. */
-const allocationsWithinGrace = (charges, graceEnd) =>
+/** Returns the total of `rents`, less their credits dated on or before `asOf`. */
+function sumOwedCents(rents, asOf) {
+  const credits = rents.flatMap((rent) => rent.credits);
+  return sumCents(rents) - sumCents(credits.filter(({ creditedOn }) => creditedOn <= asOf));
+}
+
+/** Returns `{payment, amountCents}` for the money on `charges` that was pending or paid at `graceEnd`. */
+const listSharesWithinGrace = (charges, graceEnd) =>
   charges
     .flatMap((charge) => charge.allocations)
     .filter(
@@ -54,20 +57,40 @@ const allocationsWithinGrace = (charges, graceEnd) =>
         !(payment.endedOn && payment.endedOn <= graceEnd),
     );
 
+const listRentsDueBy = (rents, date) => rents.filter(({ dueOn }) => dueOn <= date);
+
 /**
- * A check entered late can land on a later month, since newer money has paid this one. So where
- * there is one, all rent up to this month is weighed against all money given for rent in time.
+ * An offline payment recorded after `graceEnd` can be allocated to a later month or to another kind
+ * of charge, because newer money has paid `rent`. If there is one, all rent due up to `rent` is
+ * compared with all money paid for rent in time. Returns the first day of a shortfall, or null.
  */
-function firstDayBehind(rent, charges, graceEnd) {
+function findArrearsDate(rent, charges, graceEnd) {
+  const isRecordedLate = ({ payment }) =>
+    payment.method === 'offline' && payment.recordedOn > graceEnd;
   const rents = charges.filter((charge) => charge.kind === 'rent' && !isVoid(charge));
-  const enteredLate = allocationsWithinGrace(rents, graceEnd).some(
-    ({ payment }) => payment.method === 'offline' && payment.recordedOn > graceEnd,
+  const otherCharges = charges.filter(({ kind }) => kind !== 'rent');
+  const shares = addDisplacedShares(
+    rents,
+    listSharesWithinGrace(rents, graceEnd),
+    listSharesWithinGrace(otherCharges, graceEnd).filter(isRecordedLate),
   );
-  if (!enteredLate) return plusDays(graceEnd, 1);
-  const owedCents = sumCents(rents.filter(({ dueOn }) => dueOn <= rent.dueOn));
-  // A credit belongs to its own month, so those on later months are left out.
-  const pool = rents.map((charge) =>
-    charge.dueOn > rent.dueOn ? { ...charge, credits: [] } : charge,
-  );
-  return firstDayShort(pool, owedCents, graceEnd);
+  if (!shares.some(isRecordedLate)) return plusDays(graceEnd, 1);
+  return findShortfallDate(listRentsDueBy(rents, rent.dueOn), shares, graceEnd);
+}
+
+/**
+ * Returns `rentShares` plus the part of each of `otherShares` that would have been allocated to
+ * `rents`, had its payment been recorded on its `paidOn` date.
+ */
+function addDisplacedShares(rents, rentShares, otherShares) {
+  const shares = [...rentShares];
+  const candidates = otherShares.filter(({ payment }) => !payment.hasSelectedCharges);
+  candidates.sort((a, b) => compareDates(a.payment.paidOn, b.payment.paidOn));
+  for (const { payment, amountCents } of candidates) {
+    const { paidOn } = payment;
+    const paidCents = sumCents(shares.filter((share) => share.payment.paidOn <= paidOn));
+    const unpaidCents = sumOwedCents(listRentsDueBy(rents, paidOn), paidOn) - paidCents;
+    if (unpaidCents > 0) shares.push({ payment, amountCents: Math.min(amountCents, unpaidCents) });
+  }
+  return shares;
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createRental } from '../support/rent-options.js';
 import { rentedUnit } from '../support/rentals.js';
 import { worldFor } from '../support/world.js';
 
@@ -119,4 +120,41 @@ test('a fee that the landlord voided never returns', async (t) => {
   await landlord.post(`/charges/${(await ledger()).charges[1].id}/void`);
   await world.travelTo('2027-03-30');
   assert.deepEqual(await charged('late_fee'), []);
+});
+
+/** On March 20 the rent has its fee, and the $120 paid for a repair has been applied to the rent. */
+async function createRentalWithPaidRepair(t) {
+  const rental = await createRental(t);
+  await rental.server.travelTo('2027-03-20');
+  await rental.charge(12_000, { dueOn: '2027-03-01' });
+  await rental.receive(12_000);
+  return rental;
+}
+
+test('a rent check entered late voids the fee when part of it goes to another charge', async (t) => {
+  const { receive, ledger } = await createRentalWithPaidRepair(t);
+  await receive(100_000, { paidOn: '2027-03-03' });
+  assert.equal((await ledger()).balanceCents, 0);
+});
+
+test('a check entered late that is less than the rent leaves the fee', async (t) => {
+  const { receive, charged } = await createRentalWithPaidRepair(t);
+  await receive(99_900, { paidOn: '2027-03-03' });
+  assert.deepEqual(await charged('late_fee'), [['2027-03-07', 5000]]);
+});
+
+test('a check entered late for the deposit alone leaves the fee', async (t) => {
+  const { server, receive, ledger, charged } = await createRental(t, { depositCents: 100_000 });
+  await server.travelTo('2027-03-20');
+  await receive(100_000);
+  const deposit = (await ledger()).charges.find(({ kind }) => kind === 'deposit');
+  await receive(100_000, { paidOn: '2027-03-03', chargeIds: [deposit.id] });
+  assert.deepEqual(await charged('late_fee'), [['2027-03-07', 5000]]);
+});
+
+test("the deposit in a check entered late does not count as the next month's rent", async (t) => {
+  const { server, receive, charged } = await createRental(t, { depositCents: 100_000 });
+  await server.travelTo('2027-04-10');
+  await receive(200_000, { paidOn: '2027-03-03' });
+  assert.deepEqual(await charged('late_fee'), [['2027-04-07', 5000]]);
 });

@@ -4,7 +4,7 @@ import {
   isVoid,
   unpaidCents,
 } from '@gablebook/rules/ledger/charge.js';
-import { lateFeeCents, lateFeeDate } from '@gablebook/rules/ledger/late-fee.js';
+import { findLateFeeDate, lateFeeCents } from '@gablebook/rules/ledger/late-fee.js';
 import { indexById } from '@gablebook/rules/lists.js';
 import { lastDayOf } from '@gablebook/rules/rent-schedule.js';
 import { enterCharge, enterVoid } from './entries.js';
@@ -22,7 +22,7 @@ function comingFees({ lease, charges }) {
   const decided = new Set(standing.map((fee) => fee.rentChargeId));
   return charges
     .filter((rent) => isOwedRent(lease, rent) && !decided.has(rent.id))
-    .map((rent) => ({ rent, dueOn: lateFeeDate(lease, rent, charges) }))
+    .map((rent) => ({ rent, dueOn: findLateFeeDate(lease, rent, charges) }))
     .filter(({ dueOn }) => dueOn);
 }
 
@@ -44,6 +44,6 @@ export function dropUnearnedFees(ledger) {
     if (!fee.rentChargeId || unpaidCents(fee) === 0 || hasMoneyOnIt(fee)) continue;
     const rent = byId.get(fee.rentChargeId);
     if (!isOwedRent(lease, rent)) enterVoid(ledger, fee, 'rent_voided');
-    else if (!lateFeeDate(lease, rent, charges)) enterVoid(ledger, fee, 'paid_in_grace');
+    else if (!findLateFeeDate(lease, rent, charges)) enterVoid(ledger, fee, 'paid_in_grace');
   }
 }

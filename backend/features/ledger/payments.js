@@ -37,6 +37,7 @@ export async function recordOfflinePayment(ctx, input) {
     paidOn: paidOn ?? lease.today,
     method: 'offline',
     status: 'succeeded',
+    hasSelectedCharges: Boolean(chargeIds),
   };
   const payment = await changeLedger(ctx, lease, (ledger) => {
     const nextRentIds = withNextRent ? [enterNextRent(ledger).id] : [];

@@ -46,6 +46,7 @@ export const paymentRow = (ledger, payment) => ({
   recordedOn: payment.recordedOn,
   autopayDueOn: payment.autopayDueOn ?? null,
   fromDeposit: payment.fromDeposit ?? false,
+  hasSelectedCharges: payment.hasSelectedCharges ?? false,
   paymentMethodRef: payment.paymentMethodRef ?? null,
   methodLabel: payment.methodLabel ?? null,
   processorRef: payment.processorRef ?? null,

@@ -92,7 +92,13 @@ export async function recordPayment(simulation, step) {
   if (!response) return false;
 
   if (nextRent) charges.push(addCharge(lease, { kind: 'rent', ...nextRent }));
-  const payment = { ...fields, id: response.id, status: 'succeeded', enteredOn: today };
+  const payment = {
+    ...fields,
+    id: response.id,
+    status: 'succeeded',
+    enteredOn: today,
+    chosenCharge,
+  };
   payments.addPayment(lease, payment, charges, today);
   await checkChange(simulation, lease);
   return true;

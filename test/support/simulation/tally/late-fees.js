@@ -1,4 +1,4 @@
-import { getCreditedCents, sumBy, sumReductions } from './charges.js';
+import { getCreditedCents, sumBy } from './charges.js';
 import { addDays } from './dates.js';
 import { MIN_PAYMENT_CENTS } from './payments.js';
 
@@ -18,7 +18,7 @@ export function findFeeDate(lease, rent) {
     .filter((day) => day > graceEnd);
   return [addDays(graceEnd, 1), ...reversalDates.sort()].find(
     (day) =>
-      !isCovered({ owed: [rent], paid: [rent], graceEnd, day }) &&
+      !isCovered([rent], rent.reductions, graceEnd, day) &&
       !isCoveredByLateEntry(lease, rent, graceEnd, day),
   );
 }
@@ -28,21 +28,40 @@ const isInTime = (payment, graceEnd, day) =>
   !payment.isMistake &&
   !(payment.endedOn && payment.endedOn <= day);
 
-/** Compares the charges `owed` with the payments on the charges `paid` that still stand on `day`. */
-function isCovered({ owed, paid, graceEnd, day }) {
-  const owedCents = sumBy(owed, (rent) => rent.amountCents - getCreditedCents(rent, graceEnd));
-  const paidCents = sumBy(paid, (rent) =>
-    sumReductions(rent, ({ payment }) => isInTime(payment, graceEnd, day)),
-  );
-  return owedCents - paidCents < MIN_PAYMENT_CENTS;
+const sumCents = (reductions) => sumBy(reductions, ({ cents }) => cents);
+
+const sumOwedCents = (rents, asOf) =>
+  sumBy(rents, (rent) => rent.amountCents - getCreditedCents(rent, asOf));
+
+/** Compares `rents` with the payments among `reductions` that are not reversed by `day`. */
+function isCovered(rents, reductions, graceEnd, day) {
+  const paidCents = sumCents(reductions.filter(({ payment }) => isInTime(payment, graceEnd, day)));
+  return sumOwedCents(rents, graceEnd) - paidCents < MIN_PAYMENT_CENTS;
 }
 
-/** An offline payment entered after grace counts whichever month's rent it went to. */
+/**
+ * An offline payment entered after grace counts whichever month's rent it went to. Unless its charge
+ * was chosen, what it paid on other charges counts too, up to the rent unpaid on its date.
+ */
 function isCoveredByLateEntry(lease, rent, graceEnd, day) {
+  const listInTime = (charges) =>
+    charges
+      .flatMap(({ reductions }) => reductions)
+      .filter(({ payment }) => isInTime(payment, graceEnd, graceEnd))
+      .toSorted((first, second) => first.payment.paidOn.localeCompare(second.payment.paidOn));
   const rents = lease.charges.filter(({ kind, isVoid }) => kind === 'rent' && !isVoid);
-  const hasLateEntry = rents
-    .flatMap(({ reductions }) => reductions)
-    .some(({ payment }) => isInTime(payment, graceEnd, graceEnd) && payment.enteredOn > graceEnd);
-  const owed = rents.filter(({ dueOn }) => dueOn <= rent.dueOn);
-  return hasLateEntry && isCovered({ owed, paid: rents, graceEnd, day });
+  const listDueBy = (date) => rents.filter(({ dueOn }) => dueOn <= date);
+
+  const reductions = listInTime(rents);
+  for (const { payment, cents } of listInTime(
+    lease.charges.filter(({ kind }) => kind !== 'rent'),
+  )) {
+    if (!(payment.enteredOn > graceEnd) || payment.chosenCharge) continue;
+    const { paidOn } = payment;
+    const paidCents = sumCents(reductions.filter((other) => other.payment.paidOn <= paidOn));
+    const unpaidCents = sumOwedCents(listDueBy(paidOn), paidOn) - paidCents;
+    if (unpaidCents > 0) reductions.push({ payment, cents: Math.min(cents, unpaidCents) });
+  }
+  const hasLateEntry = reductions.some(({ payment }) => payment.enteredOn > graceEnd);
+  return hasLateEntry && isCovered(listDueBy(rent.dueOn), reductions, graceEnd, day);
 }
