@@ -175,3 +175,16 @@ test('opting in fails with not_set_up when the server has no reporter', async (t
   const rental = await createRental(t, {}, { providers: { creditReporter: undefined } });
   await assert.rejects(setCreditReporting(rental, true), { status: 503, code: 'not_set_up' });
 });
+
+test('the months of a renewal that is signed after they have finished are reported', async (t) => {
+  const rental = await createEnrolledRental(t, { endOn: '2027-03-31' });
+  await rental.receive(100_000);
+  await rental.server.travelTo('2027-05-03');
+  const renewal = await renewLease(rental);
+  await renewal.receive(110_000, { paidOn: '2027-04-01' });
+  await rental.server.travelTo('2027-05-04');
+  assert.deepEqual(await listReports(rental.server), [
+    ['2027-03', 100_000],
+    ['2027-04', 110_000],
+  ]);
+});

@@ -37,6 +37,16 @@ export const cancelEnrollments = ({ db }, filters) =>
       where status = 'active' ${matching('e', filters)} returning id)
     delete from credit_reports where sent_at is null and enrollment_id in (select id from cancelled)`);
 
+/** A backdated `renewal` adds rent to months that the enrollments' cursors have already passed. */
+export const rewindEnrollments = ({ db }, renewal) =>
+  db.run(sql`
+    update credit_enrollments e
+    set next_month_on = least(e.next_month_on, greatest(
+      ${monthStart(renewal.startOn)}::date,
+      date_trunc('month', e.opted_in_at at time zone p.time_zone)::date))
+    from properties p
+    where p.id = ${renewal.propertyId} and e.tenancy_id = ${renewal.tenancyId}`);
+
 /** Returns the signed-in tenant's `creditReportingOut` for `lease`. */
 export async function getCreditReporting({ db, user }, lease) {
   const enrollment = await db.first(sql`

@@ -1,7 +1,9 @@
 import { latestToday, propertyToday, sql } from '../../db/sql.js';
+import { rewindEnrollments } from '../../features/credit/enrollments.js';
 import { leasesWithIds } from '../../features/leases/queries.js';
 import { catchUpLedgers } from '../../features/ledger/change.js';
-import { HANDOVERS } from './handovers.js';
+import { transferAutopay } from '../../features/payments/autopay.js';
+import { transferOpenWorkOrders } from '../../features/work-orders/renewal.js';
 
 export const renewalsStarting = ({ db, now }) =>
   db.all(sql`
@@ -14,10 +16,12 @@ export const renewalsStarting = ({ db, now }) =>
  * no step here: it follows from the leases' dates.
  */
 export async function takeOver(ctx, renewals) {
-  const waiting = renewals.filter(({ awaitsTakeover }) => awaitsTakeover);
-  for (const renewal of waiting.sort((a, b) => a.startOn.localeCompare(b.startOn))) {
+  const pendingRenewals = renewals.filter(({ awaitsTakeover }) => awaitsTakeover);
+  for (const renewal of pendingRenewals.sort((a, b) => a.startOn.localeCompare(b.startOn))) {
     await catchUpLedgers(ctx, await leasesWithIds(ctx, [renewal.previousLeaseId]));
-    for (const handOver of HANDOVERS) await handOver(ctx, renewal);
+    await transferAutopay(ctx, renewal);
+    await transferOpenWorkOrders(ctx, renewal);
+    await rewindEnrollments(ctx, renewal);
     await ctx.db.update('leases', renewal.id, { awaitsTakeover: false });
   }
 }
