@@ -110,6 +110,28 @@ test('a message sent before a tenant joins is unread when they join, and is not 
   assert.equal(await getUnreadCount(await acceptInvite(server, SAM.email)), 1);
 });
 
+for (const [tenant, expectedBodies] of [
+  [SAM, ['Welcome, Sam!']],
+  [OTTO, []],
+]) {
+  test(`a voided lease sent again to ${tenant.name} shows only what was written to them`, async (t) => {
+    const server = await worldFor(t);
+    const { landlord, unit } = await vacantUnit(server);
+    const path = `/leases/${(await landlord.post('/leases', usualTerms(unit))).id}`;
+    const { documentId } = await landlord.post(`${path}/send`);
+    await landlord.post(`${path}/messages`, { body: 'Welcome, Sam!' });
+    await landlord.post(`/documents/${documentId}/void`);
+    await landlord.patch(path, { tenants: [tenant] });
+    await landlord.post(`${path}/send`);
+
+    const { items } = await (await acceptInvite(server, tenant.email)).get(`${path}/messages`);
+    assert.deepEqual(
+      items.map(({ body }) => body),
+      expectedBodies,
+    );
+  });
+}
+
 test('a draft lease accepts no message', async (t) => {
   const { landlord, unit } = await vacantUnit(await worldFor(t));
   const lease = await landlord.post('/leases', usualTerms(unit));

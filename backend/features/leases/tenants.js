@@ -2,17 +2,24 @@ import { randomUUID } from 'node:crypto';
 import { sql } from '../../db/sql.js';
 import { setAudience } from '../media/attachments.js';
 
-/** Writes a draft's tenants. One who has joined this lease, or the one it renews, stays joined. */
+const findByEmail = (tenants, email) =>
+  email ? tenants.find((tenant) => tenant.email === email) : undefined;
+
+/**
+ * Replaces the tenants of `draft`. One whose address is unchanged keeps their row's id, to which
+ * unread messages are addressed. One who has joined `draft` or the lease `previous` stays joined.
+ */
 export async function saveTenants(ctx, draft, tenants, previous) {
-  const known = [...draft.tenants, ...(previous?.tenants ?? [])];
+  const joinedTenants = [...draft.tenants, ...(previous?.tenants ?? [])].filter(
+    ({ userId }) => userId,
+  );
   const rows = tenants.map(({ name, email = null }, position) => ({
-    id: randomUUID(),
+    id: findByEmail(draft.tenants, email)?.id ?? randomUUID(),
     leaseId: draft.id,
     position,
     name,
     email,
-    userId:
-      known.find((tenant) => tenant.userId && email && tenant.email === email)?.userId ?? null,
+    userId: findByEmail(joinedTenants, email)?.userId ?? null,
   }));
   await ctx.db.run(sql`delete from lease_tenants where lease_id = ${draft.id}`);
   await ctx.db.insertMany('leaseTenants', rows);
