@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { joinAsLandlord, signLease } from '../../dev/acting/steps.js';
+import { renewLease } from '../support/rent-options.js';
 import { RUTH, SAM, leaseOut, usualTerms } from '../support/rentals.js';
 import { createOrder, listOrderNumbers, setUpTicket, uploadPhoto } from '../support/work-orders.js';
 
@@ -174,4 +175,25 @@ test('a renewal takes over open tickets and their shared photos on its first day
   assert.equal(await getStatusCode(newTenant, sharedPhoto.url), 200);
   assert.equal(await getStatusCode(newTenant, privatePhoto.url), 404);
   assert.deepEqual(await listOrderNumbers(tenant), [2]);
+});
+
+/** The ticket is completed on March 30, and a renewal with `tenants` has started on April 1. */
+async function setUpRenewalAfterRepair(t, tenants) {
+  const fixture = await setUpTicket(t, MARCH_ONLY);
+  const { server, landlord, path } = fixture;
+  await server.travelTo('2027-03-30');
+  await landlord.patch(path, { status: 'completed' });
+  const { lease: renewal } = await renewLease(fixture, { tenants });
+  await server.travelTo('2027-04-02');
+  return { ...fixture, renewal };
+}
+
+test('a ticket reopened after a renewal has started moves to the renewal', async (t) => {
+  const { tenant, renewal, path } = await setUpRenewalAfterRepair(t, [SAM]);
+  assert.equal((await tenant.patch(path, { status: 'open' })).leaseId, renewal.id);
+});
+
+test("a former tenant's reopened ticket stays with their own lease", async (t) => {
+  const { landlord, lease, path } = await setUpRenewalAfterRepair(t, [RUTH]);
+  assert.equal((await landlord.patch(path, { status: 'open' })).leaseId, lease.id);
 });

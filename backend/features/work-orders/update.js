@@ -2,6 +2,7 @@ import { getDefaultTargetDate, isActiveStatus } from '@gablebook/rules/work-orde
 import { getVisitReminderDate } from '@gablebook/rules/work-orders/visit.js';
 import { refused } from '../../http/refusals.js';
 import { notifyOtherParty } from './notices.js';
+import { transferReopenedOrder } from './renewal.js';
 import { checkLeaseChange, makeCommentsPrivate, updatePhotoAudience } from './sharing.js';
 import { recordEvent } from './timeline.js';
 import { checkExpectedValues, checkLandlordChanges, checkTenantChanges } from './update-checks.js';
@@ -41,7 +42,10 @@ export async function updateOrder(ctx, order, { expected = {}, ...input }) {
     if (order.leaseId) await makeCommentsPrivate(ctx, order);
     await updatePhotoAudience(ctx, updatedOrder);
   }
-  await notifyOtherParty(ctx, updatedOrder, await recordChanges(ctx, updatedOrder, changes));
+  const events = await recordChanges(ctx, updatedOrder, changes);
+  const isReopened = order.closedOn && !updatedOrder.closedOn;
+  if (isReopened) updatedOrder.leaseId = await transferReopenedOrder(ctx, updatedOrder);
+  await notifyOtherParty(ctx, updatedOrder, events);
 }
 
 /** Returns the columns whose values follow from `changes`. */
