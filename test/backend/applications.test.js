@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { contextOf, inTransaction } from '../../backend/context.js';
-import { raw, sql } from '../../backend/db/sql.js';
 import { deleteUserApplications } from '../../backend/features/applications/deletion.js';
 import {
   APPLICATION_INPUT,
@@ -11,6 +10,7 @@ import {
   submitApplication,
 } from '../support/listings.js';
 import { RUTH, vacantUnit } from '../support/rentals.js';
+import { findTablesContaining } from '../support/table-search.js';
 import { worldFor } from '../support/world.js';
 
 const { applicantEmail } = APPLICATION_INPUT;
@@ -18,21 +18,6 @@ const { applicantEmail } = APPLICATION_INPUT;
 async function listApplicantNames(landlord, query = '') {
   const { items } = await landlord.get(`/applications${query}`);
   return items.map(({ fullName }) => fullName);
-}
-
-/** Returns the names of the application and job queue tables in which a row contains `text`. */
-async function findTablesContaining({ database }, text) {
-  const tables = await database.all(sql`
-    select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname in ('public', 'graphile_worker')`);
-  const matchingNames = [];
-  for (const { name } of tables) {
-    const rowCount = await database.run(
-      sql`select from ${raw(name)} t where strpos(t::text, ${text}) > 0`,
-    );
-    if (rowCount > 0) matchingNames.push(name);
-  }
-  return matchingNames;
 }
 
 test('the landlord reads the normalized answers', async (t) => {
@@ -177,7 +162,7 @@ test("deletion through the private link leaves no copy of the applicant's data",
   const { landlord, path, key } = await createScreenedApplication(server);
   await landlord.post(`${path}/approve`, {}, { 'idempotency-key': 'approve' });
   await server.finishWork();
-  assert.ok((await findTablesContaining(server, 'Nadia')).includes('public.stored_answers'));
+  assert.ok((await findTablesContaining(server, 'Nadia')).includes('stored_answers'));
 
   await server.visitor.delete(`/public/applications/${key}`);
   for (const text of ['Nadia', applicantEmail, '1991-04-23', 'Example Screening Bureau'])

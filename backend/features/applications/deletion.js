@@ -1,8 +1,8 @@
 import { placeName } from '@gablebook/rules/place.js';
 import { sql } from '../../db/sql.js';
 import { refused } from '../../http/refusals.js';
+import { getApplicationPath } from '../notices/links.js';
 import { notify } from '../notices/notify.js';
-import { getApplicationPath } from './notifications.js';
 import { getApplication, getApplicationByKey } from './queries.js';
 
 /**

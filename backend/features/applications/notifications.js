@@ -3,11 +3,10 @@ import { sql } from '../../db/sql.js';
 import { randomToken, sha256 } from '../../http/secrets.js';
 import { queueJobs } from '../../jobs/queue.js';
 import { sendEmail } from '../../providers/notifier.js';
+import { getApplicationPath } from '../notices/links.js';
 import { notify } from '../notices/notify.js';
 import { MAIL_TEMPLATES } from './mail-templates.js';
 import { findApplicationById } from './queries.js';
-
-export const getApplicationPath = (id) => `/applications/${id}`;
 
 export const notifyLandlord = (ctx, application, { subject, text }) =>
   notify(ctx, {

@@ -39,6 +39,15 @@ export async function markDocumentVoid(ctx, { id, status }) {
   for (const { signerId } of signatures) await detachFiles(ctx, signerId);
 }
 
+/** Detaches the files and signature images of the documents, aliased `d`, that match `condition`. */
+export async function detachDocumentFiles(ctx, condition) {
+  const holders = await ctx.db.all(sql`
+    select d.id from documents d where ${condition}
+    union all
+    select s.id from signers s join documents d on d.id = s.document_id where ${condition}`);
+  for (const { id } of holders) await detachFiles(ctx, id);
+}
+
 /** Freezes a draft and names who must sign it. A party is `{partyId, userId, role, name}`. */
 export async function openForSigning(ctx, document, parties) {
   const { id, title, keyTerms, terms, fileId } = document;

@@ -6,7 +6,9 @@ import { presetBillFrom } from '@gablebook/rules/rent-schedule.js';
 import { lockLandlord } from '../../db/locks.js';
 import { sql } from '../../db/sql.js';
 import { checked, invalid, refused } from '../../http/refusals.js';
+import { detachDocumentFiles } from '../documents/documents.js';
 import { attachFiles, detachFiles, setAudience } from '../media/attachments.js';
+import { getThreadPath } from '../notices/links.js';
 import { getUnit } from '../properties/units.js';
 import { getLease, lockLease } from './queries.js';
 import { saveTenants } from './tenants.js';
@@ -28,17 +30,25 @@ export async function deleteDraft(ctx, id) {
   await discardUnsignedLease(ctx, id);
 }
 
-/** Removes a lease that never became active, with its invites, documents and their files. */
+/** Deletes a lease that was never activated. Its invites, documents and messages cascade. */
 export async function discardUnsignedLease(ctx, id) {
-  const holders = await ctx.db.all(sql`
-    select id from documents where lease_id = ${id}
-    union all
-    select s.id from signers s join documents d on d.id = s.document_id where d.lease_id = ${id}
-    union all
-    select id from messages where lease_id = ${id} and photo_id is not null`);
-  for (const holder of [{ id }, ...holders]) await detachFiles(ctx, holder.id);
+  await detachFiles(ctx, id);
+  await detachDocumentFiles(ctx, sql`d.lease_id = ${id}`);
+  await discardMessageContent(ctx, id);
   await setAudience(ctx, id, []);
   await ctx.db.run(sql`delete from leases where id = ${id}`);
+}
+
+/** Detaches the photos of the lease's messages, and deletes the notices that quote their text. */
+async function discardMessageContent(ctx, leaseId) {
+  const messages = await ctx.db.all(
+    sql`select id from messages where lease_id = ${leaseId} and photo_id is not null`,
+  );
+  for (const { id } of messages) await detachFiles(ctx, id);
+  await ctx.db.run(sql`
+    delete from notices where link = ${getThreadPath(leaseId)} and user_id in (
+      select r.recipient_id from messages m join message_recipients r on r.message_id = m.id
+      where m.lease_id = ${leaseId})`);
 }
 
 export async function lockDraft(ctx, id) {

@@ -14,9 +14,9 @@ import { enterCredit, enterVoid } from './entries.js';
 const rentAfterEnd = ({ lease, charges }) =>
   charges.filter((charge) => charge.periodStart > lastDayOf(lease) && !isVoid(charge));
 
-/** Rent for periods after an early end is not owed. One with money on it can't be void. */
-export function dropRentAfterEnd(ledger) {
-  for (const rent of rentAfterEnd(ledger)) {
+/** Voids each of `rents`. One with a payment on it cannot be void, so its remainder is credited. */
+export function cancelRents(ledger, rents) {
+  for (const rent of rents) {
     const amountCents = unreservedCents(rent);
     if (!hasMoneyOnIt(rent)) enterVoid(ledger, rent, 'lease_ended');
     else if (amountCents > 0) {
@@ -25,6 +25,8 @@ export function dropRentAfterEnd(ledger) {
     }
   }
 }
+
+export const dropRentAfterEnd = (ledger) => cancelRents(ledger, rentAfterEnd(ledger));
 
 /** What the tenant paid for periods after the lease's end. */
 export const owedBackCents = (ledger) =>

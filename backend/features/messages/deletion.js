@@ -1,5 +1,5 @@
 import { sql } from '../../db/sql.js';
-import { getThreadPath } from './notices.js';
+import { getThreadPath } from '../notices/links.js';
 
 /** Deletes the messages that `userId` sent, their photos, and the notices that quote them. */
 export async function deleteUserMessages({ db }, userId) {

@@ -3,13 +3,12 @@ import { placeName } from '@gablebook/rules/place.js';
 import { subMinutes } from 'date-fns/subMinutes';
 import { inTransaction } from '../../context.js';
 import { matching, sql } from '../../db/sql.js';
+import { getThreadPath } from '../notices/links.js';
 import { notify } from '../notices/notify.js';
 
 // The minimum interval between two notices to one recipient about one thread.
 const NOTICE_INTERVAL_MINUTES = 30;
 const MAX_QUOTED_MESSAGES = 5;
-
-export const getThreadPath = (leaseId) => `/threads/${leaseId}`;
 
 /**
  * Sends one notice per recipient and thread for the unread messages that no notice has covered.

@@ -3,8 +3,8 @@ import { empty, propertyToday, sql } from '../../db/sql.js';
 import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
 import { found } from '../../http/refusals.js';
 import { isVisibleLease } from '../leases/queries.js';
+import { getThreadPath } from '../notices/links.js';
 import { isOwnRecipientRow, isVisibleMessage } from './access.js';
-import { getThreadPath } from './notices.js';
 
 // Threads without a message have `lastSeq` 0, so they come last, the newest lease first.
 const LATEST_FIRST = { keys: { lastSeq: 'bigint', seq: 'bigint' }, descending: true };

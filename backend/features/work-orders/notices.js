@@ -1,6 +1,7 @@
 import { placeName } from '@gablebook/rules/place.js';
 import { isActiveStatus } from '@gablebook/rules/work-orders/order.js';
 import { formatVisit } from '@gablebook/rules/work-orders/visit.js';
+import { getWorkOrderPath } from '../notices/links.js';
 import { notify } from '../notices/notify.js';
 import { listJoinedTenants } from './queries.js';
 
@@ -72,7 +73,7 @@ const buildNotice = (order, userIds, { headline, text }) => ({
   topic: 'repairs',
   subject: `Repair #${order.number} ${headline}: ${order.title}`,
   text: `${placeName(order)}\n${text}`,
-  link: `/work-orders/${order.id}`,
+  link: getWorkOrderPath(order.id),
 });
 
 /** Sends the other party one notice for the shared `events` of a request. `order` is the updated order. */

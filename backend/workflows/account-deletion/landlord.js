@@ -1,9 +1,12 @@
 import { placeName } from '@gablebook/rules/place.js';
 import { propertyToday, sql } from '../../db/sql.js';
 import { getDeletionDueAt } from '../../features/accounts/deletion.js';
+import { detachDocumentFiles } from '../../features/documents/documents.js';
 import { discardUnsignedLease } from '../../features/leases/drafts.js';
 import { leasesWithIds } from '../../features/leases/queries.js';
-import { catchUpLedgers } from '../../features/ledger/change.js';
+import { listRentCharges } from '../../features/ledger/catch-up.js';
+import { catchUpLedgers, changeLedger } from '../../features/ledger/change.js';
+import { cancelRents } from '../../features/ledger/lease-end.js';
 import { retireLandlordListings } from '../../features/listings/listings.js';
 import { notify } from '../../features/notices/notify.js';
 import { pinPayoutRefs } from '../../features/payments/online.js';
@@ -34,51 +37,57 @@ async function discardUnsignedLeases(ctx, ownerId) {
   for (const { id } of leases) await discardUnsignedLease(ctx, id);
 }
 
-async function deleteUnsignedDocuments({ db }, ownerId) {
-  await db.run(sql`
-    update leases l set document_id = d.replaces_id
-    from documents d where l.owner_id = ${ownerId} and d.id = l.document_id and d.status = 'sent'`);
-  await db.run(sql`
-    with deleted as (
-      delete from documents where owner_id = ${ownerId} and status in ('draft', 'sent') returning id)
-    delete from attachments where holder_id in (
-      select id from deleted
-      union all select id from signers where document_id in (select id from deleted))`);
+async function deleteUnsignedDocuments(ctx, ownerId) {
+  const isUnsigned = sql`d.owner_id = ${ownerId} and d.signed_at is null`;
+  await detachDocumentFiles(ctx, isUnsigned);
+  await ctx.db.run(sql`
+    update documents set replaces_id = null
+    where replaces_id in (select id from documents d where ${isUnsigned})`);
+  await ctx.db.run(sql`delete from documents d where ${isUnsigned}`);
 }
 
+/** Includes the ended leases that still have a late fee to come. */
 async function endAllLeases(ctx, ownerId) {
   const rows = await ctx.db.all(sql`
-    select distinct tenancy_id from leases where owner_id = ${ownerId} and status = 'active'`);
+    select distinct l.tenancy_id from leases l join ledger_outlooks o on o.id = l.id
+    where l.owner_id = ${ownerId} and (l.status = 'active' or o.next_work_on is not null)`);
   const tenancyIds = rows.map(({ tenancyId }) => tenancyId);
   for (let start = 0; start < tenancyIds.length; start += TENANCY_BATCH_SIZE)
     await endTenancies(ctx, tenancyIds.slice(start, start + TENANCY_BATCH_SIZE));
-  await ctx.db.run(sql`
-    delete from autopays where lease_id in (select id from leases where owner_id = ${ownerId})`);
+  // No payment can be made or recorded from now on, so no tenant could avoid a further fee.
+  await ctx.db.run(sql`update leases set late_fee_value = 0 where owner_id = ${ownerId}`);
 }
 
-/**
- * A running lease ends on the date of `ctx.now`. A lease cannot end before it starts, so one that
- * has not started is cut to its first day, with billing moved past that day.
- */
 async function endTenancies(ctx, tenancyIds) {
   const rows = await ctx.db.all(sql`select id from leases where tenancy_id = any(${tenancyIds})`);
   const leaseIds = rows.map(({ id }) => id);
   const leases = await leasesWithIds(ctx, leaseIds);
-  await takeOver(
-    ctx,
-    leases.filter(({ startOn, today }) => startOn <= today),
-  );
+  await takeOver(ctx, leases.filter(hasStarted));
   await catchUpLedgers(ctx, leases);
-  const today = propertyToday(ctx.now);
-  await ctx.db.run(sql`
+  // Autopay is removed first, because ending a lease can move its last rent's due date to today.
+  await ctx.db.run(sql`delete from autopays where lease_id = any(${leaseIds})`);
+  for (const lease of leases.filter((candidate) => !hasStarted(candidate)))
+    await changeLedger(ctx, lease, (ledger) => cancelRents(ledger, listRentCharges(ledger)));
+  await markLeasesEnded(ctx, leaseIds);
+  await catchUpLedgers(ctx, await leasesWithIds(ctx, leaseIds));
+  await notify(ctx, ...leases.filter(({ status }) => status === 'active').map(buildTenantNotice));
+}
+
+const hasStarted = ({ startOn, today }) => startOn <= today;
+
+/**
+ * A running lease ends on the date of `now`. A lease cannot end before it starts, so one that has
+ * not started is cut to its first day, with billing moved past that day.
+ */
+function markLeasesEnded({ db, now }, leaseIds) {
+  const today = propertyToday(now);
+  return db.run(sql`
     update leases l
     set status = 'ended', month_to_month = false, awaits_takeover = false,
       end_on = least(l.last_day, greatest(l.start_on, ${today})),
       bill_from = case when l.start_on <= ${today} then l.bill_from else l.start_on + 1 end
     from properties p
     where p.id = l.property_id and l.id = any(${leaseIds}) and l.status = 'active'`);
-  await catchUpLedgers(ctx, await leasesWithIds(ctx, leaseIds));
-  await notify(ctx, ...leases.filter(({ status }) => status === 'active').map(buildTenantNotice));
 }
 
 const buildTenantNotice = (lease) => ({

@@ -1,4 +1,5 @@
 import { propertyToday, sql } from '../../db/sql.js';
+import { getWorkOrderPath } from '../../features/notices/links.js';
 
 /**
  * Deletes the comments, photos and entry notes that `userId` added to work orders, and the notices
@@ -26,7 +27,7 @@ export async function deleteWorkOrderContent({ db }, userId) {
     update work_orders
     set photo_ids = array(select photo_id from unnest(photo_ids) photo_id where photo_id not in (${ownFileIds}))
     where id = any(${orderIds}) and photo_ids <> '{}'`);
-  const links = orderIds.map((id) => `/work-orders/${id}`);
+  const links = orderIds.map(getWorkOrderPath);
   await db.run(sql`delete from notices where topic = 'repairs' and link = any(${links})`);
 }
 
