@@ -45,7 +45,7 @@ export default {
     unitCount_other: '{{count}} units',
     deposits: 'Deposits held',
     balance: 'Balance',
-    onOtherLeases: '{{amount}} of it on other leases',
+    onOtherLeases: 'With {{amount}} on other leases',
     vacancyLoss: 'Lost to vacancy',
     vacancyNote_one: 'Each month, on {{count}} unit',
     vacancyNote_other: 'Each month, on {{count}} units',

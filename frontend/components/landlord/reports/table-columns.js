@@ -1,10 +1,10 @@
 // A screen column extends a column of rules/reports/ with `width` (its minimum), and optionally
 // `formatValue(row)`, `getTone(row)`, `renderCell(row)`, `dropOrder` and `isHiddenWhenZero`.
 import { getCellValue } from '@gablebook/rules/columns.js';
-import { compareNames } from '@gablebook/rules/lists.js';
+import { compareNames, groupBy } from '@gablebook/rules/lists.js';
 import { placeName } from '@gablebook/rules/place.js';
 
-const DEFAULT_WIDTHS = { text: 130, money: 96, date: 112, number: 64 };
+const DEFAULT_WIDTHS = { text: 116, money: 96, date: 112, number: 64 };
 
 /** Returns `columns` keyed by `key`, each with a default width and its entry in `overrides`. */
 export const createScreenColumns = (columns, overrides) =>
@@ -21,19 +21,20 @@ export const createUnitNameGetter = (report) =>
 
 export const isNumericColumn = ({ type }) => type === 'money' || type === 'number';
 
-/** Drops columns, lowest `dropOrder` first, until the rest fit in `availableWidth`. */
+const sumWidths = (columns) => columns.reduce((sum, { width }) => sum + width, 0);
+
+/**
+ * Returns the `columns` without a `dropOrder`, and those that also fit in `availableWidth`, highest
+ * `dropOrder` first. Columns with the same `dropOrder` are kept or dropped together.
+ */
 export function fitColumns(columns, availableWidth) {
-  const droppable = columns
-    .filter(({ dropOrder }) => dropOrder)
-    .sort((a, b) => a.dropOrder - b.dropOrder);
-  const dropped = new Set();
-  let totalWidth = columns.reduce((sum, { width }) => sum + width, 0);
-  for (const column of droppable) {
-    if (totalWidth <= availableWidth) break;
-    dropped.add(column);
-    totalWidth -= column.width;
+  const groups = groupBy(columns, ({ dropOrder = Infinity }) => dropOrder);
+  const keptColumns = [];
+  for (const [dropOrder, group] of [...groups].sort(([a], [b]) => b - a)) {
+    const fits = sumWidths(keptColumns) + sumWidths(group) <= availableWidth;
+    if (fits || dropOrder === Infinity) keptColumns.push(...group);
   }
-  return columns.filter((column) => !dropped.has(column));
+  return columns.filter((column) => keptColumns.includes(column));
 }
 
 /** Numbers sort highest first, and text and dates lowest first. */

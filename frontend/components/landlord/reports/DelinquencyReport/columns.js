@@ -46,9 +46,10 @@ const renderTenants = (row) => (
 
 export const createColumns = (report) =>
   createScreenColumns(DELINQUENCY_COLUMNS, {
-    ...Object.fromEntries([...AGING_KEYS, ...KIND_KEYS].map((key) => [key, hideZero(key)])),
+    ...Object.fromEntries(
+      [...AGING_KEYS, ...KIND_KEYS].map((key) => [key, { ...hideZero(key), dropOrder: 5 }]),
+    ),
     tenantNames: {
-      width: 120,
       renderCell: renderTenants,
       formatValue: (row) =>
         joinParts(row.tenantNames, row.isFormerTenant && t('reports:delinquency.formerTenant')),

@@ -6,7 +6,7 @@ import { sortRows } from '../table-columns';
 import { useContentWidth } from '../useContentWidth';
 import { findLongestAmount, getChangePercent } from './statement';
 
-const TITLE_WIDTH = 160;
+const TITLE_WIDTH = 170;
 const CHANGE_WIDTH = 76;
 const MIN_GROUP_WIDTHS = { month: 88, property: 120 };
 

@@ -1,7 +1,7 @@
 import { formatMoney } from '@gablebook/rules/money.js';
 import { space } from '@/styles/theme';
 
-const DIGIT_WIDTH = 8.2;
+const DIGIT_WIDTH = 8.6;
 
 export const CELL_PADDING = 6;
 

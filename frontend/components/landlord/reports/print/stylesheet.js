@@ -15,7 +15,7 @@ export const REPORT_STYLESHEET = html`<style>
   dl {
     display: flex;
     flex-wrap: wrap;
-    gap: 4pt 20pt;
+    gap: 4pt 12pt;
     margin: 0 0 6pt;
     font-size: 8pt;
   }
