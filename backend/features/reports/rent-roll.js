@@ -46,8 +46,8 @@ function buildRows(facts, propertiesById, asOf) {
   }
   for (const { unitId, leaseId } of [...facts.balances, ...facts.deposits]) {
     const row = rowsByUnit.get(unitId);
-    if (leaseId !== row.leaseId)
-      row.otherLeaseIds = [...new Set([...row.otherLeaseIds, leaseId])].sort();
+    if (leaseId === row.leaseId || row.otherLeaseIds.includes(leaseId)) continue;
+    row.otherLeaseIds = [...row.otherLeaseIds, leaseId].sort();
   }
   return [...rowsByUnit.values()].filter(
     (row) => propertiesById.has(row.propertyId) && (row.status !== 'archived' || hasMoney(row)),
