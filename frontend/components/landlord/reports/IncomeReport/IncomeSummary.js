@@ -21,7 +21,7 @@ export default function IncomeSummary({ report, sections, selectedMonth, onSelec
   const chart = report.months && report.categories.length > 0 && (
     <MonthChart
       months={report.months}
-      width={width - CARD_INSET}
+      availableWidth={width - CARD_INSET}
       selectedMonth={selectedMonth}
       onSelectMonth={onSelectMonth}
     />

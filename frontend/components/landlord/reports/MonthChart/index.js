@@ -7,14 +7,20 @@ import MonthBars from './MonthBars';
 import { formatTick, getTicks } from './scale';
 import styles from './styles';
 
-const AXIS_WIDTH = 42;
+const AXIS_WIDTH = 38;
+// The default range has six months, which should not scroll.
+const PREFERRED_WIDTH = AXIS_WIDTH + 6 * size.touch;
+// On a small phone the chart extends this far into its card's padding, two thirds on the right.
+const MAX_OVERHANG = 24;
 const PLOT_HEIGHT = 140;
 // Leaves room for half of the first and the last tick label.
 const PLOT_PADDING = 8;
 
-/** A bar chart of `months`. When they do not fit in `width` as touch targets, it scrolls, and starts at the end. */
-export default function MonthChart({ months, width, selectedMonth, onSelectMonth }) {
+/** A bar chart of `months`. When they do not fit as touch targets, it scrolls, and starts at the end. */
+export default function MonthChart({ months, availableWidth, selectedMonth, onSelectMonth }) {
   const { t } = useTranslation('reports');
+  const overhang = Math.min(MAX_OVERHANG, Math.max(0, PREFERRED_WIDTH - availableWidth));
+  const width = availableWidth + overhang;
   const plotWidth = width - AXIS_WIDTH;
   const maxCount = Math.floor(plotWidth / size.touch);
   // Half a month at the edge shows that the chart scrolls.
@@ -38,7 +44,11 @@ export default function MonthChart({ months, width, selectedMonth, onSelectMonth
     />
   );
   return (
-    <View role="group" aria-label={t('income.chart')} style={{ paddingLeft: AXIS_WIDTH }}>
+    <View
+      role="group"
+      aria-label={t('income.chart')}
+      style={{ width, marginLeft: -overhang / 3, paddingLeft: AXIS_WIDTH }}
+    >
       <View aria-hidden style={styles.grid}>
         <Svg width={width} height={PLOT_HEIGHT}>
           {ticks.map((cents) => (

@@ -49,6 +49,7 @@ export default function ReportToolbar({ params, today = toCalendarDate(new Date(
       </View>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}
         contentContainerStyle={styles.chips}

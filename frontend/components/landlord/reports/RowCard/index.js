@@ -20,10 +20,14 @@ export default function RowCard({
         <Touchable style={styles.content} {...pressProps}>
           <View>
             <Stack row spread style={styles.titleRow}>
-              <Text variant="strong">{title}</Text>
+              <Text variant="strong" numberOfLines={3}>
+                {title}
+              </Text>
               {cents !== undefined && <Amount cents={cents} tone={tone} />}
             </Stack>
-            <Text variant="caption">{detail}</Text>
+            <Text variant="caption" numberOfLines={3}>
+              {detail}
+            </Text>
           </View>
           {children}
         </Touchable>
