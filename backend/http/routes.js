@@ -2,6 +2,7 @@ import { id } from '@gablebook/rules/inputs/fields.js';
 import * as z from 'zod';
 import { contextOf, inTransaction } from '../context.js';
 import { runIdempotently } from './idempotency.js';
+import { assertSupportedFilters } from './list-filters.js';
 import { countUse, getCallerAddress } from './rate-limits.js';
 import { Refusal, notFound, signedOut, wrongRole } from './refusals.js';
 import { errorOut } from './shapes.js';
@@ -46,6 +47,7 @@ export function addRoutes(server, routes, { services, identify }) {
         const ctx = contextOf({ ...services, log: request.log });
         request.ctx = { ...ctx, user: await admit(ctx, request, definition.access, identify) };
         refuseMalformedIds(request.params);
+        assertSupportedFilters(definition, request.query);
       },
       handler: async (request, reply) => {
         if (definition.limits) await enforceRateLimits(definition.limits, request);

@@ -1,6 +1,7 @@
 // Pieces of the schemas of answers and queries. An answer holds only what its schema names.
-import { anyLine, optional } from '@gablebook/rules/inputs/fields.js';
+import { anyLine, cents, optional } from '@gablebook/rules/inputs/fields.js';
 import { LIMITS } from '@gablebook/rules/limits.js';
+import { MAX_CENTS } from '@gablebook/rules/money.js';
 import * as z from 'zod';
 
 export const idOut = z.string().meta({ format: 'uuid' });
@@ -40,3 +41,9 @@ export const listQuery = (filters = {}) =>
   });
 
 export const queryFlag = () => z.stringbool('Use true or false.');
+
+/** Parses a query parameter as a number, and validates it with `field`. */
+export const queryNumber = (field) => z.coerce.number('Use a number.').pipe(field);
+
+/** Negative amounts are allowed, since a returned payment books negative income. */
+export const queryCents = () => queryNumber(cents(-MAX_CENTS));

@@ -20,8 +20,10 @@ create table reminders (
   lease_id uuid not null references leases,
   due_on date not null,
   kind text not null check (kind in ('upcoming', 'due', 'overdue')),
+  -- Null if the reminder reached only the in-app inbox.
+  channel text check (channel in ('email', 'push')),
   charge_id uuid,
   send_on date not null,
   sent_at timestamptz not null,
-  unique (lease_id, due_on, kind)
+  unique (lease_id, due_on, kind, channel)
 );

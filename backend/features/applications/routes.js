@@ -1,16 +1,18 @@
 import {
   APPLICATION_STATUSES,
+  SCREENING_STATUSES,
   tenantScreeningInput,
 } from '@gablebook/rules/inputs/applications.js';
-import { id, oneOf } from '@gablebook/rules/inputs/fields.js';
+import { anyLine, date, email, id, oneOf, wholeNumber } from '@gablebook/rules/inputs/fields.js';
 import { route } from '../../http/routes.js';
-import { listQuery, pageOut } from '../../http/shapes.js';
+import { listQuery, pageOut, queryCents, queryNumber } from '../../http/shapes.js';
 import { decideApplication } from './decisions.js';
 import { deleteApplicationAsLandlord } from './deletion.js';
 import { publicApplicationRoutes } from './public-routes.js';
 import { getApplication, listApplications } from './queries.js';
+import { getScreeningReport, listScreeningReports } from './report-queries.js';
 import { requestScreening } from './screening.js';
-import { applicationOut, applicationSummaryOut } from './shapes.js';
+import { applicationOut, applicationSummaryOut, screeningReportOut } from './shapes.js';
 import { requestTenantConsent } from './tenant-screening.js';
 
 const applicationQuery = listQuery({
@@ -18,6 +20,21 @@ const applicationQuery = listQuery({
   listingId: id(),
   unitId: id(),
   leaseId: id(),
+  applicantEmail: email(),
+  fullName: anyLine(),
+  dob: date(),
+  monthlyIncomeCents: queryCents(),
+  employer: anyLine(),
+});
+
+const reportNumberFilter = queryNumber(wholeNumber(0, 9999));
+const screeningReportQuery = listQuery({
+  applicationId: id(),
+  providerRef: anyLine(),
+  status: oneOf(SCREENING_STATUSES),
+  creditScore: reportNumberFilter,
+  evictionsCount: reportNumberFilter,
+  criminalRecordsCount: reportNumberFilter,
 });
 
 /** Limits the requests that can mail a consent request to one person. */
@@ -78,6 +95,19 @@ export const applicationRoutes = [
     access: 'landlord',
     answer: applicationOut,
     run: (ctx, { params }) => decideApplication(ctx, params.id, 'declined'),
+  }),
+  route('GET /screening-reports', {
+    summary: 'List screening reports, failed attempts included, newest first',
+    access: 'landlord',
+    query: screeningReportQuery,
+    answer: pageOut(screeningReportOut),
+    run: (ctx, { query }) => listScreeningReports(ctx, query),
+  }),
+  route('GET /screening-reports/:id', {
+    summary: 'Read a screening report',
+    access: 'landlord',
+    answer: screeningReportOut,
+    run: (ctx, { params }) => getScreeningReport(ctx, params.id),
   }),
   ...publicApplicationRoutes,
 ];

@@ -2,7 +2,7 @@ import { APPLICATION_STATUSES, SCREENING_STATUSES } from '@gablebook/rules/input
 import * as z from 'zod';
 import { centsOut, dateOut, idOut, instantOut } from '../../http/shapes.js';
 
-const screeningReportOut = z
+export const screeningReportOut = z
   .object({
     id: idOut,
     applicationId: idOut,

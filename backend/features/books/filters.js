@@ -5,15 +5,18 @@ import { MAX_CENTS, readAmount } from '@gablebook/rules/money.js';
 import * as z from 'zod';
 import { empty, join, matching, sql } from '../../db/sql.js';
 import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
-import { queryFlag } from '../../http/shapes.js';
+import { queryCents, queryFlag } from '../../http/shapes.js';
 
 /** The filter fields of an entry list, for `listQuery` or `filterQuery`. */
 export const entryFilters = {
   type: transactionFields.shape.type,
   category: transactionFields.shape.category,
   inNetIncome: queryFlag(),
+  amountCents: queryCents(),
+  date: date(),
   from: date(),
   to: date(),
+  ownerId: id(),
   propertyId: z.union([z.literal(NO_PROPERTY), id()], `Give a property's id, or ${NO_PROPERTY}.`),
   leaseId: id(),
   paymentId: id(),
@@ -32,18 +35,31 @@ export function buildSummaryConditions({ from, to, type, category, inNetIncome }
     ${typeof inNetIncome === 'boolean' ? sql`and ${isInNetIncome} = ${inNetIncome}` : empty}`;
 }
 
+const EXACT_MATCH_FIELDS = [
+  'ownerId',
+  'leaseId',
+  'paymentId',
+  'workOrderId',
+  'amountCents',
+  'date',
+];
+
+const pickExactMatchFilters = (filters) =>
+  Object.fromEntries(EXACT_MATCH_FIELDS.map((field) => [field, filters[field] ?? null]));
+
 /** Returns true if `filters` needs a column that `daily_sums` lacks. */
-export const hasEntryLevelFilter = ({ propertyId, leaseId, paymentId, workOrderId, search }) =>
-  Boolean(propertyId || leaseId || paymentId || workOrderId || search);
+export const hasEntryLevelFilter = (filters) =>
+  Boolean(filters.propertyId || filters.search) ||
+  Object.values(pickExactMatchFilters(filters)).some((value) => value !== null);
 
 /** Returns the `and …` conditions of all `filters`, on `transactions` aliased `t`. */
 export function buildEntryConditions(ctx, filters) {
-  const { propertyId, leaseId, paymentId, workOrderId, search } = filters;
+  const { propertyId, search } = filters;
   const termConditions = splitSearchTerms(search).map((term) => buildTermCondition(ctx, term));
   return sql`
     ${buildSummaryConditions(filters)}
     ${propertyId === NO_PROPERTY ? sql`and t.property_id is null` : matching('t', { propertyId })}
-    ${matching('t', { leaseId, paymentId, workOrderId })}
+    ${matching('t', pickExactMatchFilters(filters))}
     ${join([empty, ...termConditions], ' ')}`;
 }
 

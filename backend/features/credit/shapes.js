@@ -1,14 +1,17 @@
 import * as z from 'zod';
 import { centsOut, idOut, instantOut } from '../../http/shapes.js';
 
+export const ENROLLMENT_STATUSES = ['active', 'cancelled'];
+
 const monthOut = z.string().describe('YYYY-MM');
 
 export const creditReportingOut = z
   .object({
+    id: idOut.nullish().describe('Null before the first opt-in.'),
     leaseId: idOut,
     tenantId: idOut,
     active: z.boolean(),
-    status: z.enum(['active', 'cancelled']).nullable().describe('Null before the first opt-in.'),
+    status: z.enum(ENROLLMENT_STATUSES).nullable().describe('Null before the first opt-in.'),
     optedInAt: instantOut.nullable(),
     lastReportedMonth: monthOut.nullable(),
     reports: z

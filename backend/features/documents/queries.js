@@ -3,6 +3,12 @@ import { matching, sql } from '../../db/sql.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
 
+/** Returns the condition that the user is a party to the document aliased `d`. */
+export function isVisibleDocument({ user }) {
+  if (user.role === 'landlord') return sql`d.owner_id = ${user.id}`;
+  return sql`d.id in (select document_id from signers where user_id = ${user.id})`;
+}
+
 const visibleDocuments = ({ user }) => sql`
   select d.*, file.sha256 as file_sha256, file.content_type as file_content_type,
     replacement.id as replacement_id, (
@@ -17,11 +23,7 @@ const visibleDocuments = ({ user }) => sql`
   left join media file on file.id = d.file_id
   left join documents replacement on replacement.replaces_id = d.id
     and (replacement.status <> 'draft' or replacement.owner_id = ${user.id})
-  where ${
-    user.role === 'landlord'
-      ? sql`d.owner_id = ${user.id}`
-      : sql`d.id in (select document_id from signers where user_id = ${user.id})`
-  }`;
+  where ${isVisibleDocument({ user })}`;
 
 function toDocumentResponse({ user }, document) {
   const signers = document.signers.map((signer) => ({
@@ -63,9 +65,9 @@ export async function getDocument(ctx, id) {
   return toDocumentResponse(ctx, found(row, 'document'));
 }
 
-export async function listDocuments(ctx, { leaseId, status, ...page }) {
-  const query = sql`${visibleDocuments(ctx)} ${matching('d', { leaseId, status })}`;
-  const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, page);
+export async function listDocuments(ctx, { limit, cursor, ...filters }) {
+  const query = sql`${visibleDocuments(ctx)} ${matching('d', filters)}`;
+  const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, { limit, cursor });
   return { items: items.map((row) => toDocumentResponse(ctx, row)), nextCursor };
 }
 

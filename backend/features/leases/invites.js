@@ -62,8 +62,11 @@ const ownInvites = ({ user }) =>
 export const getInvite = async (ctx, id) =>
   found(await ctx.db.first(sql`${ownInvites(ctx)} and i.id = ${id}`), 'invite');
 
-export const listInvites = (ctx, { leaseId, ...page }) =>
-  pageOf(ctx.db, sql`${ownInvites(ctx)} ${matching('i', { leaseId })}`, NEWEST_FIRST, page);
+export const listInvites = (ctx, { limit, cursor, ...filters }) =>
+  pageOf(ctx.db, sql`${ownInvites(ctx)} ${matching('i', filters)}`, NEWEST_FIRST, {
+    limit,
+    cursor,
+  });
 
 /** The code is drawn here, as it is mailed, so that it is never stored readable. */
 export async function mailInvite(ctx, id) {

@@ -1,6 +1,6 @@
 import { lockLandlord } from '../../db/locks.js';
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
-import { matching, propertyToday, raw, sql } from '../../db/sql.js';
+import { empty, matching, propertyToday, raw, sql } from '../../db/sql.js';
 import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
@@ -66,10 +66,13 @@ export async function lockLease(ctx, id) {
   return getLease(ctx, id);
 }
 
-export async function listLeases(ctx, { limit, cursor, search, ...filters }) {
+export async function listLeases(ctx, { limit, cursor, search, tenantId, ...filters }) {
+  const tenantCondition = tenantId
+    ? sql`and l.id in (select lease_id from lease_tenants where user_id = ${tenantId})`
+    : empty;
   const searchPatterns = splitSearchTerms(search).map(toContainsPattern);
   const query = sql`${selectLeases(ctx)}
-    where ${isVisibleLease(ctx)} ${matching('l', filters)}
+    where ${isVisibleLease(ctx)} ${matching('l', filters)} ${tenantCondition}
       and concat_ws(' ', l.tenant_names, p.name, u.label) ilike all(${searchPatterns}::text[])`;
   const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, { limit, cursor });
   return { items: items.map(present), nextCursor };

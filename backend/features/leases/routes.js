@@ -1,5 +1,6 @@
-import { anyLine, id, oneOf } from '@gablebook/rules/inputs/fields.js';
+import { anyLine, date, email, id, oneOf } from '@gablebook/rules/inputs/fields.js';
 import {
+  LATE_FEE_TYPES,
   LEASE_STATUSES,
   inviteCodeInput,
   inviteInput,
@@ -7,7 +8,7 @@ import {
   leaseInput,
 } from '@gablebook/rules/inputs/leases.js';
 import { route } from '../../http/routes.js';
-import { idOut, listQuery, pageOut } from '../../http/shapes.js';
+import { idOut, listQuery, pageOut, queryCents, queryNumber } from '../../http/shapes.js';
 import { changeDraft, deleteDraft, draftLease } from './drafts.js';
 import { getInvite, inviteTenant, listInvites } from './invites.js';
 import { redeemInvite } from './joining.js';
@@ -26,7 +27,17 @@ export const leaseRoutes = [
     query: listQuery({
       propertyId: id(),
       unitId: id(),
+      tenantId: id().describe('A user id among `tenantIds`.'),
+      documentId: id(),
       previousLeaseId: id(),
+      startOn: date(),
+      endOn: date(),
+      rentCents: queryCents(),
+      dueDay: queryNumber(leaseFields.shape.dueDay),
+      depositCents: queryCents(),
+      graceDays: queryNumber(leaseFields.shape.graceDays),
+      lateFeeType: oneOf(LATE_FEE_TYPES),
+      lateFeeValue: queryNumber(leaseFields.shape.lateFeeValue),
       status: oneOf(LEASE_STATUSES),
       search: anyLine(),
     }),
@@ -68,7 +79,7 @@ export const leaseRoutes = [
   route('GET /invites', {
     summary: 'List invites',
     access: 'landlord',
-    query: listQuery({ leaseId: id() }),
+    query: listQuery({ leaseId: id(), email: email() }),
     answer: pageOut(inviteOut),
     run: (ctx, { query }) => listInvites(ctx, query),
   }),

@@ -1,5 +1,5 @@
 import { pageOf } from '../../db/pages.js';
-import { latestToday, matching, propertyToday, sql } from '../../db/sql.js';
+import { empty, latestToday, matching, propertyToday, sql } from '../../db/sql.js';
 import { found } from '../../http/refusals.js';
 
 const isVisibleRow = ({ user }) =>
@@ -21,18 +21,23 @@ export const getCharge = async (ctx, id) =>
 export const getPayment = async (ctx, id) =>
   found(await ctx.db.first(sql`${visiblePayments(ctx)} and r.id = ${id}`), 'payment');
 
-const listOf =
-  (visibleRows, dateField) =>
-  (ctx, { limit, cursor, ...filters }) => {
-    const order = { keys: { [dateField]: 'date', seq: 'bigint' }, descending: true };
-    return pageOf(ctx.db, sql`${visibleRows(ctx)} ${matching('r', filters)}`, order, {
-      limit,
-      cursor,
-    });
-  };
+const CHARGE_ORDER = { keys: { dueOn: 'date', seq: 'bigint' }, descending: true };
+const PAYMENT_ORDER = { keys: { paidOn: 'date', seq: 'bigint' }, descending: true };
 
-export const listCharges = listOf(visibleCharges, 'dueOn');
-export const listPayments = listOf(visiblePayments, 'paidOn');
+export function listCharges(ctx, { limit, cursor, ...filters }) {
+  const query = sql`${visibleCharges(ctx)} ${matching('r', filters)}`;
+  return pageOf(ctx.db, query, CHARGE_ORDER, { limit, cursor });
+}
+
+export function listPayments(ctx, { limit, cursor, chargeId, ...filters }) {
+  const chargeCondition = chargeId
+    ? sql`and r.id in (
+        select payment_id from allocations
+        where lease_id = (select lease_id from charges where id = ${chargeId}) and charge_id = ${chargeId})`
+    : empty;
+  const query = sql`${visiblePayments(ctx)} ${matching('r', filters)} ${chargeCondition}`;
+  return pageOf(ctx.db, query, PAYMENT_ORDER, { limit, cursor });
+}
 
 /** The leases, of any landlord, whose ledger has work that is due. */
 export const ledgersWithWorkDue = ({ db, now }) =>

@@ -1,4 +1,4 @@
-import { date, id } from '@gablebook/rules/inputs/fields.js';
+import { anyLine, date, id } from '@gablebook/rules/inputs/fields.js';
 import {
   chargeInput,
   creditInput,
@@ -6,7 +6,7 @@ import {
   settlementInput,
 } from '@gablebook/rules/inputs/ledger.js';
 import { route } from '../../http/routes.js';
-import { listQuery, pageOut } from '../../http/shapes.js';
+import { listQuery, pageOut, queryCents } from '../../http/shapes.js';
 import { getLease } from '../leases/queries.js';
 import { addCharge, creditCharge, raiseNextRent, voidCharge } from './charges.js';
 import { reversePayment } from './payments.js';
@@ -52,7 +52,9 @@ export const ledgerRoutes = [
       leaseId: id(),
       kind: chargeOut.shape.kind,
       status: chargeOut.shape.status,
+      amountCents: queryCents(),
       dueOn: date(),
+      workOrderId: id(),
     }),
     answer: pageOut(chargeOut),
     run: (ctx, { query }) => listCharges(ctx, query),
@@ -87,7 +89,11 @@ export const ledgerRoutes = [
     summary: 'List payments, latest first',
     query: listQuery({
       leaseId: id(),
+      chargeId: id().describe('An id among `chargeIds`.'),
       payerId: id(),
+      amountCents: queryCents(),
+      paidOn: date(),
+      processorRef: anyLine(),
       method: paymentOut.shape.method,
       status: paymentOut.shape.status,
     }),

@@ -1,7 +1,7 @@
-import { id, oneOf } from '@gablebook/rules/inputs/fields.js';
+import { anyLine, date, id, oneOf } from '@gablebook/rules/inputs/fields.js';
 import { LISTING_STATUSES, listingChange, listingInput } from '@gablebook/rules/inputs/listings.js';
 import { route } from '../../http/routes.js';
-import { listQuery, pageOut } from '../../http/shapes.js';
+import { listQuery, pageOut, queryCents } from '../../http/shapes.js';
 import {
   createListing,
   deleteListing,
@@ -16,7 +16,14 @@ export const listingRoutes = [
   route('GET /listings', {
     summary: 'List listings, newest first',
     access: 'landlord',
-    query: listQuery({ unitId: id(), status: oneOf(LISTING_STATUSES) }),
+    query: listQuery({
+      unitId: id(),
+      title: anyLine(),
+      rentCents: queryCents(),
+      availableOn: date(),
+      status: oneOf(LISTING_STATUSES),
+      publicSlug: anyLine().toLowerCase(),
+    }),
     answer: pageOut(listingOut),
     run: (ctx, { query }) => listListings(ctx, query),
   }),

@@ -1,33 +1,53 @@
 import { randomUUID } from 'node:crypto';
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
-import { sql } from '../../db/sql.js';
-import { refused } from '../../http/refusals.js';
-import { getLease, lockLease } from '../leases/queries.js';
+import { matching, sql } from '../../db/sql.js';
+import { found, refused } from '../../http/refusals.js';
+import { isVisibleLease, lockLease } from '../leases/queries.js';
 import { partiesOf } from '../leases/tenants.js';
 import { attachFiles } from '../media/attachments.js';
 import { fileUrl } from '../media/files.js';
 import { isOwnRecipientRow, isVisibleMessage } from './access.js';
 import { notifyUnreadMessages } from './notices.js';
 
+const selectVisibleIds = (ctx, filters) => sql`
+  select m.id, m.seq from messages m join leases l on l.id = m.lease_id
+  where ${isVisibleLease(ctx)} and ${isVisibleMessage(ctx)} ${matching('m', filters)}`;
+
 // `read_at` is the first read by the other side, so a roommate's read does not set it.
-const selectMessages = (ctx, lease) => sql`
+const selectMessages = (ctx, ids) => sql`
   select m.*, sender.name as sender_name, reads.*
   from messages m
+  join leases l on l.id = m.lease_id
   join users sender on sender.id = m.sender_id
   cross join lateral (
-    select min(r.read_at) filter (where ${lease.ownerId} in (m.sender_id, r.recipient_id)) as read_at,
+    select min(r.read_at) filter (where l.owner_id in (m.sender_id, r.recipient_id)) as read_at,
       coalesce(array_agg(reader.name order by r.read_at) filter (where r.read_at is not null), '{}') as reader_names,
       count(*) filter (where r.read_at is null and ${isOwnRecipientRow(ctx)}) > 0 as is_unread
     from message_recipients r left join users reader on reader.id = r.recipient_id
     where r.message_id = m.id) as reads
-  where m.lease_id = ${lease.id} and ${isVisibleMessage(ctx)}`;
+  where m.id = any(${ids})
+  order by m.seq desc`;
 
-const addPhotoUrl = (message) => ({ ...message, photoUrl: fileUrl(message.photoId) });
+/** Returns the messages with `ids`, newest first, without an access check. */
+async function loadMessages(ctx, ids) {
+  const messages = await ctx.db.all(selectMessages(ctx, ids));
+  return messages.map((message) => ({ ...message, photoUrl: fileUrl(message.photoId) }));
+}
 
-export async function listMessages(ctx, leaseId, pageOptions) {
-  const query = selectMessages(ctx, await getLease(ctx, leaseId));
-  const page = await pageOf(ctx.db, query, NEWEST_FIRST, pageOptions);
-  return { ...page, items: page.items.map(addPhotoUrl) };
+/** Selects the page's ids first, so that read marks are aggregated only for the rows returned. */
+export async function listMessages(ctx, { limit, cursor, ...filters }) {
+  const page = await pageOf(ctx.db, selectVisibleIds(ctx, filters), NEWEST_FIRST, {
+    limit,
+    cursor,
+  });
+  const ids = page.items.map(({ id }) => id);
+  return { ...page, items: await loadMessages(ctx, ids) };
+}
+
+export async function getMessage(ctx, id) {
+  found(await ctx.db.first(selectVisibleIds(ctx, { id })), 'message');
+  const [message] = await loadMessages(ctx, [id]);
+  return message;
 }
 
 export async function sendMessage(ctx, leaseId, { body, photoId }) {
@@ -56,7 +76,7 @@ export async function sendMessage(ctx, leaseId, { body, photoId }) {
     recipientIds.map((recipientId) => ({ messageId: id, recipientId, leaseId })),
   );
   await notifyUnreadMessages(ctx, { leaseId });
-  return addPhotoUrl(await db.first(sql`${selectMessages(ctx, lease)} and m.id = ${id}`));
+  return getMessage(ctx, id);
 }
 
 /** Returns the `recipient_id` of each party other than the sender and deleted accounts. */

@@ -3,7 +3,8 @@ import { messageInput } from '@gablebook/rules/inputs/messages.js';
 import * as z from 'zod';
 import { route } from '../../http/routes.js';
 import { listQuery, pageOut } from '../../http/shapes.js';
-import { listMessages, sendMessage } from './messages.js';
+import { getLease } from '../leases/queries.js';
+import { getMessage, listMessages, sendMessage } from './messages.js';
 import { messageOut, threadOut, unreadCountOut } from './shapes.js';
 import { countUnreadMessages, getThread, listThreads, markThreadRead } from './threads.js';
 
@@ -24,11 +25,25 @@ export const messageRoutes = [
     answer: unreadCountOut,
     run: countUnreadMessages,
   }),
+  route('GET /messages', {
+    summary: 'List the messages of all threads, newest first',
+    query: listQuery({ leaseId: id(), senderId: id() }),
+    answer: pageOut(messageOut),
+    run: (ctx, { query }) => listMessages(ctx, query),
+  }),
+  route('GET /messages/:id', {
+    summary: 'Read a message, without marking it as read',
+    answer: messageOut,
+    run: (ctx, { params }) => getMessage(ctx, params.id),
+  }),
   route('GET /leases/:id/messages', {
     summary: "List a lease's messages, newest first",
-    query: listQuery(),
+    query: listQuery({ senderId: id() }),
     answer: pageOut(messageOut),
-    run: (ctx, { params, query }) => listMessages(ctx, params.id, query),
+    async run(ctx, { params, query }) {
+      const lease = await getLease(ctx, params.id);
+      return listMessages(ctx, { ...query, leaseId: lease.id });
+    },
   }),
   route('POST /leases/:id/messages', {
     summary: 'Send text, a photo or both to the other parties of a lease',

@@ -5,11 +5,12 @@ import { loadLedgers } from '../ledger/load.js';
 
 /**
  * Returns the autopay that applies to each of `leaseIds`. A renewal that has not started and has no
- * setting of its own inherits that of its previous lease, if that tenant stays.
+ * setting of its own inherits that of its previous lease, with a null `id`, if that tenant stays.
  */
 export const listAutopays = ({ db }, leaseIds) =>
   db.all(sql`
     select distinct on (l.id)
+      case when a.lease_id = l.id then a.id end as id,
       l.id as lease_id, a.tenant_id, a.payment_method_ref, a.method, a.method_label, a.active,
       greatest(a.from_on, l.start_on, l.activated_on) as from_on
     from leases l
@@ -32,6 +33,7 @@ export async function getAutopayState(ctx, lease) {
   const isOwn = payer?.userId === ctx.user.id;
   const fromOn = active ? autopay.fromOn : plusDays(lease.today, 1);
   return {
+    id: autopay?.id ?? null,
     leaseId: lease.id,
     active,
     tenantId: payer?.userId ?? null,

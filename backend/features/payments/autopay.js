@@ -75,6 +75,7 @@ export async function transferAutopay(ctx, renewal) {
   const autopay = await findAutopay(ctx, renewal);
   await disableAutopays(ctx, { leaseId: renewal.previousLeaseId });
   if (!autopay?.active) return;
-  await ctx.db.insertMany('autopays', [autopay], sql`on conflict (lease_id) do nothing`);
+  const row = { ...autopay, id: randomUUID() };
+  await ctx.db.insertMany('autopays', [row], sql`on conflict (lease_id) do nothing`);
   await catchUpLedgers(ctx, [renewal]);
 }

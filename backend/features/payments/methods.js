@@ -1,22 +1,22 @@
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
 import { matching, sql } from '../../db/sql.js';
-import { wrongRole } from '../../http/refusals.js';
+import { found, wrongRole } from '../../http/refusals.js';
 import { askProvider } from '../../providers/calls.js';
 import { gatewayOf } from '../../providers/payment-gateway.js';
 
-export const listMethods = ({ db, user }, { method, ...page }) =>
-  pageOf(
-    db,
-    sql`
-      select m.*, exists (
-        select from autopays a join leases l on l.id = a.lease_id
-        where a.tenant_id = m.user_id and a.payment_method_ref = m.ref and a.active
-          and exists (select from leases where tenancy_id = l.tenancy_id and status = 'active')
-      ) as is_used_by_autopay
-      from payment_methods m where user_id = ${user.id} ${matching('m', { method })}`,
-    NEWEST_FIRST,
-    page,
-  );
+const selectOwnMethods = ({ user }, filters) => sql`
+  select m.*, exists (
+    select from autopays a join leases l on l.id = a.lease_id
+    where a.tenant_id = m.user_id and a.payment_method_ref = m.ref and a.active
+      and exists (select from leases where tenancy_id = l.tenancy_id and status = 'active')
+  ) as is_used_by_autopay
+  from payment_methods m where user_id = ${user.id} ${matching('m', filters)}`;
+
+export const listMethods = (ctx, { limit, cursor, ...filters }) =>
+  pageOf(ctx.db, selectOwnMethods(ctx, filters), NEWEST_FIRST, { limit, cursor });
+
+export const getMethod = async (ctx, id) =>
+  found(await ctx.db.first(selectOwnMethods(ctx, { id })), 'payment method');
 
 /** Answers the address of the gateway's own page, which takes the card or bank number. */
 export async function startMethodSetup(ctx, { method, returnTo }) {

@@ -1,10 +1,10 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
-import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
-import { latestToday, matching, propertyToday, sql } from '../../db/sql.js';
+import { latestToday, propertyToday, sql } from '../../db/sql.js';
 import { inLandlordBatches } from '../../jobs/batches.js';
-import { isVisibleLease, leasesWithIds } from '../leases/queries.js';
+import { leasesWithIds } from '../leases/queries.js';
 import { loadLedgers } from '../ledger/load.js';
 import { findNextReminderDate, listRemindersOn } from '../ledger/reminder-schedule.js';
+import { loadChannelsByUser } from '../notices/channels.js';
 import { notify } from '../notices/notify.js';
 import { listAutopays } from './autopay-state.js';
 import { buildReminderNotices } from './reminder-notices.js';
@@ -27,6 +27,8 @@ async function sendReminderBatch(ctx, leaseIds) {
   const ledgers = await loadLedgersWithAutopay(ctx, leaseIds);
   const reachableLedgers = ledgers.filter(({ lease }) => lease.tenantIds.length > 0);
   const sentKeys = await loadSentKeys(ctx, leaseIds);
+  const tenantIds = reachableLedgers.flatMap(({ lease }) => lease.tenantIds);
+  const channelsByUser = await loadChannelsByUser(ctx, tenantIds, 'reminders');
   const rows = [];
   const notices = [];
   for (const ledger of reachableLedgers) {
@@ -34,13 +36,21 @@ async function sendReminderBatch(ctx, leaseIds) {
     const reminders = listRemindersOn(ledger, ledger.today).filter(
       (reminder) => !sentKeys.has(getReminderKey({ leaseId, ...reminder })),
     );
-    for (const { kind, dueOn, sendOn, chargeId } of reminders)
-      rows.push({ leaseId, kind, dueOn, sendOn, chargeId, sentAt: ctx.now });
+    for (const channel of listLeaseChannels(ledger.lease, channelsByUser)) {
+      for (const { kind, dueOn, sendOn, chargeId } of reminders)
+        rows.push({ leaseId, kind, channel, dueOn, sendOn, chargeId, sentAt: ctx.now });
+    }
     notices.push(...buildReminderNotices(ledger, reminders));
   }
   await ctx.db.insertMany('reminders', rows);
   await notify(ctx, ...notices);
   await advanceReminderDates(ctx, ledgers);
+}
+
+/** Returns the channels that reach any tenant of `lease`, or `[null]` if only the inbox does. */
+function listLeaseChannels({ tenantIds }, channelsByUser) {
+  const channels = new Set(tenantIds.flatMap((userId) => channelsByUser.get(userId) ?? []));
+  return channels.size > 0 ? [...channels] : [null];
 }
 
 /** A renewal's first reminder precedes its start, and must name the autopay that it will inherit. */
@@ -68,11 +78,4 @@ function advanceReminderDates({ db }, ledgers) {
     update ledger_outlooks o set next_reminder_on = next.date
     from unnest(${ids}::uuid[], ${dates}::date[]) as next (id, date)
     where o.id = next.id`);
-}
-
-export function listSentReminders(ctx, { leaseId, ...page }) {
-  const query = sql`
-    select r.* from reminders r join leases l on l.id = r.lease_id
-    where ${isVisibleLease(ctx)} ${matching('r', { leaseId })}`;
-  return pageOf(ctx.db, query, NEWEST_FIRST, page);
 }

@@ -1,23 +1,25 @@
-import { id, oneOf } from '@gablebook/rules/inputs/fields.js';
+import { date, id, oneOf } from '@gablebook/rules/inputs/fields.js';
 import { SAVED_METHODS, methodSetupInput, paymentInput } from '@gablebook/rules/inputs/ledger.js';
 import { autopayInput } from '@gablebook/rules/inputs/rent-options.js';
+import { NOTIFICATION_CHANNELS } from '@gablebook/rules/notifications.js';
 import * as z from 'zod';
 import { inTransaction } from '../../context.js';
 import { wrongRole } from '../../http/refusals.js';
 import { route } from '../../http/routes.js';
-import { listQuery, pageOut } from '../../http/shapes.js';
+import { listQuery, pageOut, queryFlag } from '../../http/shapes.js';
 import { verifiedCallback } from '../../providers/calls.js';
 import { gatewayEvent, gatewayOf } from '../../providers/payment-gateway.js';
 import { getLease } from '../leases/queries.js';
 import { applyGatewayReport, recordOfflinePayment } from '../ledger/payments.js';
 import { paymentOut } from '../ledger/shapes.js';
+import { getAutopayRecord, listAutopayRecords } from './autopay-queries.js';
 import { getAutopayState } from './autopay-state.js';
 import { setAutopay } from './autopay.js';
 import { removeMethod } from './method-removal.js';
-import { listMethods, saveMethod, startMethodSetup } from './methods.js';
+import { getMethod, listMethods, saveMethod, startMethodSetup } from './methods.js';
 import { startOnlinePayment } from './online.js';
-import { listSentReminders } from './reminders.js';
-import { autopayOut, methodOut, reminderOut } from './shapes.js';
+import { getSentReminder, listSentReminders } from './reminder-queries.js';
+import { autopayOut, autopayRecordOut, methodOut, reminderOut } from './shapes.js';
 
 export const paymentRoutes = [
   route('POST /payments', {
@@ -36,6 +38,11 @@ export const paymentRoutes = [
     query: listQuery({ method: oneOf(SAVED_METHODS) }),
     answer: pageOut(methodOut),
     run: (ctx, { query }) => listMethods(ctx, query),
+  }),
+  route('GET /payment-methods/:id', {
+    summary: 'Read a saved bank account, card or payout account',
+    answer: methodOut,
+    run: (ctx, { params }) => getMethod(ctx, params.id),
   }),
   route('POST /payment-methods/setup', {
     summary: "Get the address of the gateway's page for adding a method",
@@ -62,11 +69,34 @@ export const paymentRoutes = [
     answer: autopayOut,
     run: (ctx, { params, body }) => setAutopay(ctx, params.id, body),
   }),
+  route('GET /autopays', {
+    summary: "List the autopay settings of the user's leases",
+    query: listQuery({ leaseId: id(), tenantId: id(), active: queryFlag() }),
+    answer: pageOut(autopayRecordOut),
+    run: (ctx, { query }) => listAutopayRecords(ctx, query),
+  }),
+  route('GET /autopays/:id', {
+    summary: 'Read an autopay setting',
+    answer: autopayRecordOut,
+    run: (ctx, { params }) => getAutopayRecord(ctx, params.id),
+  }),
   route('GET /reminders', {
-    summary: 'List the rent reminders that were sent, latest first',
-    query: listQuery({ leaseId: id() }),
+    summary: 'List the rent reminders that were sent, one per channel, latest first',
+    query: listQuery({
+      leaseId: id(),
+      chargeId: id(),
+      kind: reminderOut.shape.kind,
+      channel: oneOf(NOTIFICATION_CHANNELS),
+      dueOn: date(),
+      sendOn: date(),
+    }),
     answer: pageOut(reminderOut),
     run: (ctx, { query }) => listSentReminders(ctx, query),
+  }),
+  route('GET /reminders/:id', {
+    summary: 'Read a rent reminder',
+    answer: reminderOut,
+    run: (ctx, { params }) => getSentReminder(ctx, params.id),
   }),
   route('POST /callbacks/payments', {
     summary: "The gateway's callback, in its own format",

@@ -1,4 +1,5 @@
 import { SAVED_METHODS } from '@gablebook/rules/inputs/ledger.js';
+import { NOTIFICATION_CHANNELS } from '@gablebook/rules/notifications.js';
 import * as z from 'zod';
 import { dateOut, idOut, instantOut } from '../../http/shapes.js';
 
@@ -14,6 +15,7 @@ export const methodOut = z
 
 export const autopayOut = z
   .object({
+    id: idOut.nullable().describe('Null until autopay is first turned on for this lease.'),
     leaseId: idOut,
     active: z.boolean(),
     tenantId: idOut.nullable(),
@@ -26,12 +28,26 @@ export const autopayOut = z
   })
   .meta({ id: 'Autopay' });
 
+export const autopayRecordOut = z
+  .object({
+    id: idOut,
+    leaseId: idOut,
+    tenantId: idOut,
+    paymentMethodRef: autopayOut.shape.paymentMethodRef,
+    active: z.boolean(),
+  })
+  .meta({ id: 'AutopayRecord' });
+
 export const reminderOut = z
   .object({
     id: idOut,
     leaseId: idOut,
-    chargeId: idOut.nullable().describe('Null if the rent was not a charge yet.'),
+    chargeId: idOut.nullable().describe('Null while the rent is not a charge yet.'),
     kind: z.enum(['upcoming', 'due', 'overdue']),
+    channel: z
+      .enum(NOTIFICATION_CHANNELS)
+      .nullable()
+      .describe('Null if it reached only the in-app inbox.'),
     dueOn: dateOut,
     sendOn: dateOut,
     sentAt: instantOut,

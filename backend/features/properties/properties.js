@@ -17,9 +17,9 @@ const ownProperties = ({ user, now }, { includeArchived } = {}) => sql`
 export const getProperty = async (ctx, id, options) =>
   found(await ctx.db.first(sql`${ownProperties(ctx, options)} and p.id = ${id}`), 'property');
 
-export function listProperties(ctx, { type, state, includeArchived, ...page }) {
-  const query = sql`${ownProperties(ctx, { includeArchived })} ${matching('p', { type, state })}`;
-  return pageOf(ctx.db, query, { keys: { name: 'text', id: 'uuid' } }, page);
+export function listProperties(ctx, { limit, cursor, includeArchived, ...filters }) {
+  const query = sql`${ownProperties(ctx, { includeArchived })} ${matching('p', filters)}`;
+  return pageOf(ctx.db, query, { keys: { name: 'text', id: 'uuid' } }, { limit, cursor });
 }
 
 export async function addProperty(ctx, input) {

@@ -16,7 +16,9 @@ import {
   instantOut,
   listQuery,
   pageOut,
+  queryCents,
   queryFlag,
+  queryNumber,
 } from '../../http/shapes.js';
 import { addProperty, changeProperty, getProperty, listProperties } from './properties.js';
 import { addUnit, changeUnit, getUnit, listUnits } from './units.js';
@@ -62,8 +64,13 @@ export const propertyRoutes = [
     summary: 'List properties by name',
     access: 'landlord',
     query: listQuery({
-      type: oneOf(PROPERTY_TYPES),
+      ownerId: id(),
+      name: anyLine(),
+      street: anyLine(),
+      city: anyLine(),
       state: anyLine().toUpperCase(),
+      zip: anyLine(),
+      type: oneOf(PROPERTY_TYPES),
       includeArchived: queryFlag(),
     }),
     answer: pageOut(propertyOut),
@@ -93,7 +100,15 @@ export const propertyRoutes = [
   route('GET /units', {
     summary: 'List units by property and label',
     access: 'landlord',
-    query: listQuery({ propertyId: id(), status: oneOf(UNIT_STATUSES) }),
+    query: listQuery({
+      propertyId: id(),
+      label: anyLine(),
+      beds: queryNumber(unitInput.shape.beds),
+      baths: queryNumber(unitInput.shape.baths),
+      rentCents: queryCents(),
+      depositCents: queryCents(),
+      status: oneOf(UNIT_STATUSES),
+    }),
     answer: pageOut(unitOut),
     run: (ctx, { query }) => listUnits(ctx, query),
   }),

@@ -18,9 +18,10 @@ const ownUnits = ({ user, now }) => sql`
 export const getUnit = async (ctx, id) =>
   found(await ctx.db.first(sql`${ownUnits(ctx)} and u.id = ${id}`), 'unit');
 
-export function listUnits(ctx, { propertyId, status, ...page }) {
-  const query = sql`select * from (${ownUnits(ctx)}) u where true ${matching('u', { propertyId, status })}`;
-  return pageOf(ctx.db, query, { keys: { propertyName: 'text', label: 'text', id: 'uuid' } }, page);
+export function listUnits(ctx, { limit, cursor, ...filters }) {
+  const query = sql`select * from (${ownUnits(ctx)}) u where true ${matching('u', filters)}`;
+  const order = { keys: { propertyName: 'text', label: 'text', id: 'uuid' } };
+  return pageOf(ctx.db, query, order, { limit, cursor });
 }
 
 export async function addUnit(ctx, input) {

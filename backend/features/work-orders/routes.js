@@ -54,7 +54,13 @@ const FILTERS = {
   unposted: queryFlag(),
   search: anyLine(),
 };
-const LIST_FILTERS = { ...FILTERS, status: oneOf(WORK_ORDER_STATUSES), active: queryFlag() };
+const LIST_FILTERS = {
+  ...FILTERS,
+  createdBy: id(),
+  entryPermitted: queryFlag(),
+  status: oneOf(WORK_ORDER_STATUSES),
+  active: queryFlag(),
+};
 
 /** Returns a handler that calls `action(ctx, order, body)` on the locked order. */
 const createActionHandler =

@@ -82,6 +82,8 @@ export async function createPortfolio(server, prefix) {
   valuesByAudience.tenant = await addTenantRecords(rental);
   await runSchedule(contextOf(server));
   await server.finishWork();
+  valuesByAudience.lease.autopayId = (await rental.tenant.get('/autopays')).items[0].id;
+  valuesByAudience.lease.reminderId = (await rental.tenant.get('/reminders')).items[0].id;
 
   return {
     users: {
@@ -129,6 +131,8 @@ async function addLeaseRecords({ landlord, tenant, unit, lease, charge, receive 
     sentDocumentId: sentDocument.id,
     sentFileId: sentDocument.fileId,
     voidDocumentId: voidDocument.id,
+    leaseDocumentId: lease.documentId,
+    signatureId: signatures[0].id,
     signatureImageId: signatures[0].imageUrl.split('/').at(-1),
     orderId: order.id,
     orderPhotoId,
@@ -186,7 +190,7 @@ async function addLandlordRecords({ landlord, tenant, property, unit, lease }, o
   };
 }
 
-/** Adds a listed unit, an application to it, and a lease that was sent to the applicant. */
+/** Adds a listed unit, two applications to it, and a lease that was sent to one applicant. */
 async function addVacancyRecords(server, { landlord, property }, { text, applicant }) {
   const unit = await addUnit(landlord, property, { label: '4D' });
   const listingPhotoId = await uploadImage(landlord);
@@ -195,6 +199,8 @@ async function addVacancyRecords(server, { landlord, property }, { text, applica
     applicantEmail: applicant.email,
     employer: text,
   });
+  const screenedApplication = await submitApplication(server, listing, { employer: text });
+  const { screening } = await landlord.post(`/applications/${screenedApplication.id}/screening`);
   const lease = await landlord.post('/leases', usualTerms(unit, { tenants: [applicant] }));
   await landlord.post(`/leases/${lease.id}/send`);
   const [invite] = (await landlord.get(`/invites?leaseId=${lease.id}`)).items;
@@ -204,6 +210,8 @@ async function addVacancyRecords(server, { landlord, property }, { text, applica
     vacantUnitId: unit.id,
     applicantEmail: applicant.email,
     applicationId: application.id,
+    screenedApplicationId: screenedApplication.id,
+    screeningReportId: screening.id,
     applicationKey: await findApplicationKey(server, applicant.email),
     sentLeaseId: lease.id,
     inviteId: invite.id,
@@ -220,6 +228,7 @@ async function addTenantRecords(rental) {
   return {
     bankRef: tenant.bankRef,
     paymentMethodId: (await tenant.get('/payment-methods')).items[0].id,
+    enrollmentId: (await tenant.get('/credit-reporting-enrollments')).items[0].id,
     noticeId: (await tenant.get('/notices')).items[0].id,
     deviceCredential: tenant.deviceCredential,
   };

@@ -3,7 +3,13 @@ import { filterByEach, targetRecord } from './builders.js';
 
 export function buildBookExamples(values) {
   const { propertyId, leaseId, paymentId, expenseId, receiptId } = values;
-  const entryFilters = { propertyId, leaseId, paymentId, workOrderId: values.completedOrderId };
+  const entryFilters = {
+    ownerId: values.landlordId,
+    propertyId,
+    leaseId,
+    paymentId,
+    workOrderId: values.completedOrderId,
+  };
   const expense = { type: 'expense', category: 'taxes', amountCents: 1_000, date: PORTFOLIO_TODAY };
   return {
     'GET /transactions': filterByEach(entryFilters),

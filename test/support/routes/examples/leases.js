@@ -4,6 +4,7 @@ import { filterByEach, sendAsLandlord, sendAsTenant, targetRecord } from './buil
 
 export function buildLeaseExamples(values) {
   const { propertyId, unitId, leaseId, draftLeaseId, draftDocumentId, sentDocumentId } = values;
+  const { landlordId, tenantId, leaseDocumentId: documentId } = values;
   const fileId = values.draftFileId;
   const renewal = usualTerms(
     { id: unitId },
@@ -13,7 +14,13 @@ export function buildLeaseExamples(values) {
   const signWith = (imageId) =>
     targetRecord(sentDocumentId, { typedName: 'Alex Moreau', imageId, consent: true });
   return {
-    'GET /leases': filterByEach({ propertyId, unitId, previousLeaseId: leaseId }),
+    'GET /leases': filterByEach({
+      propertyId,
+      unitId,
+      tenantId,
+      documentId,
+      previousLeaseId: leaseId,
+    }),
     'POST /leases': [{ body: usualTerms({ id: values.vacantUnitId }) }, { body: renewal }],
     'GET /leases/:id': [targetRecord(leaseId), sendAsLandlord(targetRecord(draftLeaseId))],
     'PATCH /leases/:id': targetRecord(draftLeaseId, renewal),
@@ -30,7 +37,7 @@ export function buildLeaseExamples(values) {
     },
     'POST /invites/redeem': { body: { code: values.inviteCode }, sentBy: ['invitee'] },
 
-    'GET /documents': filterByEach({ leaseId }),
+    'GET /documents': filterByEach({ ownerId: landlordId, leaseId }),
     'POST /documents': {
       body: { leaseId, replacesId: values.voidDocumentId, title: 'Pet addendum', fileId },
     },
@@ -43,6 +50,9 @@ export function buildLeaseExamples(values) {
     'POST /documents/:id/send': targetRecord(draftDocumentId),
     'POST /documents/:id/signed-on-paper': targetRecord(draftDocumentId, paperCopy),
     'POST /documents/:id/void': targetRecord(sentDocumentId),
+    'GET /signatures': filterByEach({ documentId, userId: tenantId }),
+    'GET /signatures/:id': targetRecord(values.signatureId),
+    'GET /documents/:id/signatures': { ...targetRecord(documentId), query: { userId: tenantId } },
     'POST /documents/:id/signatures': [
       sendAsLandlord(signWith(values.privatePhotoId)),
       sendAsTenant(signWith(values.signatureImageId)),
@@ -51,7 +61,12 @@ export function buildLeaseExamples(values) {
     'GET /threads': {},
     'GET /threads/:leaseId': { params: { leaseId } },
     'GET /messages/unread-count': {},
-    'GET /leases/:id/messages': targetRecord(leaseId),
+    'GET /messages': filterByEach({ leaseId, senderId: tenantId }),
+    'GET /messages/:id': targetRecord(values.messageId),
+    'GET /leases/:id/messages': [
+      targetRecord(leaseId),
+      { ...targetRecord(leaseId), query: { senderId: tenantId } },
+    ],
     'POST /leases/:id/messages': [
       targetRecord(leaseId, { body: 'The gate sticks.' }),
       sendAsLandlord(targetRecord(leaseId, { photoId: values.receiptId })),

@@ -10,7 +10,7 @@ export function buildPropertyExamples(values) {
     reveals: [applicationId, values.applicantEmail],
   };
   return {
-    'GET /properties': {},
+    'GET /properties': filterByEach({ ownerId: values.landlordId }),
     'POST /properties': { body: ALDER_COURT },
     'GET /properties/:id': targetRecord(propertyId),
     'PATCH /properties/:id': targetRecord(propertyId, { name: 'Birch Lane' }),
@@ -49,6 +49,11 @@ export function buildPropertyExamples(values) {
     'POST /applications/:id/screening': targetRecord(applicationId),
     'POST /applications/:id/approve': targetRecord(applicationId),
     'POST /applications/:id/decline': targetRecord(applicationId),
+    'GET /screening-reports': filterByEach({
+      applicationId: values.screenedApplicationId,
+      providerRef: 'unknown',
+    }),
+    'GET /screening-reports/:id': targetRecord(values.screeningReportId),
     'GET /public/applications/:key': privateLink,
     'POST /public/applications/:key/consent': { ...privateLink, body: { consent: true } },
     'DELETE /public/applications/:key': privateLink,

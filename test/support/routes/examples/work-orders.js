@@ -8,7 +8,7 @@ export function buildWorkOrderExamples(values) {
   const tenantPhotos = { photoIds: [values.orderPhotoId] };
   const cost = { amountCents: 1_000, receiptId };
   return {
-    'GET /work-orders': filterByEach({ ...location, search: 'marker' }),
+    'GET /work-orders': filterByEach({ ...location, createdBy: values.tenantId, search: 'marker' }),
     'GET /work-orders.csv': filterByEach(location),
     'GET /work-orders/overview': filterByEach(location),
     'GET /work-orders/summary': filterByEach({ propertyId, unitId }),
