@@ -1,4 +1,6 @@
 // RFC 4180 CSV in UTF-8. Columns are described in rules/columns.js.
+// Cells are encoded here because csv-stringify is about seven times slower on a 5,000-row rent
+// roll, and its formula escaping turns negative amounts into text.
 import { Readable } from 'node:stream';
 import { getCellValue } from '@gablebook/rules/columns.js';
 import { plainAmount } from '@gablebook/rules/money.js';
