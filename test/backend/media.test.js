@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { LIMITS } from '@gablebook/rules/limits.js';
 import sharp from 'sharp';
@@ -55,6 +56,29 @@ test('a PDF with blank lines before its header is stored unchanged', async (t) =
   const pdf = Buffer.concat([Buffer.from('\r\n\r\n'), pdfWith(['Invoice'])]);
   const { headers, bytes } = await landlord.send('GET', (await landlord.upload(pdf)).url);
   assert.deepEqual([headers['content-type'], bytes], ['application/pdf', pdf]);
+});
+
+test('a file of several chunks downloads byte for byte', async (t) => {
+  const { landlord } = await vacantUnit(await worldFor(t));
+  const pdf = pdfWith([randomBytes(400_000).toString('hex')]);
+  const { url } = await landlord.upload(pdf);
+  const { headers, bytes } = await landlord.send('GET', url, undefined, {
+    'accept-encoding': 'br',
+  });
+  assert.equal(Number(headers['content-length']), pdf.length);
+  assert.ok(bytes.equals(pdf));
+});
+
+test("a PNG's thumbnail is a small JPEG", async (t) => {
+  const { landlord } = await vacantUnit(await worldFor(t));
+  const { url } = await landlord.upload(
+    await sharp(await captionedPicture('Sink'))
+      .png()
+      .toBuffer(),
+  );
+  const { headers, bytes } = await landlord.send('GET', `${url}?size=thumbnail`);
+  const { format, width } = await sharp(bytes).metadata();
+  assert.deepEqual([headers['content-type'], format, width], ['image/jpeg', 'jpeg', 320]);
 });
 
 test('a partly downloaded file is rejected with its cause', async (t) => {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@gablebook/rules/limits.js';
 import { subDays } from 'date-fns/subDays';
-import { raw, sql } from '../../db/sql.js';
+import { sql } from '../../db/sql.js';
 import { Refusal } from '../../http/refusals.js';
 import { sha256 } from '../../http/secrets.js';
 
@@ -39,18 +39,6 @@ export async function storeFile({ db, now, user }, { contentType, content, thumb
   });
   await db.run(sql`insert into media_bytes values (${id}, ${content}, ${thumbnail})`);
   return { id, url: fileUrl(id), contentType };
-}
-
-/** The file's bytes, or null unless it is public, the reader's own upload, or attached for them. */
-export function readFile({ db }, id, { readerId = null, small = false }) {
-  return db.first(sql`
-    select m.content_type, ${raw(small ? 'coalesce(b.thumbnail, b.content)' : 'b.content')} as bytes
-    from media m join media_bytes b on b.media_id = m.id
-    where m.id = ${id} and (m.uploader_id = ${readerId} or exists (
-      select from attachments a
-      where a.media_id = m.id and (a.is_public or ${readerId} = any(a.audience_ids) or exists (
-        select from audience_members
-        where audience_id = any(a.audience_ids) and user_id = ${readerId}))))`);
 }
 
 export const digestOfFile = async ({ db }, id) =>

@@ -5,8 +5,9 @@ import { invalid, notFound, signedOut } from '../../http/refusals.js';
 import { bearerToken, route } from '../../http/routes.js';
 import { filterQuery, idOut } from '../../http/shapes.js';
 import { userOfToken } from '../accounts/sessions.js';
-import { readFile, storeFile } from './files.js';
-import { PDF, prepareFile } from './prepare.js';
+import { openFile } from './download.js';
+import { storeFile } from './files.js';
+import { prepareFile } from './prepare.js';
 
 async function uploadedBytes(request) {
   const noFile = invalid({ file: 'Send the file as the multipart field "file".' });
@@ -41,11 +42,14 @@ export const mediaRoutes = [
     run: async (ctx, request, reply) => {
       const token = bearerToken(request);
       const reader = token ? await userOfToken(ctx, token) : null;
-      const small = request.query.size === 'thumbnail';
-      const file = await readFile(ctx, request.params.id, { readerId: reader?.id, small });
+      const prefersThumbnail = request.query.size === 'thumbnail';
+      const file = await openFile(ctx, request.params.id, {
+        readerId: reader?.id,
+        prefersThumbnail,
+      });
       if (!file) throw reader ? notFound('file') : signedOut();
-      reply.type(small && file.contentType !== PDF ? 'image/jpeg' : file.contentType);
-      return file.bytes;
+      reply.type(file.contentType).header('content-length', file.byteCount);
+      return file.body;
     },
   }),
 ];
