@@ -2,6 +2,7 @@ import { LIMITS, PHOTO_SIDE_PIXELS } from '@gablebook/rules/limits.js';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { Refusal } from '../../http/refusals.js';
+import { limitLargeDecodes } from './large-images.js';
 
 export const PDF = 'application/pdf';
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
@@ -23,7 +24,8 @@ export async function prepareFile(bytes) {
     throw wrongType('HEIC photos are not supported. Save it as a JPEG first.');
   if (!IMAGE_TYPES.includes(mime)) throw wrongType('Choose a photo (JPEG, PNG or WebP) or a PDF.');
   try {
-    return await prepareImage(bytes, mime === 'image/png' ? 'png' : 'jpeg');
+    const format = mime === 'image/png' ? 'png' : 'jpeg';
+    return await limitLargeDecodes(bytes, () => prepareImage(bytes, format));
   } catch (error) {
     if (!/pixel limit/.test(error.message))
       throw wrongType('That photo is damaged and could not be read.');
