@@ -14,7 +14,7 @@ const BLOCKING_JOB_COUNT = 12;
 const neverResolve = () => new Promise(() => {});
 
 async function createRentDue(t) {
-  const server = await worldFor(t, { now: '2027-03-01' });
+  const server = await worldFor(t, { now: '2027-03-01', isolated: true });
   const rental = await rentedUnit(server);
   await server.finishWork();
   return { server, ...rental };
@@ -67,7 +67,7 @@ test('mail that SMTP rejects is delivered once after it recovers', async (t) => 
 });
 
 test("a failed job's stored error omits the address that SMTP quoted", async (t) => {
-  const server = await worldFor(t);
+  const server = await worldFor(t, { isolated: true });
   const smtp = await connectSmtpServer(t, server);
   smtp.mode = 'reject';
   await server.visitor.post('/auth/request', { email: SAM.email });

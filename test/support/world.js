@@ -1,19 +1,28 @@
 import assert from 'node:assert/strict';
+import { after } from 'node:test';
 import { clientOf, signedIn } from '../../dev/acting/client.js';
 import { finishAllWork, moveClock, outboxOf } from '../../dev/controls.js';
 import { createDevelopmentLog } from '../../dev/log.js';
 import { openSite } from '../../dev/site.js';
 import { freshDatabase } from './databases.js';
+import { createServerReset } from './server-reset.js';
 
 /** A date means that day's late morning, which is the same day all over the mainland. */
 const instantOf = (when) => (when.length === 10 ? `${when}T16:00:00Z` : when);
+
+const DEFAULT_NOW = '2027-02-20';
+
+function assertNoLoggedErrors(loggedErrors) {
+  for (const { err } of loggedErrors) console.error(err?.stack);
+  assert.deepEqual(loggedErrors, []);
+}
 
 /**
  * The real server on a database of its own, with the stand-ins, at the time `now`. Closing it
  * fails if the server logged an error, unless the test has taken it out of `loggedErrors`.
  * With `databaseUrl` it uses that existing database, and does not drop it.
  */
-export async function openWorld({ now = '2027-02-20', databaseUrl, ...options } = {}) {
+export async function openWorld({ now = DEFAULT_NOW, databaseUrl, ...options } = {}) {
   const ownDatabase = databaseUrl ? null : await freshDatabase();
   const loggedErrors = [];
   const log = createDevelopmentLog('error', {
@@ -41,17 +50,37 @@ export async function openWorld({ now = '2027-02-20', databaseUrl, ...options } 
     async close() {
       await site.close();
       await ownDatabase?.drop();
-      for (const { err } of loggedErrors) console.error(err?.stack);
-      assert.deepEqual(loggedErrors, []);
+      assertNoLoggedErrors(loggedErrors);
     },
   };
 }
 
-/** A world that closes when the `node:test` test `t` ends. */
-export async function worldFor(t, options) {
-  const world = await openWorld(options);
-  t.after(world.close);
-  return world;
+// Starting a server costs more than most tests do, so the tests of one file share one.
+let sharedServer = null;
+let resetSharedServer = null;
+
+// Playwright imports this module too, and there a `node:test` hook would start a second runner.
+const isNodeTestRunner = Boolean(process.env.NODE_TEST_CONTEXT);
+if (isNodeTestRunner) after(() => sharedServer?.close());
+
+/**
+ * Returns a server with an empty database for the `node:test` test `t`. With `isolated`, or any
+ * option other than `now`, it is a new server that closes when the test ends.
+ */
+export async function worldFor(t, { now = DEFAULT_NOW, isolated = false, ...options } = {}) {
+  if (isolated || !isNodeTestRunner || Object.keys(options).length > 0) {
+    const server = await openWorld({ now, ...options });
+    t.after(server.close);
+    return server;
+  }
+  sharedServer ??= await openWorld();
+  resetSharedServer ??= createServerReset(sharedServer);
+  await sharedServer.clock.set(instantOf(now));
+  t.after(async () => {
+    await resetSharedServer();
+    assertNoLoggedErrors(sharedServer.loggedErrors.splice(0));
+  });
+  return sharedServer;
 }
 
 /** Returns two servers that share only their database, and close when the test `t` ends. */
