@@ -23,7 +23,7 @@ export const dateIn = (timeZone, instant) =>
   toCalendarDate(new TZDate(new Date(instant).getTime(), timeZone));
 
 export const dayOfMonth = (date) => Number(date.slice(8, 10));
-export const monthOf = (date) => date.slice(0, 7);
+const monthOf = (date) => date.slice(0, 7);
 export const withDay = (date, day) => `${monthOf(date)}-${twoDigits(day)}`;
 export const monthStart = (date) => withDay(date, 1);
 export const monthEnd = (date) => toCalendarDate(lastDayOfMonth(toLocalNoon(monthStart(date))));

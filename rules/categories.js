@@ -1,4 +1,4 @@
-export const INCOME_CATEGORIES = ['rent', 'late_fee', 'other_income', 'security_deposit'];
+const INCOME_CATEGORIES = ['rent', 'late_fee', 'other_income', 'security_deposit'];
 
 /** The line of IRS Schedule E on which each deductible expense is reported. */
 export const SCHEDULE_E_LINES = {

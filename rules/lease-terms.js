@@ -4,7 +4,7 @@ import { formatMoney } from './money.js';
 import { rentOutline } from './rent-schedule.js';
 
 /** `1st`, `2nd`, `11th`, `23rd` */
-export const ordinal = (day) =>
+const ordinal = (day) =>
   `${day}${(Math.floor(day / 10) !== 1 && ['th', 'st', 'nd', 'rd'][day % 10]) || 'th'}`;
 
 const chargeText = (charge) =>

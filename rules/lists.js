@@ -10,6 +10,11 @@ export function groupBy(rows, keyOf) {
   return groups;
 }
 
+export const splitIntoBatches = (items, batchSize) =>
+  Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+
 export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /** Orders names as people do: unit 2 before unit 10, whatever the case. */

@@ -1,10 +1,10 @@
+import { removeInvisibleCharacters } from './pasted-text.js';
+
 const PHONE_PATTERN = /^(\+?[\d\s().\-–]+?)[\s,]*(?:(?:x|ext\.?|#)\s*(\d{1,6}))?$/i;
-// Copying from a contacts app adds these invisible direction marks.
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
 
 /** Returns `{number, extension}`, where `number` is digits with an optional `+`, or null. */
 export function parsePhone(text) {
-  const match = PHONE_PATTERN.exec(text.replace(DIRECTION_MARKS, '').trim());
+  const match = PHONE_PATTERN.exec(removeInvisibleCharacters(text).trim());
   const number = match?.[1].replace(/[^\d+]/g, '') ?? '';
   return /^\+?\d{7,15}$/.test(number) ? { number, extension: match[2] } : null;
 }

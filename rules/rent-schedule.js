@@ -36,12 +36,11 @@ export function* rentSchedule(lease, after = null) {
 
 export const nextRent = (lease, after) => rentSchedule(lease, after).next().value ?? null;
 
-/** The first, usual and last charge, as the editor and the signed document show them. */
+/** Returns the `first` and `last` rent charge, for the lease editor and the signed document. */
 export function rentOutline(lease) {
   const charges = lease.monthToMonth ? [nextRent(lease)] : [...rentSchedule(lease)];
   return {
     first: charges[0] ?? null,
-    usualCents: lease.rentCents,
     last: charges.length > 1 ? charges.at(-1) : null,
   };
 }

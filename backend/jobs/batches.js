@@ -1,4 +1,4 @@
-import { groupBy } from '@gablebook/rules/lists.js';
+import { groupBy, splitIntoBatches } from '@gablebook/rules/lists.js';
 import { inTransaction } from '../context.js';
 import { lockLandlord } from '../db/locks.js';
 
@@ -11,11 +11,10 @@ const BATCH_SIZE = 100;
  * no other. Two servers may be given the same rows, so `work` must check that it is still needed.
  */
 export async function inLandlordBatches(ctx, rows, work) {
-  for (const [ownerId, owned] of groupBy(rows, (row) => row.ownerId)) {
-    const ids = owned.map(({ id }) => id);
-    for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-      await runBatch(ctx, ownerId, ids.slice(start, start + BATCH_SIZE), work);
-    }
+  for (const [ownerId, ownerRows] of groupBy(rows, (row) => row.ownerId)) {
+    const ids = ownerRows.map(({ id }) => id);
+    for (const batch of splitIntoBatches(ids, BATCH_SIZE))
+      await runBatch(ctx, ownerId, batch, work);
   }
 }
 

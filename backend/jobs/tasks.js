@@ -1,9 +1,11 @@
 import { mailDeletionConfirmation } from '../features/accounts/deletion.js';
 import { mailSignInCode } from '../features/accounts/sign-in.js';
-import { applicationTasks } from '../features/applications/tasks.js';
+import { sendApplicantMail } from '../features/applications/notifications.js';
+import { sendScreeningRequest } from '../features/applications/screening.js';
 import { sendCreditReport } from '../features/credit/reports.js';
 import { mailInvite } from '../features/leases/invites.js';
-import { noticeTasks } from '../features/notices/tasks.js';
+import { mailNotice } from '../features/notices/mail.js';
+import { deliverPush } from '../features/notices/push.js';
 import { sendPaymentToGateway } from '../features/payments/online.js';
 import { runSchedule } from '../workflows/scheduled-run.js';
 
@@ -11,9 +13,11 @@ import { runSchedule } from '../workflows/scheduled-run.js';
 export const tasks = {
   mailSignInCode,
   mailDeletionConfirmation,
-  ...noticeTasks,
+  mailNotice,
+  deliverPush,
   mailInvite,
-  ...applicationTasks,
+  sendApplicantMail,
+  sendScreeningRequest,
   sendPaymentToGateway,
   sendCreditReport,
   runSchedule,

@@ -1,7 +1,6 @@
 // An entry may also be a work order's cost line, so editing one spans both features.
 import { transactionFields } from '@gablebook/rules/inputs/books.js';
 import { changeEntry, deleteEntry } from '../features/books/entries.js';
-import { getEntry } from '../features/books/queries.js';
 import { transactionOut } from '../features/books/routes.js';
 import { recordExpenseEvent } from '../features/work-orders/costs.js';
 import { route } from '../http/routes.js';
@@ -22,8 +21,7 @@ export const entryEditingRoutes = [
     summary: 'Delete an entry that no payment booked',
     access: 'landlord',
     async run(ctx, { params }) {
-      const entry = await getEntry(ctx, params.id);
-      await deleteEntry(ctx, entry.id);
+      const entry = await deleteEntry(ctx, params.id);
       await recordExpenseEvent(ctx, 'cost_removed', entry);
     },
   }),

@@ -1,13 +1,16 @@
 import { sweepSessions } from '../features/accounts/sessions.js';
 import { sweepSignInCodes } from '../features/accounts/sign-in.js';
-import { applicationSteps } from '../features/applications/scheduled-steps.js';
+import {
+  failTimedOutScreenings,
+  requeueUnacknowledgedScreenings,
+} from '../features/applications/scheduled-steps.js';
 import { queueCreditReports } from '../features/credit/reports.js';
 import { sweepLooseFiles } from '../features/media/files.js';
 import { sendDeferredMessageNotices } from '../features/messages/notices.js';
 import { releaseHeldPushes } from '../features/notices/push.js';
 import { resendUnsentPayments } from '../features/payments/online.js';
 import { sendReminders } from '../features/payments/reminders.js';
-import { workOrderSteps } from '../features/work-orders/scheduled-steps.js';
+import { sendVisitReminders } from '../features/work-orders/visit-reminders.js';
 import { sweepStoredAnswers } from '../http/idempotency.js';
 import { sweepRateLimits } from '../http/rate-limits.js';
 import { deleteExhaustedJobs, releaseAbandonedJobs } from '../jobs/queue.js';
@@ -25,8 +28,9 @@ const STEPS = [
   endLeases,
   sendReminders,
   queueCreditReports,
-  ...applicationSteps,
-  ...workOrderSteps,
+  failTimedOutScreenings,
+  requeueUnacknowledgedScreenings,
+  sendVisitReminders,
   sendDeferredMessageNotices,
   releaseHeldPushes,
   sweepSignInCodes,

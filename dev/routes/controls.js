@@ -6,7 +6,7 @@ import { finishJobs, moveClock, outboxOf, signInAs } from '../controls.js';
 import { switchOf } from '../stand-ins/callbacks.js';
 import { addPretendMethod } from '../stand-ins/gateway.js';
 
-export const SWITCHES = ['payments', 'screening'];
+const SWITCHES = ['payments', 'screening'];
 export const SWITCH_POSITIONS = ['succeed', 'fail', 'hold'];
 
 const read = (shape, input) => checked(z.object(shape), input ?? {});

@@ -1,5 +1,5 @@
 // Flat illustrations of an apartment, rendered from SVG, for the sample listing.
-import sharp from 'sharp';
+import { renderSvg } from '../acting/files.js';
 
 const drawRect = (x, y, width, height, fill, radius = 0) =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}" rx="${radius}"/>`;
@@ -78,10 +78,8 @@ const drawBedroom = () => [
   drawCircle(1047, 440, 42, '#FFE9A8'),
 ];
 
-function renderJpeg(shapes) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="800">${shapes.flat(Infinity).join('')}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
-}
+const renderJpeg = (shapes) =>
+  renderSvg(1200, 800, shapes.flat(Infinity).join('')).jpeg({ quality: 92 }).toBuffer();
 
 export const renderListingPhotos = () =>
   Promise.all([drawExterior(), drawLivingRoom(), drawKitchen(), drawBedroom()].map(renderJpeg));

@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { MAX_CENTS, formatMoney } from '../money.js';
+import { removeInvisibleCharacters } from '../pasted-text.js';
 
 export const id = (missing = 'Choose one.') => z.guid(missing).toLowerCase();
 
@@ -43,12 +44,9 @@ export const optional = (field) =>
     )
     .optional();
 
-// Soft hyphens, zero-width characters and direction marks, which copying from mail or contacts adds.
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
-
 /** Returns the address in `Dana <dana@example.com>` or `mailto:dana@example.com`, or else `value`. */
 function extractAddress(value) {
-  const visibleText = value.replace(INVISIBLE_CHARACTERS, '').trim();
+  const visibleText = removeInvisibleCharacters(value).trim();
   const address = /^[^<>@]*<([^<>]*)>$/.exec(visibleText)?.[1] ?? visibleText;
   return address.replace(/^mailto:/i, '');
 }
@@ -89,17 +87,20 @@ export const date = () =>
 
 /** Returns the code in `value`, which may be a whole invite link, without spaces and punctuation. */
 const extractCode = (value) =>
-  value
-    .slice(value.lastIndexOf('/') + 1)
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/[\s.\-\u2010-\u2015]/g, '');
+  removeInvisibleCharacters(value.slice(value.lastIndexOf('/') + 1)).replace(
+    /[\s.\-\u2010-\u2015]/g,
+    '',
+  );
 
 /** A code from an e-mail, however it was pasted. */
 export const pastedCode = (pattern, message) =>
   z.string(message).overwrite(extractCode).toUpperCase().regex(pattern, message);
 
 export const photoIds = (max) =>
-  z.array(id(), 'Give a list of photos.').max(max, `Add at most ${max} photos.`);
+  z
+    .array(id(), 'Give a list of photos.')
+    .max(max, `Add at most ${max} photos.`)
+    .overwrite((ids) => [...new Set(ids)]);
 
 /** The first problem of each field, keyed by its path: `{'tenants.0.email': '…'}`. */
 export function problemsByField(issues) {

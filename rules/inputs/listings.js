@@ -10,9 +10,7 @@ export const listingInput = z.object({
   description: anyText(),
   rentCents: cents(),
   availableOn: date(),
-  photoIds: photoIds(MAX_LISTING_PHOTOS)
-    .overwrite((ids) => [...new Set(ids)])
-    .optional(),
+  photoIds: photoIds(MAX_LISTING_PHOTOS).optional(),
 });
 
 export const listingChange = listingInput.omit({ unitId: true }).partial();

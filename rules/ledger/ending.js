@@ -3,6 +3,10 @@ import { shareOf, sumCents } from '../money.js';
 import { lastDayOf, rentSchedule } from '../rent-schedule.js';
 import { isScheduledRent, isVoid } from './charge.js';
 
+/** Returns whether `charge` is scheduled rent that is not void and not for a period after the end. */
+export const isOwedRent = (lease, charge) =>
+  isScheduledRent(charge) && !isVoid(charge) && charge.periodStart <= lastDayOf(lease);
+
 /**
  * Returns `{charge, dayCount, amountCents}` for the rent charge whose period `endOn` cuts short, or
  * null. `lease` has its dates from before the change, so days cut earlier are not counted again.

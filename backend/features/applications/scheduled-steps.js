@@ -9,7 +9,7 @@ import { applyScreeningEvent } from './screening.js';
 const REPORT_TIMEOUT_DAYS = 14;
 
 /** Fails the reports whose callback never arrived, so that the landlord can retry. */
-async function failTimedOutReports(ctx) {
+export async function failTimedOutScreenings(ctx) {
   const reports = await ctx.db.all(sql`
     select id from screening_reports
     where status = 'pending' and created_at < ${subDays(ctx.now, REPORT_TIMEOUT_DAYS)}`);
@@ -17,12 +17,10 @@ async function failTimedOutReports(ctx) {
     await inTransaction(ctx, (tx) => applyScreeningEvent(tx, { reportId: id, status: 'failed' }));
 }
 
-async function requeueUnacknowledgedRequests(ctx) {
+export async function requeueUnacknowledgedScreenings(ctx) {
   const reports = await ctx.db.all(sql`
     select id from screening_reports
     where status = 'pending' and provider_ref is null and created_at < ${subMinutes(ctx.now, 2)}`);
   const reportIds = reports.map(({ id }) => id);
   await queueJobs(ctx, 'sendScreeningRequest', reportIds);
 }
-
-export const applicationSteps = [failTimedOutReports, requeueUnacknowledgedRequests];

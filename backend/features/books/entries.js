@@ -30,10 +30,12 @@ export async function changeEntry(ctx, id, changes) {
   return getEntry(ctx, id);
 }
 
+/** Returns the deleted entry. */
 export async function deleteEntry(ctx, id) {
-  await lockManualEntry(ctx, id);
+  const entry = await lockManualEntry(ctx, id);
   await ctx.db.run(sql`delete from transactions where id = ${id}`);
   await detachFiles(ctx, id);
+  return entry;
 }
 
 async function lockManualEntry(ctx, id) {

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@gablebook/rules/lists.js';
 import { inTransaction } from '../../context.js';
 import { latestToday, propertyToday, sql } from '../../db/sql.js';
 import { queueJobs } from '../../jobs/queue.js';
@@ -11,10 +12,9 @@ const toMonthStart = (date) => sql`date_trunc('month', ${date})::date`;
 /** A step of the scheduled run. */
 export async function queueCreditReports(ctx) {
   if (!ctx.providers.creditReporter) return;
-  const enrollments = await listDueEnrollments(ctx);
-  for (let start = 0; start < enrollments.length; start += BATCH_SIZE) {
+  for (const enrollments of splitIntoBatches(await listDueEnrollments(ctx), BATCH_SIZE)) {
     await inTransaction(ctx, async (tx) => {
-      const reports = await insertDueReports(tx, enrollments.slice(start, start + BATCH_SIZE));
+      const reports = await insertDueReports(tx, enrollments);
       await queueJobs(tx, 'sendCreditReport', getIds(reports));
     });
   }

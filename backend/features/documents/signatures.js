@@ -1,5 +1,5 @@
 import { sql } from '../../db/sql.js';
-import { refused } from '../../http/refusals.js';
+import { invalid, refused } from '../../http/refusals.js';
 import { attachFiles } from '../media/attachments.js';
 
 /** Records the user's signature, and answers whether it was the last one needed. */
@@ -32,6 +32,11 @@ export async function addSignature(ctx, document, { typedName, imageId, consent,
   const isLast = document.signers.every((other) => other === signer || other.signedAt);
   if (isLast) await db.update('documents', document.id, { status: 'signed', signedAt: now });
   return isLast;
+}
+
+export function checkPaperSigningDate(signedOn, today) {
+  if (signedOn > today)
+    throw invalid({ signedOn: "The day it was signed can't be in the future." });
 }
 
 /** Gives every party a signature record that says that they signed on paper. */

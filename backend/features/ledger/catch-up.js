@@ -2,9 +2,10 @@
 // Every step decides from stored facts, so running it twice or late gives the same charges.
 import { earlierOf, laterOf, plusDays } from '@gablebook/rules/calendar.js';
 import { balanceOf } from '@gablebook/rules/ledger/allocation.js';
-import { isScheduledRent, isVoid } from '@gablebook/rules/ledger/charge.js';
+import { isScheduledRent } from '@gablebook/rules/ledger/charge.js';
+import { isOwedRent } from '@gablebook/rules/ledger/ending.js';
 import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
-import { lastDayOf, rentSchedule } from '@gablebook/rules/rent-schedule.js';
+import { rentSchedule } from '@gablebook/rules/rent-schedule.js';
 import { sha256 } from '../../http/secrets.js';
 import { enterCharge, enterPayment } from './entries.js';
 import { addLateFees, comingFeeDates, dropUnearnedFees } from './late-fees.js';
@@ -42,11 +43,8 @@ export function iterateUnchargedRents({ lease, charges }) {
 /** Returns the next rent that is not a charge yet, or null. */
 export const comingRent = (ledger) => iterateUnchargedRents(ledger).next().value ?? null;
 
-/** Returns the scheduled rent charges that are not void and not for a period after the lease's end. */
 export const listRentCharges = ({ lease, charges }) =>
-  charges
-    .filter(isScheduledRent)
-    .filter((rent) => !isVoid(rent) && rent.periodStart <= lastDayOf(lease));
+  charges.filter((charge) => isOwedRent(lease, charge));
 
 const findRentCharge = (ledger, fromOn) =>
   listRentCharges(ledger).find(({ dueOn }) => dueOn >= fromOn);

@@ -1,27 +1,19 @@
-import {
-  hasMoneyOnIt,
-  isScheduledRent,
-  isVoid,
-  unpaidCents,
-} from '@gablebook/rules/ledger/charge.js';
+import { hasMoneyOnIt, isVoid, unpaidCents } from '@gablebook/rules/ledger/charge.js';
+import { isOwedRent } from '@gablebook/rules/ledger/ending.js';
 import { findLateFeeDate, lateFeeCents } from '@gablebook/rules/ledger/late-fee.js';
 import { indexById } from '@gablebook/rules/lists.js';
-import { lastDayOf } from '@gablebook/rules/rent-schedule.js';
 import { enterCharge, enterVoid } from './entries.js';
 
-const isOwedRent = (lease, charge) =>
-  isScheduledRent(charge) && !isVoid(charge) && charge.periodStart <= lastDayOf(lease);
-
-/** The fees that rent has drawn, or will if nobody pays, and that are not charges yet. */
+/** Returns `{rent, dueOn}` for each late fee that is not a charge yet. `dueOn` may be in the future. */
 function comingFees({ lease, charges }) {
   if (lateFeeCents(lease) === 0) return [];
-  // A fee that the landlord voided never returns. One that we voided does, if its reason goes.
-  const standing = charges.filter(
+  // A fee voided by the landlord is final. One voided automatically can be charged again.
+  const finalFees = charges.filter(
     (fee) => fee.rentChargeId && (!isVoid(fee) || fee.voidReason === 'by_landlord'),
   );
-  const decided = new Set(standing.map((fee) => fee.rentChargeId));
+  const chargedRentIds = new Set(finalFees.map((fee) => fee.rentChargeId));
   return charges
-    .filter((rent) => isOwedRent(lease, rent) && !decided.has(rent.id))
+    .filter((rent) => isOwedRent(lease, rent) && !chargedRentIds.has(rent.id))
     .map((rent) => ({ rent, dueOn: findLateFeeDate(lease, rent, charges) }))
     .filter(({ dueOn }) => dueOn);
 }
@@ -36,7 +28,7 @@ export function addLateFees(ledger, day) {
   }
 }
 
-/** Voids unpaid fees whose rent is gone, or turns out to have been paid in time. */
+/** Voids unpaid fees whose rent is no longer owed, or was paid within grace. */
 export function dropUnearnedFees(ledger) {
   const { lease, charges } = ledger;
   const byId = indexById(charges);

@@ -8,7 +8,7 @@ export async function addComment(ctx, order, { body, photoIds, private: isPrivat
   const event = await recordEvent(ctx, order, {
     kind: 'comment',
     body,
-    photoIds: [...new Set(photoIds)],
+    photoIds,
     isPrivate,
   });
   await attachPhotos(ctx, order, { holderId: event.id, photoIds, isPrivate });

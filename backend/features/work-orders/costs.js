@@ -21,7 +21,7 @@ const toExpenseFields = ({ description, amountCents, paidOn, category, receiptId
 async function getCost(ctx, order, costId) {
   const costs = await listCosts(ctx, order.id);
   return found(
-    costs.find(({ id }) => id === costId.toLowerCase()),
+    costs.find(({ id }) => id === costId),
     'cost',
   );
 }

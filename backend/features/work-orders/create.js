@@ -21,7 +21,6 @@ export async function createOrder(ctx, input) {
     id: randomUUID(),
     number: sql`(select coalesce(max(number), 0) + 1 from work_orders where owner_id = ${location.ownerId})`,
     title: input.title ?? deriveTitle(input.description),
-    photoIds: [...new Set(input.photoIds)],
     status: 'open',
     targetOn: getDefaultTargetDate({ createdOn: today, priority: input.priority }),
     createdBy: ctx.user.id,

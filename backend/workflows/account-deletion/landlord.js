@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@gablebook/rules/lists.js';
 import { placeName } from '@gablebook/rules/place.js';
 import { propertyToday, sql } from '../../db/sql.js';
 import { getDeletionDueAt } from '../../features/accounts/deletion.js';
@@ -52,8 +53,8 @@ async function endAllLeases(ctx, ownerId) {
     select distinct l.tenancy_id from leases l join ledger_outlooks o on o.id = l.id
     where l.owner_id = ${ownerId} and (l.status = 'active' or o.next_work_on is not null)`);
   const tenancyIds = rows.map(({ tenancyId }) => tenancyId);
-  for (let start = 0; start < tenancyIds.length; start += TENANCY_BATCH_SIZE)
-    await endTenancies(ctx, tenancyIds.slice(start, start + TENANCY_BATCH_SIZE));
+  for (const batch of splitIntoBatches(tenancyIds, TENANCY_BATCH_SIZE))
+    await endTenancies(ctx, batch);
   // No payment can be made or recorded from now on, so no tenant could avoid a further fee.
   await ctx.db.run(sql`update leases set late_fee_value = 0 where owner_id = ${ownerId}`);
 }

@@ -1,6 +1,7 @@
 // Each part of a landlord's Home is `{shape, load(ctx)}`, and adds its fields to the answer.
 import * as z from 'zod';
 import { sql } from '../../db/sql.js';
+import { countApplicationsToReview } from '../../features/applications/queries.js';
 import { expiringLeases } from '../../features/leases/queries.js';
 import { rentSummary } from '../../features/ledger/rent-summary.js';
 import { listUnsettledDeposits } from '../../features/ledger/settlement-queries.js';
@@ -53,4 +54,9 @@ export const expiringPart = {
     expiringLeases: await expiringLeases(ctx),
     unsettledDeposits: await listUnsettledDeposits(ctx),
   }),
+};
+
+export const applicationsPart = {
+  shape: { applicationsToReview: z.int() },
+  load: countApplicationsToReview,
 };

@@ -1,11 +1,11 @@
 import { placeName } from '@gablebook/rules/place.js';
 import { openForSigning, updateDraftDocument } from '../../features/documents/documents.js';
 import { getDocument } from '../../features/documents/queries.js';
-import { addPaperSignatures } from '../../features/documents/signatures.js';
+import { addPaperSignatures, checkPaperSigningDate } from '../../features/documents/signatures.js';
 import { keyTermsOf } from '../../features/leases/lease-document.js';
 import { landlordNameOf, partiesOf } from '../../features/leases/tenants.js';
 import { notify } from '../../features/notices/notify.js';
-import { invalid, refused } from '../../http/refusals.js';
+import { refused } from '../../http/refusals.js';
 import { lockDraftDocument } from './locks.js';
 import { applySignedDocument } from './signing.js';
 
@@ -25,8 +25,7 @@ export async function sendDocument(ctx, id) {
 /** Completes a draft with its signed copy. The copy is what was signed, so typed terms are dropped. */
 export async function recordPaperDocument(ctx, id, { fileId, signedOn }) {
   const { document, lease } = await lockDraftDocument(ctx, id);
-  if (signedOn > lease.today)
-    throw invalid({ signedOn: "The day it was signed can't be in the future." });
+  checkPaperSigningDate(signedOn, lease.today);
   await issueDocument(ctx, document, lease, { fileId, terms: null });
   await addPaperSignatures(ctx, id, signedOn);
   await applySignedDocument(ctx, document, lease);

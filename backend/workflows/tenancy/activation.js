@@ -1,14 +1,9 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
-import { addPaperSignatures } from '../../features/documents/signatures.js';
 import { checkUnitIsFree } from '../../features/leases/availability.js';
-import { lockDraft } from '../../features/leases/drafts.js';
-import { issueLeaseDocument } from '../../features/leases/lease-document.js';
-import { getLease, leasesWithIds } from '../../features/leases/queries.js';
+import { leasesWithIds } from '../../features/leases/queries.js';
 import { catchUpTenancy } from '../../features/ledger/change.js';
 import { openLedger } from '../../features/ledger/opening.js';
 import { closeUnitListings } from '../../features/listings/listings.js';
-import { attachFiles } from '../../features/media/attachments.js';
-import { invalid } from '../../http/refusals.js';
 import { cutLeaseShort } from './ending.js';
 import { takeOver } from './takeover.js';
 
@@ -30,22 +25,4 @@ export async function activateLease(ctx, lease) {
   await openLedger(ctx, active);
   if (previous && lease.startOn <= lease.today) await takeOver(ctx, [active]);
   if (status === 'active') await closeUnitListings(ctx, lease.unitId);
-}
-
-export async function activatePaperLease(ctx, id, { fileId, signedOn }) {
-  const draft = await lockDraft(ctx, id);
-  if (signedOn > draft.today)
-    throw invalid({ signedOn: "The day it was signed can't be in the future." });
-  await attachFiles(ctx, {
-    holderId: id,
-    fileIds: [fileId],
-    audienceIds: [draft.ownerId],
-    field: 'fileId',
-  });
-  // The paper is the whole agreement, so terms typed into the draft were never signed.
-  const lease = { ...draft, fileId, terms: null };
-  await ctx.db.update('leases', id, { fileId });
-  await addPaperSignatures(ctx, await issueLeaseDocument(ctx, lease), signedOn);
-  await activateLease(ctx, lease);
-  return getLease(ctx, id);
 }

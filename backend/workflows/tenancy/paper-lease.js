@@ -1,9 +1,12 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
-import { changeDraft } from '../../features/leases/drafts.js';
+import { addPaperSignatures, checkPaperSigningDate } from '../../features/documents/signatures.js';
+import { changeDraft, lockDraft } from '../../features/leases/drafts.js';
 import { inviteTenant } from '../../features/leases/invites.js';
+import { issueLeaseDocument } from '../../features/leases/lease-document.js';
 import { getLease } from '../../features/leases/queries.js';
 import { addCharge } from '../../features/ledger/charges.js';
-import { activatePaperLease } from './activation.js';
+import { attachFiles } from '../../features/media/attachments.js';
+import { activateLease } from './activation.js';
 
 /** Activates a draft that was signed on paper, with its arrears and invites, in one transaction. */
 export async function enterPaperLease(ctx, id, input) {
@@ -12,6 +15,23 @@ export async function enterPaperLease(ctx, id, input) {
   const lease = await activatePaperLease(ctx, id, { fileId, signedOn });
   if (arrearsCents > 0) await chargeArrears(ctx, lease, arrearsCents, arrearsDueOn);
   if (sendInvites) await inviteTenantsWithEmail(ctx, lease);
+  return getLease(ctx, id);
+}
+
+async function activatePaperLease(ctx, id, { fileId, signedOn }) {
+  const draft = await lockDraft(ctx, id);
+  checkPaperSigningDate(signedOn, draft.today);
+  await attachFiles(ctx, {
+    holderId: id,
+    fileIds: [fileId],
+    audienceIds: [draft.ownerId],
+    field: 'fileId',
+  });
+  // The paper is the whole agreement, so terms typed into the draft were never signed.
+  const lease = { ...draft, fileId, terms: null };
+  await ctx.db.update('leases', id, { fileId });
+  await addPaperSignatures(ctx, await issueLeaseDocument(ctx, lease), signedOn);
+  await activateLease(ctx, lease);
   return getLease(ctx, id);
 }
 

@@ -11,7 +11,8 @@ const buildReminderDueCondition = ({ now }) => sql`
   w.visit_reminder_on <= ${latestToday(now)}
   and w.visit_reminder_on + ${REMINDER_TIME}::time <= ${now}::timestamptz at time zone p.time_zone`;
 
-async function sendVisitReminders(ctx) {
+/** A step of the scheduled run. */
+export async function sendVisitReminders(ctx) {
   const dueOrders = await ctx.db.all(sql`
     select w.id, w.owner_id from work_orders w join properties p on p.id = w.property_id
     where ${buildReminderDueCondition(ctx)}`);
@@ -32,5 +33,3 @@ async function sendReminderBatch(ctx, ids) {
     orders.filter((order) => order.visitReminderOn === order.today && isActiveStatus(order.status)),
   );
 }
-
-export const workOrderSteps = [sendVisitReminders];

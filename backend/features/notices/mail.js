@@ -1,9 +1,8 @@
 import { sql } from '../../db/sql.js';
 import { sendEmail } from '../../providers/notifier.js';
 import { resolvePreferences } from '../accounts/preferences.js';
-import { deliverPush } from './push.js';
 
-async function mailNotice(ctx, id) {
+export async function mailNotice(ctx, id) {
   const notice = await ctx.db.first(sql`
     select n.topic, n.subject, n.text, n.link, u.email, u.notification_preferences
     from notices n join users u on u.id = n.user_id
@@ -16,5 +15,3 @@ async function mailNotice(ctx, id) {
   });
   await ctx.db.update('notices', id, { mailedAt: ctx.now });
 }
-
-export const noticeTasks = { mailNotice, deliverPush };

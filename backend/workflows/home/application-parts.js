@@ -1,6 +1,0 @@
-import * as z from 'zod';
-import { countApplicationsToReview } from '../../features/applications/queries.js';
-
-export const applicationParts = [
-  { shape: { applicationsToReview: z.int() }, load: countApplicationsToReview },
-];
