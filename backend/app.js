@@ -5,7 +5,7 @@ import Fastify from 'fastify';
 import { userOfToken } from './features/accounts/sessions.js';
 import { readBodies } from './http/bodies.js';
 import { compressResponses } from './http/compression.js';
-import { answerError } from './http/errors.js';
+import { sendErrorResponse } from './http/errors.js';
 import { addSecurityHeaders, forbidCaching } from './http/headers.js';
 import { describeRoutes } from './http/openapi.js';
 import { notFound } from './http/refusals.js';
@@ -24,12 +24,12 @@ export async function buildApp(services) {
     loggerInstance: log,
     bodyLimit: LIMITS.bodyBytes,
     trustProxy: settings.trustProxy,
-    frameworkErrors: answerError,
+    frameworkErrors: sendErrorResponse,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // During shutdown, a request on an open connection is served rather than rejected.
     return503OnClosing: false,
   });
-  server.setErrorHandler(answerError);
+  server.setErrorHandler(sendErrorResponse);
   await server.register(async (site) => {
     await addSecurityHeaders(site, settings);
     await site.register(serveApi, { prefix: '/api', services });

@@ -1,5 +1,5 @@
 // What a developer or a test can do to a running server, that no user can.
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { contextOf } from '../backend/context.js';
 import { sql } from '../backend/db/sql.js';
 import { signInDevice } from '../backend/features/accounts/sessions.js';
@@ -12,13 +12,13 @@ const LOCK_TIMEOUT_MS = 40_000;
 
 /** Waits until no job is running or ready to run. One held by a killed server is not waited for. */
 export async function finishJobs({ database }) {
-  const busy = sql`
+  const activeJobQuery = sql`
     select from graphile_worker.jobs
     where coalesce(
       locked_at > now() - make_interval(secs => ${LOCK_TIMEOUT_MS / 1000}),
       run_at <= now() and attempts < max_attempts)
     limit 1`;
-  while (await database.run(busy)) await pause(5);
+  while (await database.run(activeJobQuery)) await sleep(5);
 }
 
 /** Also delivers the stand-ins' delayed callbacks, and waits for the work that they cause. */

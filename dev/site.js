@@ -5,9 +5,9 @@ import { openDatabase } from '../backend/db/database.js';
 import { startWorker } from '../backend/jobs/worker.js';
 import { createDevelopmentLog } from './log.js';
 import { developmentRoutes } from './routes/index.js';
-import { callbackLine } from './stand-ins/callbacks.js';
+import { createCallbackSender } from './stand-ins/callbacks.js';
 import { movableClock } from './stand-ins/clock.js';
-import { standInProviders } from './stand-ins/providers.js';
+import { createFakeProviders } from './stand-ins/providers.js';
 import { openStore } from './stand-ins/store.js';
 
 const TICK_MS = 200;
@@ -25,9 +25,9 @@ export async function openSite({
   const database = openDatabase(databaseUrl);
   const store = await openStore(database);
   const settings = { publicUrl: 'http://localhost', ...options.settings };
-  const callbacks = callbackLine({ store, inject: (request) => server.inject(request) });
+  const callbacks = createCallbackSender({ store, inject: (request) => server.inject(request) });
   const providers = {
-    ...standInProviders({ store, callbacks, settings, onMail }),
+    ...createFakeProviders({ store, callbacks, settings, onMail }),
     ...options.providers,
   };
   const services = { database, clock: await movableClock(store), providers, settings, log };

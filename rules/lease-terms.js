@@ -1,7 +1,7 @@
 import { formatDate } from './date-text.js';
 import { lateFeeCents } from './ledger/late-fee.js';
 import { formatMoney } from './money.js';
-import { rentOutline } from './rent-schedule.js';
+import { getRentOutline } from './rent-schedule.js';
 
 /** `1st`, `2nd`, `11th`, `23rd` */
 const ordinal = (day) =>
@@ -29,7 +29,7 @@ function depositText({ depositCents, depositHeld, previousLeaseId }) {
  * them, so they are the document's own text and are not translated.
  */
 export function moneyTerms(lease) {
-  const { first, last } = rentOutline(lease);
+  const { first, last } = getRentOutline(lease);
   const term = `${formatDate(lease.startOn)} to ${formatDate(lease.endOn)}`;
   return [
     { label: 'Term', value: lease.monthToMonth ? `${term}, then month to month` : term },

@@ -26,7 +26,7 @@ export const presetBillFrom = (startOn, today) =>
 export function* rentSchedule(lease, after = null) {
   const firstIndex = after ? Math.max(0, monthsBetween(lease.startOn, after)) : 0;
   for (let index = firstIndex; ; index += 1) {
-    const period = periodAt(lease, index);
+    const period = getPeriod(lease, index);
     if (period.start > period.end) return;
     const isNew = !after || period.start > after;
     const rent = isNew && rentFor(lease, period);
@@ -37,7 +37,7 @@ export function* rentSchedule(lease, after = null) {
 export const nextRent = (lease, after) => rentSchedule(lease, after).next().value ?? null;
 
 /** Returns the `first` and `last` rent charge, for the lease editor and the signed document. */
-export function rentOutline(lease) {
+export function getRentOutline(lease) {
   const charges = lease.monthToMonth ? [nextRent(lease)] : [...rentSchedule(lease)];
   return {
     first: charges[0] ?? null,
@@ -52,7 +52,7 @@ export const isPeriodEnd = (lease, date) =>
 const getFirstPeriodStart = ({ startOn, dueDay }) =>
   dayOfMonth(startOn) === dueDay ? startOn : monthStart(startOn);
 
-function periodAt(lease, index) {
+function getPeriod(lease, index) {
   const anchor = getFirstPeriodStart(lease);
   const fullStart = plusMonths(anchor, index);
   const fullEnd = plusDays(plusMonths(anchor, index + 1), -1);
@@ -77,7 +77,7 @@ function proratedCents(lease, { index, start, end, fullStart, fullEnd }) {
   if (start === fullStart && end === fullEnd) return lease.rentCents;
   // The two part periods of a lease of whole months add up to exactly one rent.
   if (index > 0 && runsWholeMonths(lease)) {
-    return lease.rentCents - proratedCents(lease, periodAt(lease, 0));
+    return lease.rentCents - proratedCents(lease, getPeriod(lease, 0));
   }
   return shareOf(lease.rentCents, daysBetween(start, end) + 1, daysBetween(fullStart, fullEnd) + 1);
 }

@@ -27,13 +27,13 @@ function asColumnJson(rows, fields) {
 
 const givenEntries = (row) => Object.entries(row).filter(([, value]) => value !== undefined);
 
-/** What actions call `db`: queries on a pool or on one connection, with camelCase rows. */
+/** Returns the `ctx.db` methods for `connection`, a pool or a client. Rows have camelCase keys. */
 export function queriesOn(connection) {
   const send = ({ name, text, values }) =>
     connection.query({ name, text, values, rowMode: 'array' });
   const all = async (query) => toObjects(await send(query));
   const first = async (query) => (await all(query))[0] ?? null;
-  /** Answers how many rows the statement touched. */
+  /** Returns the number of affected rows. */
   const run = async (query) => (await send(query)).rowCount;
 
   function insert(table, row) {

@@ -38,7 +38,7 @@ function convertToRefusal(error) {
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
-export function answerError(error, request, reply) {
+export function sendErrorResponse(error, request, reply) {
   const refusal = convertToRefusal(error);
   if (refusal !== error && refusal.status >= 500)
     request.log.error({ err: error }, 'request failed');

@@ -44,5 +44,5 @@ export async function runIdempotently({ db, now, user }, request, handleRequest)
   return { status, body, isReplayed: false };
 }
 
-export const sweepStoredAnswers = ({ db, now }) =>
+export const deleteExpiredResponses = ({ db, now }) =>
   db.run(sql`delete from stored_answers where created_at < ${subDays(now, RETENTION_DAYS)}`);

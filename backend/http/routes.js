@@ -51,7 +51,7 @@ export function addRoutes(server, routes, { services, identify }) {
       },
       handler: async (request, reply) => {
         if (definition.limits) await enforceRateLimits(definition.limits, request);
-        const { status, body, isReplayed } = await answerTo(definition, request, reply);
+        const { status, body, isReplayed } = await runRoute(definition, request, reply);
         // Its absence tells a client that the request ended before its Idempotency-Key was checked.
         if (isReplayed !== undefined) reply.header('idempotent-replayed', String(isReplayed));
         return reply.code(status).send(body ?? undefined);
@@ -86,7 +86,7 @@ function refuseMalformedIds(params) {
   }
 }
 
-function answerTo({ method, run, status, transaction }, request, reply) {
+function runRoute({ method, run, status, transaction }, request, reply) {
   const answer = async (ctx) => {
     try {
       return { status, body: await run(ctx, request, reply) };

@@ -35,8 +35,8 @@ export async function callProvider({ settings }, call) {
   }
 }
 
-/** A callback is believed only once the provider's own `confirm` has verified it. */
-export async function verifiedCallback(ctx, provider, eventSchema, request) {
+/** Returns the event in `request` once `provider.confirm` has verified it, or null for no event. */
+export async function verifyCallback(ctx, provider, eventSchema, request) {
   const callback = { headers: request.headers, body: request.body ?? Buffer.alloc(0) };
   try {
     return eventSchema.nullish().parse(await callProvider(ctx, () => provider.confirm(callback)));
@@ -48,7 +48,7 @@ export async function verifiedCallback(ctx, provider, eventSchema, request) {
   }
 }
 
-/** Like `callProvider`, while a person waits for the answer: any failure becomes a 503. */
+/** Like `callProvider`, inside an HTTP request: any failure becomes a 503 response. */
 export const askProvider = (ctx, call) =>
   callProvider(ctx, call).catch((error) => {
     ctx.log.error({ err: error }, 'provider call failed');

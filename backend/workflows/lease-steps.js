@@ -3,12 +3,12 @@ import { catchUpLedgers } from '../features/ledger/change.js';
 import { ledgersWithWorkDue } from '../features/ledger/queries.js';
 import { inLandlordBatches } from '../jobs/batches.js';
 import { leasesRunOut, markEnded } from './tenancy/ending.js';
-import { renewalsStarting, takeOver } from './tenancy/takeover.js';
+import { renewalsStarting, transferToRenewals } from './tenancy/takeover.js';
 
 const onLeases = (work) => async (ctx, ids) => work(ctx, await leasesWithIds(ctx, ids));
 
 export const startRenewals = async (ctx) =>
-  inLandlordBatches(ctx, await renewalsStarting(ctx), onLeases(takeOver));
+  inLandlordBatches(ctx, await renewalsStarting(ctx), onLeases(transferToRenewals));
 
 export const runLedgers = async (ctx) =>
   inLandlordBatches(ctx, await ledgersWithWorkDue(ctx), onLeases(catchUpLedgers));

@@ -11,7 +11,7 @@ import { releaseHeldPushes } from '../features/notices/push.js';
 import { resendUnsentPayments } from '../features/payments/online.js';
 import { sendReminders } from '../features/payments/reminders.js';
 import { sendVisitReminders } from '../features/work-orders/visit-reminders.js';
-import { sweepStoredAnswers } from '../http/idempotency.js';
+import { deleteExpiredResponses } from '../http/idempotency.js';
 import { sweepRateLimits } from '../http/rate-limits.js';
 import { deleteExhaustedJobs, releaseAbandonedJobs } from '../jobs/queue.js';
 import { removeDueAccounts } from './account-deletion/removal.js';
@@ -36,7 +36,7 @@ const STEPS = [
   sweepSignInCodes,
   sweepSessions,
   sweepRateLimits,
-  sweepStoredAnswers,
+  deleteExpiredResponses,
   sweepLooseFiles,
   deleteExhaustedJobs,
 ];

@@ -9,7 +9,7 @@ export const renderSvg = (width, height, shapes) =>
     ),
   );
 
-/** A squiggle that differs from name to name. */
+/** Returns a PNG of a curve that is derived from `name`. */
 export function signaturePicture(name) {
   const loops = [...name]
     .slice(0, 12)

@@ -3,13 +3,13 @@ import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 // Long enough to see "pending" on the screen.
 const DELAY_MS = 1200;
 
-/** How stand-ins call back: signed, and through the server's real callback routes. */
-export function callbackLine({ store, inject }) {
+/** Returns the fakes' callback sender, which signs each event and posts it to the real route. */
+export function createCallbackSender({ store, inject }) {
   const secret = randomBytes(32);
-  const signatureOf = (body) => createHmac('sha256', secret).update(body).digest('hex');
+  const computeSignature = (body) => createHmac('sha256', secret).update(body).digest('hex');
   const buildHeaders = (payload) => ({
     'content-type': 'application/json',
-    'x-signature': signatureOf(payload),
+    'x-signature': computeSignature(payload),
   });
 
   function send(route, event) {
@@ -32,7 +32,7 @@ export function callbackLine({ store, inject }) {
       }
     },
     confirm({ headers, body }) {
-      if (headers['x-signature'] !== signatureOf(body)) throw new Error('Wrong signature');
+      if (headers['x-signature'] !== computeSignature(body)) throw new Error('Wrong signature');
       return JSON.parse(body);
     },
   };

@@ -4,8 +4,8 @@ import { switchOf } from './callbacks.js';
 const LABELS = { ach: 'Checking', card: 'Visa', payout: 'Business checking' };
 const STATUS_OF_SWITCH = { succeed: 'succeeded', fail: 'failed' };
 
-/** A PaymentGateway that moves no money. It confirms after a short delay, as its switch says. */
-export const pretendGateway = ({ store, callbacks, settings }) => ({
+/** A PaymentGateway that moves no money. It confirms after a short delay, as `PUT /dev/providers` sets. */
+export const createFakeGateway = ({ store, callbacks, settings }) => ({
   async startMethodSetup(setup) {
     const id = randomUUID();
     await store.add('setups', { id, ...setup });

@@ -1,5 +1,5 @@
-/** Records what would have been sent. */
-export const recordingNotifier = ({ store, onMail }) => ({
+/** A Notifier that records each message in the `outbox` list. */
+export const createFakeNotifier = ({ store, onMail }) => ({
   async sendEmail({ to, subject, text }) {
     await store.add('outbox', { to, channel: 'email', subject, text });
     onMail?.({ to, subject, text });

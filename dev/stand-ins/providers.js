@@ -1,12 +1,12 @@
 import { createFakeCreditReporter } from './credit-reporter.js';
-import { pretendGateway } from './gateway.js';
-import { recordingNotifier } from './notifier.js';
+import { createFakeGateway } from './gateway.js';
+import { createFakeNotifier } from './notifier.js';
 import { createFakeScreeningProvider } from './screening.js';
 
-/** The providers that development and tests hand to the server. */
-export const standInProviders = (kit) => ({
-  notifier: recordingNotifier(kit),
-  paymentGateway: pretendGateway(kit),
-  screeningProvider: createFakeScreeningProvider(kit),
-  creditReporter: createFakeCreditReporter(kit),
+/** Returns the providers that development and tests pass to `buildApp`. */
+export const createFakeProviders = (dependencies) => ({
+  notifier: createFakeNotifier(dependencies),
+  paymentGateway: createFakeGateway(dependencies),
+  screeningProvider: createFakeScreeningProvider(dependencies),
+  creditReporter: createFakeCreditReporter(dependencies),
 });

@@ -35,14 +35,14 @@ test("a deleted landlord's lease that had not started charges nothing", async (t
   assert.deepEqual((await renewal.tenant.get(`/leases/${renewal.lease.id}/ledger`)).charges, []);
 });
 
-test("tenants are told of their landlord's removal", async (t) => {
+test("tenants are notified of their landlord's removal", async (t) => {
   const { server, landlord } = await createPaidRental(t);
   await deleteAccount(server, landlord);
   const subjects = (await server.mailTo(SAM.email)).map(({ subject }) => subject);
   assert.ok(subjects.includes('Your landlord has left Gablebook'));
 });
 
-test("a deleted landlord's unsigned replacement gives way to the signed lease document", async (t) => {
+test("a deleted landlord's lease keeps its signed document, not an unsigned replacement", async (t) => {
   const { server, landlord, tenant, lease } = await createPaidRental(t);
   await landlord.post(`/documents/${lease.documentId}/void`);
   const replacement = await landlord.post('/documents', {
@@ -86,7 +86,7 @@ for (const [leaseState, endOn] of [
   ['a running', '2028-02-29'],
   ['an ended', '2027-04-05'],
 ]) {
-  test(`${leaseState} lease draws late fees only until its landlord's deadline`, async (t) => {
+  test(`${leaseState} lease incurs late fees only until its landlord's deadline`, async (t) => {
     const { server, landlord, tenant } = await createRental(t, { graceDays: 10, endOn });
     await server.travelTo(REQUEST_DATE);
     await reachEndOfWithdrawalPeriod(server, landlord);

@@ -51,7 +51,7 @@ test("a percent fee on prorated rent is a share of the lease's full rent", async
   assert.deepEqual(await charged('late_fee'), [['2027-03-22', 5000]]);
 });
 
-test('a manual charge falls due in ten days, and the tenant is told at once', async (t) => {
+test('a manual charge falls due in ten days, and the tenant is notified at once', async (t) => {
   const { server, charge } = await createTenancy(t);
   await charge(12_000, { note: 'New key' });
 

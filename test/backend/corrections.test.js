@@ -36,7 +36,7 @@ test('an undone payment stays in the ledger as failed, with the date of the corr
   assert.deepEqual([status, endReason, endedOn], ['failed', 'mistake', '2027-03-04']);
 });
 
-test('an undone payment draws the fee that it had prevented, on its usual date', async (t) => {
+test('an undone payment incurs the fee that it had prevented, on its usual date', async (t) => {
   const { server, receive, reversePayment, charged } = await createTenancy(t);
   const payment = await receive(100_000);
   await server.travelTo('2027-03-20');
@@ -55,12 +55,12 @@ test('a bounced check is negative income on the day it bounces', async (t) => {
   assert.deepEqual(await booked(landlord, { from: '2027-04-02' }), { rent: -100_000 });
 });
 
-test('both parties are told of a bounced check', async (t) => {
+test('both parties are notified of a bounced check', async (t) => {
   const { server, receive, reversePayment } = await createTenancy(t);
   await reversePayment(await receive(100_000), 'bounced');
 
-  for (const person of [DANA, SAM])
-    assert.ok((await listSubjects(server, person)).includes('Payment of $1,000.00 bounced'));
+  for (const recipient of [DANA, SAM])
+    assert.ok((await listSubjects(server, recipient)).includes('Payment of $1,000.00 bounced'));
 });
 
 test('a payment is reversed once', async (t) => {
@@ -106,7 +106,7 @@ test('a credit cannot take what is paid or pending', async (t) => {
   await assertRefused(tenancy, () => creditCharge(tenancy, rent, 40_001), 'exceeds_balance');
 });
 
-test('the tenant is told of a credit', async (t) => {
+test('the tenant is notified of a credit', async (t) => {
   const tenancy = await createTenancy(t);
   await creditCharge(tenancy, await tenancy.findCharge('rent'), 40_000);
 

@@ -100,7 +100,7 @@ test('an earlier billFrom charges the rent since then', async (t) => {
   ]);
 });
 
-test('arrears become a manual rent charge, which draws no fee', async (t) => {
+test('arrears become a manual rent charge, which incurs no fee', async (t) => {
   const { server, activate, getLedger } = await draftRunningLease(t);
   await activate({ arrearsCents: 30_000, arrearsDueOn: '2027-05-01' });
   await server.travelTo('2027-06-30');

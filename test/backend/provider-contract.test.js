@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { openDatabase } from '../../backend/db/database.js';
-import { callbackLine } from '../../dev/stand-ins/callbacks.js';
+import { createCallbackSender } from '../../dev/stand-ins/callbacks.js';
 import { addPretendMethod } from '../../dev/stand-ins/gateway.js';
-import { standInProviders } from '../../dev/stand-ins/providers.js';
+import { createFakeProviders } from '../../dev/stand-ins/providers.js';
 import { openStore } from '../../dev/stand-ins/store.js';
 import { assertRejectsForgeries } from '../contract/callbacks.js';
 import { defineContractTests } from '../contract/contract.js';
@@ -16,14 +16,14 @@ after(() => database.close().then(drop));
 
 const store = await openStore(database);
 const receivedCallbacks = [];
-const callbacks = callbackLine({
+const callbacks = createCallbackSender({
   store,
   inject({ headers, payload }) {
     receivedCallbacks.push({ headers, body: Buffer.from(payload) });
     return { statusCode: 200 };
   },
 });
-const providers = standInProviders({
+const providers = createFakeProviders({
   store,
   callbacks,
   settings: { publicUrl: 'http://localhost' },

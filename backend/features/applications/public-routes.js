@@ -2,7 +2,7 @@ import { applicationInput, consentInput } from '@gablebook/rules/inputs/applicat
 import * as z from 'zod';
 import { inTransaction } from '../../context.js';
 import { route } from '../../http/routes.js';
-import { verifiedCallback } from '../../providers/calls.js';
+import { verifyCallback } from '../../providers/calls.js';
 import { requireScreeningProvider, screeningEvent } from '../../providers/screening-provider.js';
 import { deleteApplicationAsApplicant } from './deletion.js';
 import { getApplicationByKey } from './queries.js';
@@ -54,7 +54,7 @@ export const publicApplicationRoutes = [
     transaction: false,
     run: async (ctx, request) => {
       const provider = requireScreeningProvider(ctx);
-      const event = await verifiedCallback(ctx, provider, screeningEvent, request);
+      const event = await verifyCallback(ctx, provider, screeningEvent, request);
       if (event) await inTransaction(ctx, (tx) => applyScreeningEvent(tx, event));
       return { received: true };
     },

@@ -9,7 +9,7 @@ export function isVisibleDocument({ user }) {
   return sql`d.id in (select document_id from signers where user_id = ${user.id})`;
 }
 
-const visibleDocuments = ({ user }) => sql`
+const selectVisibleDocuments = ({ user }) => sql`
   select d.*, file.sha256 as file_sha256, file.content_type as file_content_type,
     replacement.id as replacement_id, (
     select coalesce(json_agg(json_build_object(
@@ -61,12 +61,12 @@ const signatureOf = (document, signer) => ({
 });
 
 export async function getDocument(ctx, id) {
-  const row = await ctx.db.first(sql`${visibleDocuments(ctx)} and d.id = ${id}`);
+  const row = await ctx.db.first(sql`${selectVisibleDocuments(ctx)} and d.id = ${id}`);
   return toDocumentResponse(ctx, found(row, 'document'));
 }
 
 export async function listDocuments(ctx, { limit, cursor, ...filters }) {
-  const query = sql`${visibleDocuments(ctx)} ${matching('d', filters)}`;
+  const query = sql`${selectVisibleDocuments(ctx)} ${matching('d', filters)}`;
   const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, { limit, cursor });
   return { items: items.map((row) => toDocumentResponse(ctx, row)), nextCursor };
 }

@@ -9,8 +9,8 @@ import { leasesWithIds } from './queries.js';
 /** Makes the signed-in user the tenant whom an invite was sent to. */
 export async function redeemInvite(ctx, code) {
   const { db, now, user } = ctx;
-  await lockLandlord(db, (await usableInvite(ctx, code)).ownerId);
-  const invite = await usableInvite(ctx, code);
+  await lockLandlord(db, (await getUsableInvite(ctx, code)).ownerId);
+  const invite = await getUsableInvite(ctx, code);
   await becomeTenant(ctx);
   await db.update('invites', invite.id, { acceptedAt: now });
   await db.update('users', user.id, { name: user.name || invite.name });
@@ -38,7 +38,7 @@ async function joinTenancy(ctx, { tenancyId, email }) {
   return leases;
 }
 
-async function usableInvite({ db, now, user }, code) {
+async function getUsableInvite({ db, now, user }, code) {
   const invite = await db.first(sql`
     select i.*, l.owner_id, l.tenancy_id, t.name
     from invites i join leases l on l.id = i.lease_id join lease_tenants t on t.id = i.party_id

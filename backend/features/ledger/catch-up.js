@@ -8,14 +8,18 @@ import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
 import { rentSchedule } from '@gablebook/rules/rent-schedule.js';
 import { sha256 } from '../../http/secrets.js';
 import { enterCharge, enterPayment } from './entries.js';
-import { addLateFees, comingFeeDates, dropUnearnedFees } from './late-fees.js';
-import { creditUnpaidDeposit, depositCreditDate, dropRentAfterEnd } from './lease-end.js';
+import { addLateFees, comingFeeDates, voidUnearnedFees } from './late-fees.js';
+import { cancelRentsAfterEnd, creditUnpaidDeposit, getDepositCreditDate } from './lease-end.js';
 
 /** Replays each day that had work on it, in order, up to and including today. */
 export function catchUp(ledger) {
-  dropRentAfterEnd(ledger);
-  dropUnearnedFees(ledger);
-  for (let day = nextWorkDay(ledger); day && day <= ledger.today; day = nextWorkDay(ledger)) {
+  cancelRentsAfterEnd(ledger);
+  voidUnearnedFees(ledger);
+  for (
+    let day = findNextWorkDate(ledger);
+    day && day <= ledger.today;
+    day = findNextWorkDate(ledger)
+  ) {
     raiseRent(ledger, day);
     creditUnpaidDeposit(ledger, day);
     addLateFees(ledger, day);
@@ -24,10 +28,10 @@ export function catchUp(ledger) {
 }
 
 /** The first day on which something is waiting to happen, or null if nothing ever will. */
-export function nextWorkDay(ledger) {
+export function findNextWorkDate(ledger) {
   const days = [
     comingRent(ledger)?.dueOn,
-    depositCreditDate(ledger),
+    getDepositCreditDate(ledger),
     getAutopayDate(ledger),
     ...comingFeeDates(ledger),
   ].filter(Boolean);

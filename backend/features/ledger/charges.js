@@ -36,7 +36,7 @@ export function enterNextRent(ledger) {
   return enterRent(ledger, rent);
 }
 
-export async function raiseNextRent(ctx, leaseId) {
+export async function createNextRent(ctx, leaseId) {
   const charge = await changeLedger(ctx, await lockLease(ctx, leaseId), (ledger) => {
     const rent = enterNextRent(ledger);
     const opensOn = plusDays(rent.dueOn, -EARLY_RENT_DAYS);

@@ -5,7 +5,7 @@ import { indexById } from '@gablebook/rules/lists.js';
 import { enterCharge, enterVoid } from './entries.js';
 
 /** Returns `{rent, dueOn}` for each late fee that is not a charge yet. `dueOn` may be in the future. */
-function comingFees({ lease, charges }) {
+function listUnchargedFees({ lease, charges }) {
   if (lateFeeCents(lease) === 0) return [];
   // A fee voided by the landlord is final. One voided automatically can be charged again.
   const finalFees = charges.filter(
@@ -18,10 +18,10 @@ function comingFees({ lease, charges }) {
     .filter(({ dueOn }) => dueOn);
 }
 
-export const comingFeeDates = (ledger) => comingFees(ledger).map(({ dueOn }) => dueOn);
+export const comingFeeDates = (ledger) => listUnchargedFees(ledger).map(({ dueOn }) => dueOn);
 
 export function addLateFees(ledger, day) {
-  for (const { rent, dueOn } of comingFees(ledger)) {
+  for (const { rent, dueOn } of listUnchargedFees(ledger)) {
     if (dueOn > day) continue;
     const amountCents = lateFeeCents(ledger.lease, rent.amountCents);
     enterCharge(ledger, { kind: 'late_fee', amountCents, dueOn, rentChargeId: rent.id });
@@ -29,7 +29,7 @@ export function addLateFees(ledger, day) {
 }
 
 /** Voids unpaid fees whose rent is no longer owed, or was paid within grace. */
-export function dropUnearnedFees(ledger) {
+export function voidUnearnedFees(ledger) {
   const { lease, charges } = ledger;
   const byId = indexById(charges);
   for (const fee of charges) {

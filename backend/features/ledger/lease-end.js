@@ -26,7 +26,7 @@ export function cancelRents(ledger, rents) {
   }
 }
 
-export const dropRentAfterEnd = (ledger) => cancelRents(ledger, rentAfterEnd(ledger));
+export const cancelRentsAfterEnd = (ledger) => cancelRents(ledger, rentAfterEnd(ledger));
 
 /** What the tenant paid for periods after the lease's end. */
 export const owedBackCents = (ledger) =>
@@ -65,13 +65,13 @@ function getDepositCredits({ charges, depositEntries, otherLeasesDepositCents })
   });
 }
 
-export const depositCreditDate = (ledger) =>
+export const getDepositCreditDate = (ledger) =>
   ledger.tenancyLastDay < END_OF_TIME && getDepositCredits(ledger).length > 0
     ? ledger.tenancyLastDay
     : null;
 
 export function creditUnpaidDeposit(ledger, day) {
-  const on = depositCreditDate(ledger);
+  const on = getDepositCreditDate(ledger);
   if (!on || on > day) return;
   for (const { charge, amountCents } of getDepositCredits(ledger)) {
     enterCredit(ledger, charge, { amountCents, on, note: 'Unpaid when the lease ended' });

@@ -6,7 +6,7 @@ import { groupBy, indexById } from '@gablebook/rules/lists.js';
 import { lastDayOf } from '@gablebook/rules/rent-schedule.js';
 import { empty, identifier, sql } from '../../db/sql.js';
 
-export const emptyLedger = (lease, now) => ({
+export const createEmptyLedger = (lease, now) => ({
   lease,
   today: lease.today,
   now,
@@ -40,7 +40,7 @@ export async function loadLedgers({ db, now }, leases) {
   return leases.map((lease) => {
     const own = Object.entries(tables).map(([name, rows]) => [name, rows.get(lease.id) ?? []]);
     return {
-      ...emptyLedger(lease, now),
+      ...createEmptyLedger(lease, now),
       ...linkRows(Object.fromEntries(own)),
       ...tenancyFacts.get(lease.id),
     };

@@ -8,7 +8,7 @@ import {
 import { route } from '../../http/routes.js';
 import { listQuery, pageOut, queryCents } from '../../http/shapes.js';
 import { getLease } from '../leases/queries.js';
-import { addCharge, creditCharge, raiseNextRent, voidCharge } from './charges.js';
+import { addCharge, createNextRent, creditCharge, voidCharge } from './charges.js';
 import { reversePayment } from './payments.js';
 import { getCharge, getPayment, listCharges, listPayments } from './queries.js';
 import { getSettlementPreview } from './settlement-queries.js';
@@ -26,7 +26,7 @@ export const ledgerRoutes = [
     summary: 'Create the next rent charge early',
     status: 201,
     answer: chargeOut,
-    run: (ctx, { params }) => raiseNextRent(ctx, params.id),
+    run: (ctx, { params }) => createNextRent(ctx, params.id),
   }),
   route('GET /leases/:id/deposit-settlement/preview', {
     summary: 'Read the deposit held, and the open charges that it can pay',

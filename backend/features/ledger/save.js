@@ -5,7 +5,7 @@ import { incomeOf } from '@gablebook/rules/ledger/income.js';
 import { sql } from '../../db/sql.js';
 import { queueJobs } from '../../jobs/queue.js';
 import { bookPaymentIncome, unbookPayments } from '../books/payment-income.js';
-import { comingRent, nextWorkDay } from './catch-up.js';
+import { comingRent, findNextWorkDate } from './catch-up.js';
 import { rebuildHeldDeposits } from './held-deposits.js';
 import { findNextReminderDate } from './reminder-schedule.js';
 import {
@@ -35,7 +35,7 @@ export async function saveLedgers(ctx, ledgers) {
   await bookPaymentIncome(ctx, every('income'));
   await replaceStretches(db, every('restretchedIds'), every('stretches'));
   await rebuildHeldDeposits(ctx, every('movedTenancyIds'));
-  await db.saveMany('ledgerOutlooks', ledgers.map(outlookOf));
+  await db.saveMany('ledgerOutlooks', ledgers.map(buildOutlookRow));
   await queueJobs(ctx, 'sendPaymentToGateway', every('startedPaymentIds'));
 }
 
@@ -99,14 +99,14 @@ async function replaceStretches(db, chargeIds, stretches) {
   await db.insertMany('unpaidStretches', stretches);
 }
 
-function outlookOf(ledger) {
+function buildOutlookRow(ledger) {
   const { id, ownerId, propertyId } = ledger.lease;
   const rent = comingRent(ledger);
   return {
     id,
     ownerId,
     propertyId,
-    nextWorkOn: nextWorkDay(ledger),
+    nextWorkOn: findNextWorkDate(ledger),
     nextReminderOn: findNextReminderDate(ledger, ledger.today),
     nextRentOn: rent?.dueOn ?? null,
     nextRentCents: rent?.amountCents ?? null,

@@ -7,7 +7,7 @@ import { inTransaction } from '../../context.js';
 import { wrongRole } from '../../http/refusals.js';
 import { route } from '../../http/routes.js';
 import { listQuery, pageOut, queryFlag } from '../../http/shapes.js';
-import { verifiedCallback } from '../../providers/calls.js';
+import { verifyCallback } from '../../providers/calls.js';
 import { gatewayEvent, gatewayOf } from '../../providers/payment-gateway.js';
 import { getLease } from '../leases/queries.js';
 import { applyGatewayReport, recordOfflinePayment } from '../ledger/payments.js';
@@ -105,7 +105,7 @@ export const paymentRoutes = [
     rawBody: true,
     transaction: false,
     run: async (ctx, request) => {
-      const event = await verifiedCallback(ctx, gatewayOf(ctx), gatewayEvent, request);
+      const event = await verifyCallback(ctx, gatewayOf(ctx), gatewayEvent, request);
       const apply = event?.type === 'method' ? saveMethod : applyGatewayReport;
       if (event) await inTransaction(ctx, (tx) => apply(tx, event));
       return { received: true };

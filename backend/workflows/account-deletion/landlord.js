@@ -11,7 +11,7 @@ import { cancelRents } from '../../features/ledger/lease-end.js';
 import { retireLandlordListings } from '../../features/listings/listings.js';
 import { notify } from '../../features/notices/notify.js';
 import { pinPayoutRefs } from '../../features/payments/online.js';
-import { takeOver } from '../tenancy/takeover.js';
+import { transferToRenewals } from '../tenancy/takeover.js';
 import { cancelOpenWorkOrders } from './work-orders.js';
 
 // Bounds the number of ledgers in memory.
@@ -63,7 +63,7 @@ async function endTenancies(ctx, tenancyIds) {
   const rows = await ctx.db.all(sql`select id from leases where tenancy_id = any(${tenancyIds})`);
   const leaseIds = rows.map(({ id }) => id);
   const leases = await leasesWithIds(ctx, leaseIds);
-  await takeOver(ctx, leases.filter(hasStarted));
+  await transferToRenewals(ctx, leases.filter(hasStarted));
   await catchUpLedgers(ctx, leases);
   // Autopay is removed first, because ending a lease can move its last rent's due date to today.
   await ctx.db.run(sql`delete from autopays where lease_id = any(${leaseIds})`);

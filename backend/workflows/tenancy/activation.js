@@ -5,7 +5,7 @@ import { catchUpTenancy } from '../../features/ledger/change.js';
 import { openLedger } from '../../features/ledger/opening.js';
 import { closeUnitListings } from '../../features/listings/listings.js';
 import { cutLeaseShort } from './ending.js';
-import { takeOver } from './takeover.js';
+import { transferToRenewals } from './takeover.js';
 
 /** Makes a lease active once everyone has signed it. The caller holds the landlord's lock. */
 export async function activateLease(ctx, lease) {
@@ -23,6 +23,6 @@ export async function activateLease(ctx, lease) {
   const active = { ...lease, ...changes };
   // The ledger opens first, so that an autopay taken over today finds the deposit charge.
   await openLedger(ctx, active);
-  if (previous && lease.startOn <= lease.today) await takeOver(ctx, [active]);
+  if (previous && lease.startOn <= lease.today) await transferToRenewals(ctx, [active]);
   if (status === 'active') await closeUnitListings(ctx, lease.unitId);
 }

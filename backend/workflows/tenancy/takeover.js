@@ -12,10 +12,10 @@ export const renewalsStarting = ({ db, now }) =>
     order by l.start_on`);
 
 /**
- * On its first day a renewal takes over what was running on the lease before it. The deposit needs
- * no step here: it follows from the leases' dates.
+ * Moves autopay, open work orders and credit reporting to each of `renewals` that still has
+ * `awaitsTakeover`. The deposit needs no step here, because it is derived from the leases' dates.
  */
-export async function takeOver(ctx, renewals) {
+export async function transferToRenewals(ctx, renewals) {
   const pendingRenewals = renewals.filter(({ awaitsTakeover }) => awaitsTakeover);
   for (const renewal of pendingRenewals.sort((a, b) => a.startOn.localeCompare(b.startOn))) {
     await catchUpLedgers(ctx, await leasesWithIds(ctx, [renewal.previousLeaseId]));
