@@ -2,7 +2,7 @@
 // gets a new token after a restart. The database holds only hashes of both.
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import { sql } from '../../db/sql.js';
+import { prepareStatement, sql } from '../../db/sql.js';
 import { signedOut } from '../../http/refusals.js';
 import { randomToken, sha256 } from '../../http/secrets.js';
 import { presentUser } from './users.js';
@@ -38,13 +38,17 @@ async function openSession(ctx, deviceId, user) {
   return { token, user: presentUser(ctx, user) };
 }
 
+// Prepared, because every request runs it. With `u.*`, a migration would invalidate the cached plan.
 export const userOfToken = ({ db, now }, token) =>
-  db.first(sql`
-    select u.*, s.device_id
+  db.first(
+    prepareStatement(sql`
+    select u.id, u.email, u.name, u.role, u.notification_preferences, u.created_at,
+      u.deletion_requested_at, s.device_id
     from sessions s
     join devices d on d.id = s.device_id
     join users u on u.id = d.user_id
-    where s.token_hash = ${sha256(token)} and s.expires_at > ${now}`);
+    where s.token_hash = ${sha256(token)} and s.expires_at > ${now}`),
+  );
 
 export async function signOutDevice({ db, user }) {
   await db.run(sql`delete from devices where id = ${user.deviceId}`);
