@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { workOrderInput } from '@gablebook/rules/inputs/work-orders.js';
+import { contextOf, inTransaction } from '../../backend/context.js';
+import { createOrder as createOrderInTransaction } from '../../backend/features/work-orders/create.js';
+import { waitForLockWaiters } from '../support/database-faults.js';
 import { ALDER_COURT, vacantUnit } from '../support/rentals.js';
-import { createOrder, listOrderNumbers } from '../support/work-orders.js';
+import { createOrder, listOrderNumbers, setUpTicket } from '../support/work-orders.js';
 import { worldFor } from '../support/world.js';
 
 /**
@@ -175,4 +179,22 @@ test('the CSV has a row per filtered order, with plain amounts and inert formula
   assert.deepEqual(rows, [
     "4,'=Furnace is 50% weaker,Alder Court,2B,,Heat & AC,Normal,Completed,,2027-03-01,2027-03-08,0,,2027-03-03,muñoz & sons,,300.00,0.00,0.00,'=Furnace is 50% weaker",
   ]);
+});
+
+test('an order created while its unit is renamed is found by the new label', async (t) => {
+  const { server, landlord, unit } = await setUpTicket(t);
+  const input = workOrderInput.parse({
+    unitId: unit.id,
+    category: 'hvac',
+    description: 'No heat.',
+  });
+  let renameRequest;
+  await inTransaction({ ...contextOf(server), user: landlord.user }, async (ctx) => {
+    await createOrderInTransaction(ctx, input);
+    renameRequest = landlord.patch(`/units/${unit.id}`, { label: 'Garden' });
+    await Promise.race([renameRequest, waitForLockWaiters(server.database, 1)]);
+  });
+  await renameRequest;
+
+  assert.deepEqual(await listOrderNumbers(landlord, { search: 'garden' }), [1, 2]);
 });

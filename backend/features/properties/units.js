@@ -33,6 +33,7 @@ export async function addUnit(ctx, input) {
 }
 
 export async function changeUnit(ctx, id, changes) {
+  await lockLandlord(ctx.db, ctx.user.id);
   await getUnit(ctx, id);
   await ctx.db.update('units', id, changes).catch(explainTakenLabel);
   return getUnit(ctx, id);
