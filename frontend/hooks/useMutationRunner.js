@@ -19,7 +19,11 @@ export function useMutationRunner() {
 }
 
 /** A mutation's key is the task's id and the number of times the server has rejected that mutation. */
-const createKeyState = () => ({ taskId: createRandomId(), rejectionCounts: {} });
+const createKeyState = () => ({
+  taskId: createRandomId(),
+  rejectionCounts: {},
+  isAttempted: false,
+});
 
 function createRunner({ dispatch, setIsPending, onReplay }) {
   let keyState = createKeyState();
@@ -50,6 +54,7 @@ function createRunner({ dispatch, setIsPending, onReplay }) {
     if (isRunning) return;
     isRunning = true;
     wasReplayed = false;
+    keyState.isAttempted = true;
     setIsPending(true);
     try {
       await task(mutate);

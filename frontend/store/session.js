@@ -1,4 +1,5 @@
 // Thunks that open, refresh and close the session.
+import { t } from 'i18next';
 import {
   CREDENTIAL_STORAGE,
   deleteCredential,
@@ -29,14 +30,15 @@ const requestNewSession = async () =>
     data: { deviceCredential: await readCredential() },
   });
 
+const isStoredUser = async ({ id }) => (await readStoredValue(STORED_ACCOUNT_KEY))?.user.id === id;
+
 async function clearDeviceData() {
   await cancelCacheWrites();
   await Promise.allSettled([clearStoredValues(), deleteAllDraftFiles(), deleteExportedFiles()]);
 }
 
 const openSession = (session) => async (dispatch) => {
-  const storedAccount = await readStoredValue(STORED_ACCOUNT_KEY);
-  if (storedAccount?.user.id !== session.user.id) await clearDeviceData();
+  if (!(await isStoredUser(session.user))) await clearDeviceData();
   await writeStoredValue(STORED_ACCOUNT_KEY, { user: session.user, isSignedIn: true });
   dispatch(sessionOpened(session));
 };
@@ -103,17 +105,23 @@ const refreshToken = () => (dispatch) => {
 const fetchToken = () => async (dispatch, getState) => {
   try {
     const session = await requestNewSession();
-    if (getState().session.user) await dispatch(openSession(session));
+    // Another browser tab may have replaced the cookie with that of a different user.
+    if (session.user.id !== getState().session.user?.id)
+      throw { status: 401, message: t('auth:sessionEnded') };
+    await dispatch(openSession(session));
     return session.token;
   } catch (error) {
     const { user } = getState().session;
-    if (error.status === 401 && user) {
-      // Drafts are retained in case the same user signs in again.
-      await writeStoredValue(STORED_ACCOUNT_KEY, { user, isSignedIn: false });
-      dispatch(sessionClosed());
-    }
+    if (error.status === 401 && user) await dispatch(expireSession(user));
     throw error;
   }
+};
+
+/** Unlike `signOut`, it retains the drafts, in case `user` signs in again. */
+const expireSession = (user) => async (dispatch) => {
+  if (await isStoredUser(user))
+    await writeStoredValue(STORED_ACCOUNT_KEY, { user, isSignedIn: false });
+  dispatch(sessionClosed());
 };
 
 /** Retries once with a new token after a 401, which is safe because a 401 has no side effects. */

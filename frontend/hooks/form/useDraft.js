@@ -1,6 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
 import { readStoredValue, removeStoredValue, writeStoredValue } from '@/services/device-storage';
 import { deleteFormFiles } from './form-files';
+
+const getUserId = (store) => store.getState().session.user?.id;
+const isEmpty = (changes) => Object.keys(changes).length === 0;
 
 /**
  * Persists a form's values under `draftKey` until they are submitted or discarded. Only changed
@@ -13,14 +17,19 @@ export function useDraft(
   runner,
 ) {
   const [isRestored, setIsRestored] = useState(false);
-  const storageKey = draftKey && `draft:${draftKey}`;
+  const store = useStore();
+  const [ownerId] = useState(() => getUserId(store));
+  const storageKey = draftKey && `draft:${ownerId}:${draftKey}`;
 
   const save = useCallback(async () => {
-    if (!storageKey) return;
+    // A submit can fail because the session has ended, after the stored data was cleared.
+    if (!storageKey || getUserId(store) !== ownerId) return;
     const changes = getChangedFields(getValues(), initialValues);
-    if (Object.keys(changes).length === 0) await removeStoredValue(storageKey);
-    else await writeStoredValue(storageKey, { changes, keyState: runner.getKeyState() });
-  }, [storageKey, getValues, initialValues, runner]);
+    const keyState = runner.getKeyState();
+    // Once submitted, even an unchanged form has an idempotency key that a retry must reuse.
+    if (isEmpty(changes) && !keyState.isAttempted) await removeStoredValue(storageKey);
+    else await writeStoredValue(storageKey, { changes, keyState });
+  }, [storageKey, store, ownerId, getValues, initialValues, runner]);
 
   useEffect(() => {
     if (!storageKey) return undefined;
@@ -29,7 +38,7 @@ export function useDraft(
       runner.restoreKeyState(draft.keyState);
       for (const [name, value] of Object.entries(draft.changes))
         setValue(name, value, { shouldDirty: true, shouldTouch: true });
-      setIsRestored(true);
+      setIsRestored(!isEmpty(draft.changes));
     });
     return subscribe({ formState: { values: true }, callback: save });
   }, [storageKey, subscribe, setValue, save, runner]);

@@ -32,6 +32,7 @@ export default {
     submit: 'Accept invite',
     skip: 'Not now',
   },
+  sessionEnded: 'You have been signed out. Sign in again.',
   signedInAs: 'Signed in as {{email}}',
   switchAccount: 'Switch account',
 };

@@ -25,6 +25,12 @@ export const followLink = (scope, name) => scope.getByRole('link', { name }).cli
 
 export const openTab = (page, name) => followLink(page.getByRole('navigation'), name);
 
+/** Presses `buttonName` in the open sheet, and waits for the sheet to close. */
+export async function submitSheet(page, buttonName) {
+  await pressButton(page.getByRole('dialog'), buttonName);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 /** Fills text fields from `valuesByLabel`, in order. */
 export async function fillFields(page, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel))
@@ -68,3 +74,7 @@ export async function signOpenDocument(page, typedName) {
   await pressButton(page, 'Sign document');
   await expect(page.getByRole('dialog')).toBeHidden();
 }
+
+/** Lets the next request to `urlPattern` reach the server, and drops its response. */
+export const dropNextResponse = (page, urlPattern) =>
+  page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
