@@ -1,16 +1,18 @@
-// These hooks return a query: `{data, error, isStale, cachedAt, refetch}`. `isStale` means `data`
-// belongs to the previous input, and `cachedAt` is set when it came from the offline cache.
+// These hooks return a query: `{data, error, isStale, fetchedAt, cachedAt, refetch}`. `isStale`
+// means `data` belongs to the previous input, and `cachedAt` is set when it is from the offline cache.
 // A query runs only while its screen is focused, and refetches when the screen regains focus.
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-function toQuery({ data, currentData, error, isError, isFetching, isUninitialized, refetch }) {
+function toQuery(result) {
+  const { data, currentData, error, isError, isFetching, isUninitialized, refetch } = result;
   // After an error, neither a deleted resource nor the previous input's data may be rendered.
   const isDataValid = !isError || (currentData && error.status !== 404);
   return {
     data: isDataValid ? data : undefined,
     error: isError ? error : undefined,
     isStale: isFetching && currentData === undefined,
+    fetchedAt: result.fulfilledTimeStamp ?? 0,
     refetch: async () => isUninitialized || refetch(),
   };
 }
@@ -49,6 +51,7 @@ export const combineQueries = (...queries) => ({
     : undefined,
   error: queries.find(({ error }) => error)?.error,
   isStale: queries.some(({ isStale }) => isStale),
+  fetchedAt: Math.min(...queries.map(({ fetchedAt }) => fetchedAt)),
   cachedAt: queries.find(({ cachedAt }) => cachedAt)?.cachedAt,
   refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
 });

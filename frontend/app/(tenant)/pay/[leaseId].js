@@ -2,6 +2,7 @@ import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import PayRentForm from '@/components/tenant/payments/PayRentForm';
 import { EmptyState, Screen } from '@/components/ui';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 import { combineQueries, useScreenQuery } from '@/hooks/useScreenQuery';
 import { useTenantLease } from '@/hooks/useTenantLease';
 import { useUser } from '@/hooks/useUser';
@@ -19,7 +20,7 @@ export default function PayRentScreen() {
   const { services } = useUser();
   const { query: homeQuery, lease } = useTenantLease();
   const methodsQuery = useScreenQuery(listAllPaymentMethods);
-  const query = combineQueries(homeQuery, methodsQuery);
+  const query = useFreshQuery(combineQueries(homeQuery, methodsQuery));
   const reason = getBlockingReason(lease, services);
   if (query.data && !reason) return <PayRentForm lease={lease} methods={methodsQuery.data.items} />;
   return (

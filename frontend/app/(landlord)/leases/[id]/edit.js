@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import LeaseEditor from '@/components/landlord/leases/LeaseEditor';
 import { toFormValues } from '@/components/landlord/leases/LeaseEditor/form-values';
 import { Screen } from '@/components/ui';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 import { combineQueries, useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLease } from '@/store/endpoints/leases';
 import { listAllUnits } from '@/store/endpoints/properties';
@@ -10,7 +11,9 @@ import { listAllUnits } from '@/store/endpoints/properties';
 export default function EditLeaseScreen() {
   const { t } = useTranslation('leases');
   const { id } = useLocalSearchParams();
-  const query = combineQueries(useScreenQuery(getLease, { id }), useScreenQuery(listAllUnits));
+  const query = useFreshQuery(
+    combineQueries(useScreenQuery(getLease, { id }), useScreenQuery(listAllUnits)),
+  );
   if (!query.data) return <Screen narrow back={`/leases/${id}`} title={t('edit')} query={query} />;
   const [lease, units] = query.data;
   return (

@@ -7,13 +7,16 @@ import LeaseEditor from '@/components/landlord/leases/LeaseEditor';
 import { getRenewalValues } from '@/components/landlord/leases/LeaseEditor/form-values';
 import { useLeaseDetails } from '@/components/landlord/leases/useLeaseDetails';
 import { Banner, Screen } from '@/components/ui';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 
 export default function RenewLeaseScreen() {
   const { t } = useTranslation('tenancy');
   const { id } = useLocalSearchParams();
-  const { query, lease, ledger, renewal } = useLeaseDetails(id);
+  const { query: detailsQuery, lease, ledger, renewal } = useLeaseDetails(id);
+  const query = useFreshQuery(detailsQuery);
   const title = t('renewal.title');
-  if (!lease) return <Screen narrow back={`/leases/${id}`} title={title} query={query} />;
+  if (!query.data) return <Screen narrow back={`/leases/${id}`} title={title} query={query} />;
+  if (!lease.activatedOn) return <Redirect href={`/leases/${id}`} />;
   if (renewal) return <Redirect href={`/leases/${renewal.id}`} />;
   return (
     <LeaseEditor

@@ -41,7 +41,7 @@ function getNewEntryValues(filters, properties, today) {
   return {
     type: filters.type === 'income' ? 'income' : 'expense',
     amountCents: null,
-    date: today,
+    date: property?.today ?? today,
     category: null,
     propertyId: property?.id ?? null,
     note: '',

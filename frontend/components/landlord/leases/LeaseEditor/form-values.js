@@ -66,3 +66,12 @@ export const toLeaseInput = (values) => ({
   depositCents: values.depositCents ?? 0,
   graceDays: values.graceDays ?? 0,
 });
+
+/** Returns `changes` with the fields of `input` that have a meaning only together with a changed one. */
+export function addDependentFields(changes, { billFrom, lateFeeType, lateFeeValue }) {
+  return {
+    ...changes,
+    ...('startOn' in changes && { billFrom }),
+    ...(('lateFeeType' in changes || 'lateFeeValue' in changes) && { lateFeeType, lateFeeValue }),
+  };
+}

@@ -8,7 +8,7 @@ import { useInputForm } from '@/hooks/useInputForm';
 import { joinParts } from '@/services/formatting';
 import { goBack } from '@/services/navigation';
 import { createLease, updateLease } from '@/store/endpoints/leases';
-import { toLeaseInput } from './form-values';
+import { addDependentFields, toLeaseInput } from './form-values';
 import LateFeeFields from './LateFeeFields';
 import RentFields from './RentFields';
 import TenantFields from './TenantFields';
@@ -33,7 +33,10 @@ export default function LeaseEditor({
     toInput: toLeaseInput,
     async onSubmit(input, mutate) {
       const lease = await (leaseId
-        ? mutate(updateLease, { id: leaseId, ...input })
+        ? mutate(updateLease, {
+            id: leaseId,
+            ...addDependentFields(form.pickChanges(input), input),
+          })
         : mutate(createLease, input));
       const navigate = leaseId ? goBack : router.replace;
       navigate(`/leases/${lease.id}`);

@@ -9,12 +9,18 @@ import { formatShortDate, joinParts } from '@/services/formatting';
 
 const INITIAL_ROW_COUNT = 6;
 
+/** A restored draft's `chargeIds` may name charges that are no longer among the payable `charges`. */
+export function filterChargeIds(chargeIds, charges) {
+  if (!chargeIds || charges.length <= 1) return null;
+  return charges.map(({ id }) => id).filter((id) => chargeIds.includes(id));
+}
+
 /** Checkboxes that limit a payment to some of `charges`. A null value means all of them. */
 export default function ChargeIdsField({ name, charges, today }) {
   const { t } = useTranslation('ledger');
   const { value, onChange, error } = useField(name);
   const { visibleItems, hiddenCount, showMore } = useVisibleItems(charges, INITIAL_ROW_COUNT);
-  const selectedIds = value ?? charges.map(({ id }) => id);
+  const selectedIds = filterChargeIds(value, charges) ?? charges.map(({ id }) => id);
   const areAllSelected = selectedIds.length === charges.length;
   const toggleCharge = (chargeId) =>
     onChange(

@@ -10,7 +10,7 @@ import { FormSheet } from '@/components/modals';
 import { Grid } from '@/components/ui';
 import { useInputForm } from '@/hooks/useInputForm';
 import { createPayment } from '@/store/endpoints/payments';
-import ChargeIdsField from './ChargeIdsField';
+import ChargeIdsField, { filterChargeIds } from './ChargeIdsField';
 import NextRentField from './NextRentField';
 
 /** Records a check, cash or transfer. `lease` needs only `id` and `tenantNames`. */
@@ -18,6 +18,9 @@ export default function OfflinePaymentSheet({ lease, ledger, onClose }) {
   const { t } = useTranslation('ledger');
   const charges = getPayableCharges(ledger.charges);
   const { nextRent, today } = ledger;
+  const currentRent = ledger.charges.findLast(
+    ({ periodStart, dueOn }) => periodStart && dueOn <= today,
+  );
   const isPrepayment = Boolean(nextRent) && ledger.payableCents < MIN_PAYMENT_CENTS;
   const getDefaultCents = (withNextRent) =>
     getDefaultPaymentCents(charges, today) + (withNextRent ? nextRent.amountCents : 0);
@@ -32,7 +35,9 @@ export default function OfflinePaymentSheet({ lease, ledger, onClose }) {
       chargeIds: null,
       note: '',
     },
-    draftKey: `offline-payment:${lease.id}`,
+    // A draft's amount and date must not carry over to the next period's rent.
+    draftKey: `offline-payment:${currentRent?.id ?? lease.id}`,
+    toInput: (values) => ({ ...values, chargeIds: filterChargeIds(values.chargeIds, charges) }),
     onSubmit: (input, mutate) => mutate(createPayment, input).then(onClose),
   });
 

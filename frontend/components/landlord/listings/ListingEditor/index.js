@@ -20,8 +20,9 @@ export default function ListingEditor({ listing, defaultValues, ...screenProps }
   const createSubmitHandler =
     ({ shouldPublish }) =>
     async (input, mutate) => {
+      const changes = listing ? form.pickChanges(input) : input;
       const { id } = await (savedId
-        ? mutate(updateListing, { id: savedId, ...input })
+        ? mutate(updateListing, { id: savedId, ...changes })
         : mutate(createListing, input));
       setSavedId(id);
       if (shouldPublish) await mutate(publishListing, { id });

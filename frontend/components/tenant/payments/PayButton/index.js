@@ -3,23 +3,18 @@ import { EARLY_RENT_DAYS } from '@gablebook/rules/ledger/charge.js';
 import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Button } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useUser } from '@/hooks/useUser';
-import { getHome } from '@/store/endpoints/home';
 import { createNextRent } from '@/store/endpoints/ledger';
 
 /** Opens the payment form for the open balance, or for the next rent shortly before it is due. */
 export default function PayButton({ leaseId, totals: { payableCents, nextRent, today } }) {
   const { t } = useTranslation('payments');
-  const dispatch = useDispatch();
   const { services } = useUser();
   const href = `/pay/${leaseId}`;
   const payEarly = useAction(async (mutate) => {
     await mutate(createNextRent, { id: leaseId });
-    // The payment form reads its default amount from Home's data once, when it mounts.
-    await dispatch(getHome.initiate(undefined, { subscribe: false, forceRefetch: true }));
     router.push(href);
   });
   const hasBalance = payableCents >= MIN_PAYMENT_CENTS;

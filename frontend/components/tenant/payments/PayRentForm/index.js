@@ -25,7 +25,8 @@ export default function PayRentForm({ lease, methods }) {
       amountCents: getDefaultPaymentCents(getPayableCharges(lease.openCharges), lease.today),
       paymentMethodRef: null,
     },
-    draftKey: `payment:${lease.id}`,
+    // Neither the amount nor the idempotency key of a draft may carry over to other charges.
+    draftKey: `payment:${lease.openCharges.map(({ id }) => id).join()}`,
     toInput(values) {
       const method = findSelectedMethod(methods, values.paymentMethodRef);
       return { ...values, method: method?.method, paymentMethodRef: method?.ref };

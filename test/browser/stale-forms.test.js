@@ -1,0 +1,124 @@
+// The server's data changes after a screen has loaded it, or after a draft was stored.
+import { createListedUnit } from '../support/listings.js';
+import { ALDER_COURT, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
+import {
+  fillFields,
+  followLink,
+  getField,
+  openAs,
+  pressButton,
+  submitSheet,
+} from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+test.use({ serverOptions: { now: '2027-03-01' } });
+
+test('Pay Rent is preset to the current balance, not the one that Home showed', async ({
+  page,
+  server,
+}) => {
+  const { tenant } = await rentedUnit(server);
+  await openAs(page, server, tenant);
+  await page.waitForLoadState('networkidle');
+  await server.travelTo('2027-03-07');
+
+  await followLink(page, 'Pay rent');
+
+  await expect(getField(page, 'Amount')).toHaveValue('1,050.00');
+});
+
+test("a tenant's abandoned amount is not restored for the next month's rent", async ({
+  page,
+  server,
+}) => {
+  const { tenant, lease, receive } = await rentedUnit(server);
+  await openAs(page, server, tenant, `/pay/${lease.id}`);
+  await fillFields(page, { Amount: '600' });
+  await receive(100_000);
+  await server.travelTo('2027-04-01');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Pay $' }).click();
+
+  await expect(page.getByRole('main')).toContainText('Amount$1,000.00');
+});
+
+test("a landlord's abandoned payment is not restored for the next month's rent", async ({
+  page,
+  server,
+}) => {
+  const { landlord, lease, ledger, receive } = await rentedUnit(server);
+  await server.travelTo('2027-03-03');
+  await openAs(page, server, landlord, `/ledger/${lease.id}`);
+  await pressButton(page, 'Record payment');
+  await fillFields(page, { Amount: '600', 'Received on': '3/2/2027' });
+  await receive(100_000);
+  await server.travelTo('2027-04-01');
+
+  await page.reload();
+  await pressButton(page, 'Record payment');
+  await submitSheet(page, 'Save payment');
+
+  expect((await ledger()).payments).toContainEqual(
+    expect.objectContaining({ amountCents: 100_000, paidOn: '2027-04-01' }),
+  );
+});
+
+test('a restored payment is not limited to a charge that has since been voided', async ({
+  page,
+  server,
+}) => {
+  const { landlord, lease, ledger, charge } = await rentedUnit(server);
+  const keyCharge = await charge(5000, { note: 'Lost key' });
+  await openAs(page, server, landlord, `/ledger/${lease.id}`);
+  await pressButton(page, 'Record payment');
+  await page.getByRole('checkbox', { name: 'March rent' }).click();
+  await landlord.post(`/charges/${keyCharge.id}/void`);
+
+  await page.reload();
+  await pressButton(page, 'Record payment');
+  await submitSheet(page, 'Save payment');
+
+  expect((await ledger()).balanceCents).toBe(0);
+});
+
+test('saving a draft lease keeps a field that another device changed', async ({ page, server }) => {
+  const { landlord, unit } = await vacantUnit(server);
+  const path = `/leases/${(await landlord.post('/leases', usualTerms(unit))).id}`;
+  await openAs(page, server, landlord, `${path}/edit`);
+  await page.getByRole('radio', { name: 'None' }).click();
+  await landlord.patch(path, { rentCents: 120_000 });
+
+  await pressButton(page, 'Save and review');
+
+  await expect(page).toHaveURL(path);
+  expect(await landlord.get(path)).toMatchObject({ lateFeeValue: 0, rentCents: 120_000 });
+});
+
+test('saving a listing keeps a field that another device changed', async ({ page, server }) => {
+  const { landlord, listing } = await createListedUnit(server);
+  const path = `/listings/${listing.id}`;
+  await openAs(page, server, landlord, `${path}/edit`);
+  await fillFields(page, { Title: 'Top floor' });
+  await landlord.patch(path, { rentCents: 123_400 });
+
+  await pressButton(page, 'Save changes');
+
+  await expect(page).toHaveURL(path);
+  expect(await landlord.get(path)).toMatchObject({ title: 'Top floor', rentCents: 123_400 });
+});
+
+test("a new entry is preset to today in its property's time zone", async ({ page, server }) => {
+  const { landlord } = await vacantUnit(server);
+  const property = await landlord.post('/properties', {
+    ...ALDER_COURT,
+    name: 'Kona Shores',
+    state: 'HI',
+  });
+  await server.travelTo('2027-04-01T06:00:00Z');
+  await openAs(page, server, landlord, `/accounting?propertyId=${property.id}`);
+
+  await pressButton(page, 'Add expense');
+
+  await expect(getField(page, 'Date')).toHaveValue('03/31/2027');
+});
