@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import { getHome } from '@/store/endpoints/home';
+import { useQueryParams } from './useQueryParams';
 import { useScreenQuery } from './useScreenQuery';
 
 /** Returns the tenant's Home `query`, and the `lease` named by the `leaseId` parameter or else the current one. */
 export function useTenantLease() {
-  const { leaseId } = useLocalSearchParams();
+  const { leaseId } = useQueryParams();
   const query = useScreenQuery(getHome);
   const leases = query.data?.leases ?? [];
   const lease = leaseId ? leases.find(({ id }) => id === leaseId) : leases[0];

@@ -1,5 +1,6 @@
 // Every endpoint takes one `input` object. Properties named in the path template fill the path, and
 // the rest become the query string of a query or the body of a mutation.
+import { id } from '@gablebook/rules/inputs/fields.js';
 import { LIMITS } from '@gablebook/rules/limits.js';
 import { ALL_TAGS, api } from './api';
 
@@ -11,11 +12,17 @@ export function defineEndpoint(name, createDefinition) {
   return endpoints[name];
 }
 
+const idSchema = id().catch('00000000-0000-0000-0000-000000000000');
+
+/** A malformed id could name a sibling route, such as `/work-orders/vendors`, so it becomes the nil UUID. */
+const encodePathParam = (name, value) =>
+  name === 'id' ? idSchema.parse(value) : encodeURIComponent(value);
+
 function interpolatePath(pathTemplate, input) {
   const remainingInput = { ...input };
   const url = pathTemplate.replace(/:(\w+)/g, (placeholder, name) => {
     delete remainingInput[name];
-    return encodeURIComponent(input[name]);
+    return encodePathParam(name, input[name]);
   });
   return { url, remainingInput };
 }

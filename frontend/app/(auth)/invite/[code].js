@@ -1,14 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import AuthScreen from '@/components/auth/AuthScreen';
 import InviteForm from '@/components/auth/InviteForm';
 import SwitchAccountButton from '@/components/auth/SwitchAccountButton';
 import { Button } from '@/components/ui';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { goBack } from '@/services/navigation';
 
 export default function InviteScreen() {
   const { t } = useTranslation('auth');
-  const { code } = useLocalSearchParams();
+  const { code } = useQueryParams();
   return (
     <AuthScreen title={t('invite.title')} text={t('invite.text')}>
       <InviteForm defaultCode={code} />

@@ -1,8 +1,9 @@
 import { APPLICATION_STATUSES } from '@gablebook/rules/inputs/applications.js';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import ApplicationRow from '@/components/landlord/applications/ApplicationRow';
 import { Banner, ChipRow, ListScreen } from '@/components/ui';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { usePagedQuery } from '@/hooks/useScreenQuery';
 import { useSectionBackHref } from '@/hooks/useSectionBackHref';
 import { goToTab } from '@/services/navigation';
@@ -10,7 +11,7 @@ import { listApplicationSummaries } from '@/store/endpoints/applications';
 
 export default function ApplicationsScreen() {
   const { t } = useTranslation('applications');
-  const { status, listingId } = useLocalSearchParams();
+  const { status, listingId } = useQueryParams();
   const backHref = useSectionBackHref();
   const query = usePagedQuery(listApplicationSummaries, { status, listingId });
   const statusOptions = APPLICATION_STATUSES.map((value) => ({

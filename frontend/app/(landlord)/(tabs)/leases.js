@@ -1,16 +1,17 @@
 import { LEASE_STATUSES } from '@gablebook/rules/inputs/leases.js';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LeaseRow from '@/components/landlord/leases/LeaseRow';
 import { ChipRow, ListScreen, RowGroup, SearchBox } from '@/components/ui';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { usePagedQuery } from '@/hooks/useScreenQuery';
 import { useSectionBackHref } from '@/hooks/useSectionBackHref';
 import { listLeases } from '@/store/endpoints/leases';
 
 export default function LeasesScreen() {
   const { t } = useTranslation('leases');
-  const { status } = useLocalSearchParams();
+  const { status } = useQueryParams();
   const backHref = useSectionBackHref();
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listLeases, { status, search: search || undefined });

@@ -1,5 +1,5 @@
 import { CSV_FILE_NAME } from '@gablebook/rules/work-orders/csv.js';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FilterBar from '@/components/landlord/work-orders/FilterBar';
@@ -9,6 +9,7 @@ import OrderList from '@/components/landlord/work-orders/OrderList';
 import { Segments } from '@/components/ui';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { getWorkOrderOverview } from '@/store/endpoints/work-orders';
 
@@ -16,7 +17,7 @@ const LAYOUTS = ['board', 'list'];
 
 export default function WorkOrdersScreen() {
   const { t } = useTranslation('workOrders');
-  const { status } = useLocalSearchParams();
+  const { status } = useQueryParams();
   const [layout, setLayout] = useState(status ? 'list' : 'board');
   const isWide = useIsWide();
   const showsBoard = isWide && layout === 'board';

@@ -1,9 +1,9 @@
 import { leaseFields } from '@gablebook/rules/inputs/leases.js';
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import LeaseEditor from '@/components/landlord/leases/LeaseEditor';
 import { getNewLeaseValues } from '@/components/landlord/leases/LeaseEditor/form-values';
 import { Banner, Screen } from '@/components/ui';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { goToTab } from '@/services/navigation';
 import { listAllUnits } from '@/store/endpoints/properties';
@@ -14,13 +14,7 @@ import { listAllUnits } from '@/store/endpoints/properties';
  */
 export default function NewLeaseScreen() {
   const { t } = useTranslation('leases');
-  const {
-    unitId = '',
-    tenantName = '',
-    tenantEmail = '',
-    rentCents,
-    startOn,
-  } = useLocalSearchParams();
+  const { unitId = '', tenantName = '', tenantEmail = '', rentCents, startOn } = useQueryParams();
   const query = useScreenQuery(listAllUnits);
   const units = query.data?.items ?? [];
   if (units.length === 0) {

@@ -1,15 +1,16 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import ListingEditor from '@/components/landlord/listings/ListingEditor';
 import { Screen } from '@/components/ui';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { joinParts } from '@/services/formatting';
 import { getUnit } from '@/store/endpoints/properties';
 
 export default function NewListingScreen() {
   const { t } = useTranslation('listings');
-  const { unitId } = useLocalSearchParams();
-  const query = useScreenQuery(getUnit, { id: unitId });
+  const { unitId } = useQueryParams();
+  const query = useFreshQuery(useScreenQuery(getUnit, { id: unitId }));
   const unit = query.data;
   const headerProps = { title: t('new'), back: unit ? `/units/${unit.id}` : '/properties' };
   if (!unit) return <Screen narrow query={query} {...headerProps} />;

@@ -1,7 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import OrderForm from '@/components/landlord/work-orders/OrderForm';
 import { Screen } from '@/components/ui';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { goToTab } from '@/services/navigation';
 import { listAllProperties } from '@/store/endpoints/properties';
@@ -9,7 +9,7 @@ import { listAllProperties } from '@/store/endpoints/properties';
 /** The optional query parameters `propertyId` and `unitId` prefill the form. */
 export default function NewWorkOrderScreen() {
   const { t } = useTranslation('workOrders');
-  const { propertyId, unitId } = useLocalSearchParams();
+  const { propertyId, unitId } = useQueryParams();
   const query = useScreenQuery(listAllProperties);
   const properties = query.data?.items ?? [];
   if (properties.length > 0)

@@ -1,14 +1,14 @@
 import { placeName } from '@gablebook/rules/place.js';
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import TicketForm from '@/components/tenant/repairs/TicketForm';
 import { EmptyState, Screen } from '@/components/ui';
+import { useQueryParams } from '@/hooks/useQueryParams';
 import { useTenantLease } from '@/hooks/useTenantLease';
 
 /** The optional query parameter `unitId` preselects one of several rented units. */
 export default function NewTicketScreen() {
   const { t } = useTranslation('repairs');
-  const { unitId } = useLocalSearchParams();
+  const { unitId } = useQueryParams();
   const { query, leases } = useTenantLease();
   const activeLeases = leases.filter(({ status }) => status === 'active');
   if (activeLeases.length === 0) {

@@ -7,7 +7,9 @@ import { t } from 'i18next';
 
 /** Returns `{value, label}` for the categories of `type`, or for all categories without it. */
 export function getCategoryOptions(type) {
-  const categories = CATEGORIES_BY_TYPE[type] ?? Object.values(CATEGORIES_BY_TYPE).flat();
+  const categories = Object.hasOwn(CATEGORIES_BY_TYPE, type)
+    ? CATEGORIES_BY_TYPE[type]
+    : Object.values(CATEGORIES_BY_TYPE).flat();
   return categories.map((value) => ({ value, label: t(`categories:${value}`) }));
 }
 

@@ -1,4 +1,5 @@
 import { DATE_RANGE_PRESETS } from '@gablebook/rules/date-ranges.js';
+import { date } from '@gablebook/rules/inputs/fields.js';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/modals';
 import { Chip } from '@/components/ui';
@@ -8,15 +9,24 @@ import CustomRangeSheet from './CustomRangeSheet';
 
 const UNBOUNDED_PRESET = { allDates: () => ({ from: undefined, to: undefined }) };
 
+const dateSchema = date();
+
+/** Omits a malformed date from the URL. The screen's query shows the server's error for it. */
+const parseRange = ({ from, to }) => ({
+  from: dateSchema.safeParse(from).data,
+  to: dateSchema.safeParse(to).data,
+});
+
 /** Selects the `{from, to}` range `value` by preset or by typing. `allowUnbounded` adds "All dates". */
 export default function DateRangeChip({ value, today, allowUnbounded, onChange }) {
   const { t } = useTranslation('filters');
   const sheet = useSheet();
+  const range = parseRange(value);
   const presets = { ...(allowUnbounded && UNBOUNDED_PRESET), ...DATE_RANGE_PRESETS };
-  const isSelected = ({ from, to }) => from === value.from && to === value.to;
+  const isSelected = ({ from, to }) => from === range.from && to === range.to;
   // Presets can coincide. In January, the last match is "Last year", not "Last 12 full months".
   const presetName = Object.keys(presets).findLast((name) => isSelected(presets[name](today)));
-  const label = presetName ? t(`presets.${presetName}`) : formatDateRange(value);
+  const label = presetName ? t(`presets.${presetName}`) : formatDateRange(range);
 
   const openPresets = () =>
     sheet.open(OptionSheet, {
@@ -28,7 +38,7 @@ export default function DateRangeChip({ value, today, allowUnbounded, onChange }
       value: presetName ?? 'custom',
       onChange: (name) =>
         name === 'custom'
-          ? sheet.open(CustomRangeSheet, { value, onChange })
+          ? sheet.open(CustomRangeSheet, { value: range, onChange })
           : onChange(presets[name](today)),
     });
 

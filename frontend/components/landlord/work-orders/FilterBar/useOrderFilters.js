@@ -1,5 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
+import { useQueryParams } from '@/hooks/useQueryParams';
 
 const FILTER_NAMES = [
   'propertyId',
@@ -16,9 +17,9 @@ const buildFilters = (getValue) =>
 
 /** Keeps the chip filters in the URL, so that other screens can link to a filtered list. */
 export function useOrderFilters() {
-  const params = useLocalSearchParams();
+  const params = useQueryParams();
   const [search, setSearch] = useState('');
-  const chipFilters = buildFilters((name) => params[name] || undefined);
+  const chipFilters = buildFilters((name) => params[name]);
   return {
     filters: { ...chipFilters, search: search || undefined },
     activeCount: Object.values(chipFilters).filter(Boolean).length,
