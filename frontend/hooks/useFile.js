@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { getDraftFileUri } from '@/services/draft-files';
 import { PDF_MIME_TYPE } from '@/services/file-picker';
 import { getFile } from '@/store/endpoints/media';
@@ -13,6 +14,15 @@ export function useUploadedFile(url, size) {
     { ...NO_REFETCH_OPTIONS, skip: !url },
   );
   return { data: currentData, error, refetch };
+}
+
+/** Returns `fetchFileUri(url)`, which resolves to the uploaded file's data URI, for printed HTML. */
+export function useFileUriFetcher() {
+  const dispatch = useDispatch();
+  return async (url) => {
+    const { uri } = await dispatch(getFile.initiate({ url }, { subscribe: false })).unwrap();
+    return uri;
+  };
 }
 
 /** Returns the thumbnail `{uri, isPdf}` of a form file, whether it is local or uploaded. */

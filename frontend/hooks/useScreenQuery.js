@@ -4,6 +4,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+const POLLING_INTERVAL_MS = 2000;
+
 function toQuery(result) {
   const { data, currentData, error, isError, isFetching, isUninitialized, refetch } = result;
   // After an error, neither a deleted resource nor the previous input's data may be rendered.
@@ -26,6 +28,13 @@ function useQueryOptions(options) {
 export function useScreenQuery(endpoint, input, options) {
   const query = toQuery(endpoint.useQuery(input, useQueryOptions(options)));
   return { ...query, cachedAt: query.data?.cachedAt };
+}
+
+/** Like `useScreenQuery`, and polls for as long as `isPending(data)` is true. */
+export function usePolledQuery(endpoint, input, isPending) {
+  const { data } = endpoint.useQueryState(input);
+  const pollingInterval = data && isPending(data) ? POLLING_INTERVAL_MS : 0;
+  return useScreenQuery(endpoint, input, { pollingInterval });
 }
 
 /** `data` holds the items of all loaded pages, and `firstPage` the first response body. */

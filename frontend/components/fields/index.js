@@ -5,7 +5,6 @@ export { default as FormButtons } from './FormButtons';
 export { default as FieldLayout } from './FieldLayout';
 export { default as MoneyField } from './MoneyField';
 export { default as NumberField } from './NumberField';
-export { default as ParsedField } from './ParsedField';
 export { default as SegmentsField } from './SegmentsField';
 export { default as SelectField } from './SelectField';
 export { default as SwitchField } from './SwitchField';

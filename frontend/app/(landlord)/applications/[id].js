@@ -9,20 +9,18 @@ import DecisionButtons, {
 import ScreeningCard from '@/components/landlord/applications/ScreeningCard';
 import { ConfirmSheet } from '@/components/modals';
 import { Screen, Section } from '@/components/ui';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { usePolledQuery } from '@/hooks/useScreenQuery';
 import { useSheet } from '@/hooks/useSheet';
 import { goBack } from '@/services/navigation';
 import { deleteApplication, getApplication } from '@/store/endpoints/applications';
 
-const POLLING_INTERVAL_MS = 2000;
+const isScreeningPending = ({ screening }) => screening?.status === 'pending';
 
 export default function ApplicationScreen() {
   const { t } = useTranslation('applications');
   const { id } = useLocalSearchParams();
   const sheet = useSheet();
-  const screeningStatus = getApplication.useQueryState({ id }).data?.screening?.status;
-  const pollingInterval = screeningStatus === 'pending' ? POLLING_INTERVAL_MS : 0;
-  const query = useScreenQuery(getApplication, { id }, { pollingInterval });
+  const query = usePolledQuery(getApplication, { id }, isScreeningPending);
   const application = query.data;
 
   const confirmDeletion = () =>
@@ -40,7 +38,7 @@ export default function ApplicationScreen() {
       ? { label: t('viewListing'), href: `/listings/${listingId}` }
       : { label: t('viewLease'), href: `/leases/${leaseId}` };
 
-  const canDelete = application && !['pending', 'complete'].includes(screeningStatus);
+  const canDelete = application && !['pending', 'complete'].includes(application.screening?.status);
   const hasFooter = application && hasDecisionButtons(application);
   return (
     <>

@@ -2,22 +2,16 @@ import { formatDate } from '@gablebook/rules/date-text.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { PAYMENT_STATUS_STYLES } from '@/components/common/ledger/payment-status';
+import { getPaymentMethodText } from '@/components/common/ledger/payment-text';
 import { Button, Card, EmptyState, KeyValue, Screen } from '@/components/ui';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { usePolledQuery } from '@/hooks/useScreenQuery';
 import { goBack } from '@/services/navigation';
 import { getPayment } from '@/store/endpoints/payments';
-
-const POLLING_INTERVAL_MS = 2000;
 
 export default function PaymentResultScreen() {
   const { t } = useTranslation('payments');
   const { id } = useLocalSearchParams();
-  const isPending = getPayment.useQueryState({ id }).data?.status === 'pending';
-  const query = useScreenQuery(
-    getPayment,
-    { id },
-    { pollingInterval: isPending ? POLLING_INTERVAL_MS : 0 },
-  );
+  const query = usePolledQuery(getPayment, { id }, ({ status }) => status === 'pending');
   return (
     <Screen
       narrow
@@ -37,7 +31,7 @@ export default function PaymentResultScreen() {
             <KeyValue label={t('amount')} cents={amountCents} />
             <KeyValue
               label={t('result.method')}
-              value={methodLabel ?? t(`ledger:methods.${method}`)}
+              value={getPaymentMethodText({ method, methodLabel })}
             />
             <KeyValue label={t('date')} value={formatDate(paidOn)} />
           </Card>

@@ -33,7 +33,7 @@ export default function ApplicantFields({ isCurrentTenant, children }) {
         hint={t(isCurrentTenant ? 'tenantPriorAddressHint' : 'priorAddressHint')}
         autoCapitalize="words"
         // The Return key must not submit the form before the consent switch has been seen.
-        onSubmitEditing={null}
+        submitOnReturn={false}
       />
     </>
   );

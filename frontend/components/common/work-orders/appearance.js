@@ -1,6 +1,6 @@
 import { isActiveStatus } from '@gablebook/rules/work-orders/order.js';
 
-export const CATEGORY_ICONS = {
+export const ICONS_BY_CATEGORY = {
   plumbing: 'water-outline',
   electrical: 'flash-outline',
   appliance: 'cube-outline',
@@ -22,7 +22,7 @@ export function getOrderTone({ status, priority, daysOverdue }) {
 
 /** Returns the `Row` props of a link to `order`. */
 export const getOrderRowProps = (order, detail) => ({
-  icon: CATEGORY_ICONS[order.category],
+  icon: ICONS_BY_CATEGORY[order.category],
   tone: getOrderTone(order),
   title: order.title,
   detail,

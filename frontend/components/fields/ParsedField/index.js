@@ -16,6 +16,7 @@ export default function ParsedField({
   format,
   renderAfter,
   onValueChange,
+  submitOnReturn = true,
   ...inputProps
 }) {
   const { value, onChange, markTouched, inputRef, error, submit } = useField(name);
@@ -49,7 +50,7 @@ export default function ParsedField({
         })}
         onChangeText={handleChangeText}
         onBlur={() => setRawInput(null)}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitOnReturn ? submit : undefined}
         {...inputProps}
       />
     </FieldLayout>

@@ -2,7 +2,7 @@ import { SwitchRow, Text } from '@/components/ui';
 import { useField } from '../useField';
 
 /** A row for a `RowGroup`, with the props of a `Row`. */
-export default function SwitchField({ name, detail, ...row }) {
+export default function SwitchField({ name, detail, onValueChange, ...rowProps }) {
   const { value, onChange, error } = useField(name);
   const detailOrError = error ? (
     <Text variant="caption" tone="danger" role="alert">
@@ -11,5 +11,11 @@ export default function SwitchField({ name, detail, ...row }) {
   ) : (
     detail
   );
-  return <SwitchRow value={value} onChange={onChange} detail={detailOrError} {...row} />;
+
+  function handleChange(isOn) {
+    onChange(isOn);
+    onValueChange?.(isOn);
+  }
+
+  return <SwitchRow value={value} onChange={handleChange} detail={detailOrError} {...rowProps} />;
 }

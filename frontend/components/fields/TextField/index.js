@@ -5,7 +5,7 @@ import { useField } from '../useField';
 /** The props that make a text field one for an e-mail address. */
 export const EMAIL_INPUT_PROPS = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false };
 
-export default function TextField({ name, label, hint, ...input }) {
+export default function TextField({ name, label, hint, submitOnReturn = true, ...inputProps }) {
   const { value, onChange, inputRef, error, submit } = useField(name);
   return (
     <FieldLayout label={label} hint={hint} error={error}>
@@ -15,8 +15,8 @@ export default function TextField({ name, label, hint, ...input }) {
         value={value ?? ''}
         invalid={Boolean(error)}
         onChangeText={onChange}
-        onSubmitEditing={input.multiline ? undefined : submit}
-        {...input}
+        onSubmitEditing={submitOnReturn && !inputProps.multiline ? submit : undefined}
+        {...inputProps}
       />
     </FieldLayout>
   );

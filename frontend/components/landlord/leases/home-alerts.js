@@ -11,7 +11,7 @@ const toAlert = (lease, rowProps) => ({
 });
 
 /** Returns the alerts of ended leases that still hold a deposit, then of leases that end soon. */
-export const getExpiringLeaseAlerts = ({ unsettledDeposits, expiringLeases }) => [
+export const getLeaseAlerts = ({ unsettledDeposits, expiringLeases }) => [
   ...unsettledDeposits.map((lease) =>
     toAlert(lease, {
       icon: 'key-outline',

@@ -1,41 +1,15 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
-import { buildFileName } from '@gablebook/rules/file-names.js';
 import { html } from '@gablebook/rules/html.js';
 import { placeName } from '@gablebook/rules/place.js';
 import { formatVisit } from '@gablebook/rules/work-orders/visit.js';
-import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { useAction } from '@/hooks/useAction';
-import { useUser } from '@/hooks/useUser';
-import { exportPdf } from '@/services/file-export';
+import { getFixedT } from 'i18next';
 import { joinParts } from '@/services/formatting';
 import { renderPrintDocument } from '@/services/print-layout';
-import { getFile } from '@/store/endpoints/media';
 
-/** `run(order)` prints or shares the vendor's job sheet, which has no costs and no private notes. */
-export function useJobSheetExport() {
-  const { t } = useTranslation('workOrders');
-  const dispatch = useDispatch();
-  const landlord = useUser();
-  const fetchPhoto = (url) => dispatch(getFile.initiate({ url }, { subscribe: false })).unwrap();
-  return useAction(async (mutate, order) => {
-    const photos = await Promise.all(getSharedPhotoUrls(order).map(fetchPhoto));
-    await exportPdf({
-      html: renderJobSheet(t, { order, landlord, photos }),
-      fileName: buildFileName(
-        [t('jobSheet.title', { number: order.number }), placeName(order)],
-        'pdf',
-      ),
-    });
-  });
-}
+const t = getFixedT(null, 'workOrders');
 
-function getSharedPhotoUrls(order) {
-  const sharedEvents = order.timeline.filter((event) => !event.private);
-  return [...new Set([order, ...sharedEvents].flatMap(({ photoUrls }) => photoUrls))];
-}
-
-function renderJobSheet(t, { order, landlord, photos }) {
+/** Returns the printable HTML of `order` for its vendor. `photoUris` are data URIs. */
+export function renderJobSheet({ order, landlord, photoUris }) {
   const valuesByField = {
     address: order.address,
     unit: order.unitLabel,
@@ -62,8 +36,8 @@ function renderJobSheet(t, { order, landlord, photos }) {
           <td>${value}</td>
         </tr>`,
     );
-  const images = photos.map(
-    ({ uri }) =>
+  const images = photoUris.map(
+    (uri) =>
       html`<img
         src="${uri}"
         alt=""

@@ -5,7 +5,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 import styles from './styles';
 
-const ICONS = {
+const ICONS_BY_TONE = {
   danger: 'alert-circle-outline',
   warning: 'warning-outline',
   good: 'checkmark-circle-outline',
@@ -18,7 +18,7 @@ export default function Banner({ text, tone = 'info', icon, action }) {
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: tones[tone].tint }, action && styles.withAction]}
     >
-      <Icon name={icon ?? ICONS[tone] ?? 'information-circle-outline'} tone={tone} />
+      <Icon name={icon ?? ICONS_BY_TONE[tone] ?? 'information-circle-outline'} tone={tone} />
       <Text variant="small" tone="text" style={styles.text}>
         {text}
       </Text>

@@ -1,16 +1,20 @@
 import Icon from '../Icon';
 import Row from '../Row';
 
-const ICONS = {
+const ICONS_BY_ROLE = {
   radio: ['radio-button-off', 'radio-button-on'],
   checkbox: ['square-outline', 'checkbox'],
 };
 
 /** A `Row` that acts as a radio button or, with `role="checkbox"`, as a checkbox. */
-export default function ChoiceRow({ selected, role = 'radio', ...row }) {
+export default function ChoiceRow({ selected, role = 'radio', ...rowProps }) {
   return (
-    <Row role={role} aria-checked={selected} {...row}>
-      <Icon name={ICONS[role][Number(selected)]} size={24} tone={selected ? 'good' : 'secondary'} />
+    <Row role={role} aria-checked={selected} {...rowProps}>
+      <Icon
+        name={ICONS_BY_ROLE[role][Number(selected)]}
+        size={24}
+        tone={selected ? 'good' : 'secondary'}
+      />
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { color, size, space } from '@/styles/theme';
 import styles from './styles';
 
-/** The style that centers a screen's content between its gutters. */
+/** Returns the style that centers a screen's content between its gutters. */
 export function useColumnStyle(narrow) {
   return [styles.column, useIsWide() && styles.wideColumn, narrow && styles.narrowColumn];
 }
@@ -23,7 +23,7 @@ export function useScrollProps({ narrow, query, footer }) {
   const [refreshing, setRefreshing] = useState(false);
   const bottomInset = useBottomInset();
 
-  function handleRefresh() {
+  function refreshQuery() {
     setRefreshing(true);
     query.refetch().finally(() => setRefreshing(false));
   }
@@ -38,7 +38,7 @@ export function useScrollProps({ narrow, query, footer }) {
     refreshControl: query && (
       <RefreshControl
         refreshing={refreshing}
-        onRefresh={handleRefresh}
+        onRefresh={refreshQuery}
         tintColor={color.accent}
         colors={[color.accent]}
       />

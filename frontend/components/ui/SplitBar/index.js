@@ -4,10 +4,10 @@ import styles from './styles';
 
 /** A stacked bar of `parts`, each `{value, tone}`. Decorative, so also render the values as text. */
 export default function SplitBar({ parts }) {
-  const shown = parts.filter(({ value }) => value > 0);
+  const visibleParts = parts.filter(({ value }) => value > 0);
   return (
-    <View aria-hidden style={[styles.bar, shown.length === 0 && styles.empty]}>
-      {shown.map(({ value, tone, fill }, index) => (
+    <View aria-hidden style={[styles.bar, visibleParts.length === 0 && styles.empty]}>
+      {visibleParts.map(({ value, tone, fill }, index) => (
         <View
           key={index}
           style={[

@@ -46,7 +46,7 @@ export default function DocumentSheet({ leaseId, document, onClose }) {
         name="title"
         label={t('editor.title')}
         placeholder={t('editor.titleExample')}
-        onSubmitEditing={undefined}
+        submitOnReturn={false}
       />
       <TextField name="terms" label={t('writtenTerms')} multiline />
       <FileField

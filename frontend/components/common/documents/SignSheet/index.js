@@ -32,7 +32,7 @@ export default function SignSheet({ document, onClose }) {
         label={t('sign.name')}
         autoComplete="name"
         autoCapitalize="words"
-        onSubmitEditing={undefined}
+        submitOnReturn={false}
       />
       <SignatureField name="imageId" label={t('sign.draw')} typedName={form.watch('typedName')} />
       <RowGroup>

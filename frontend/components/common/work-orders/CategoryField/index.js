@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldLayout, useField } from '@/components/fields';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { CATEGORY_ICONS } from '../appearance';
+import { ICONS_BY_CATEGORY } from '../appearance';
 import styles from './styles';
 
 export default function CategoryField() {
@@ -29,7 +29,7 @@ export default function CategoryField() {
                 style={[styles.tile, isSelected && styles.selected]}
                 onPress={() => onChange(category)}
               >
-                <Icon name={CATEGORY_ICONS[category]} size={22} tone={tone} />
+                <Icon name={ICONS_BY_CATEGORY[category]} size={22} tone={tone} />
                 <Text variant="tag" tone={tone} align="center">
                   {t(`category.${category}`)}
                 </Text>

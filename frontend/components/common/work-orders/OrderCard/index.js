@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { Card, IconSquare, Stack, Text, Touchable } from '@/components/ui';
 import { useUploadedFile } from '@/hooks/useFile';
 import { joinParts } from '@/services/formatting';
-import { CATEGORY_ICONS, getOrderTone } from '../appearance';
+import { ICONS_BY_CATEGORY, getOrderTone } from '../appearance';
 import styles from './styles';
 
 /**
@@ -40,7 +40,7 @@ export default function OrderCard({ order, note, noteTone, children }) {
 function OrderThumbnail({ order }) {
   const thumbnail = useUploadedFile(order.photoUrls[0], 'thumbnail').data;
   if (!thumbnail)
-    return <IconSquare icon={CATEGORY_ICONS[order.category]} tone={getOrderTone(order)} />;
+    return <IconSquare icon={ICONS_BY_CATEGORY[order.category]} tone={getOrderTone(order)} />;
   return (
     <Image
       source={thumbnail.uri}

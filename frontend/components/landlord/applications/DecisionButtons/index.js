@@ -27,7 +27,7 @@ export default function DecisionButtons({ application, openSheet }) {
       />
     );
 
-  const confirmApproval = () =>
+  const openApprovalSheet = () =>
     openSheet(ConfirmSheet, {
       icon: 'checkmark-circle-outline',
       title: t('approve.title', { name }),
@@ -39,7 +39,7 @@ export default function DecisionButtons({ application, openSheet }) {
       },
     });
 
-  const confirmDecline = () =>
+  const openDeclineSheet = () =>
     openSheet(ConfirmSheet, {
       danger: true,
       icon: 'close-circle-outline',
@@ -56,13 +56,13 @@ export default function DecisionButtons({ application, openSheet }) {
         variant="secondary"
         label={t('decline.label')}
         disabled={isAwaitingDetails}
-        onPress={confirmDecline}
+        onPress={openDeclineSheet}
       />
       <Button
         grow
         label={t('approve.label')}
         disabled={isAwaitingDetails}
-        onPress={confirmApproval}
+        onPress={openApprovalSheet}
       />
     </Stack>
   );

@@ -7,7 +7,7 @@ import ConsentRequestSheet from './ConsentRequestSheet';
 export default function ScreenTenantRow({ lease }) {
   const { t } = useTranslation('applications');
   const sheet = useSheet();
-  const isSetUp = useUser()?.services.screening;
+  const isSetUp = useUser().services.screening;
   return (
     <>
       <Row

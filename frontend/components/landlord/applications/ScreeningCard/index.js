@@ -6,7 +6,7 @@ import ScreeningResults from './ScreeningResults';
 
 export default function ScreeningCard({ application }) {
   const { t } = useTranslation('applications', { keyPrefix: 'screening' });
-  const isSetUp = useUser()?.services.screening;
+  const isSetUp = useUser().services.screening;
   const { screening, decidedAt, consentAt } = application;
   if (screening?.status === 'complete') return <ScreeningResults report={screening} />;
   if (screening?.status === 'pending') return <Banner icon="time-outline" text={t('pending')} />;

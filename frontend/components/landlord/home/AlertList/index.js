@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSigningRows } from '@/components/common/documents/signing-rows';
 import { Row, RowGroup, Section } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import { getApplicationAlerts } from '../../applications/home-alerts';
-import { getExpiringLeaseAlerts } from '../../leases/home-alerts';
+import { getLeaseAlerts } from '../../leases/home-alerts';
 import { getOverdueAlerts } from '../../reports/home-alerts';
 import { getWorkOrderAlerts } from '../../work-orders/home-alerts';
 import { getSetupAlerts } from './setup-alerts';
@@ -16,16 +16,15 @@ const ALERT_SOURCES = [
   getOverdueAlerts,
   getApplicationAlerts,
   getSetupAlerts,
-  getExpiringLeaseAlerts,
+  getLeaseAlerts,
 ];
-const PAGE_SIZE = 8;
+const INITIAL_ROW_COUNT = 8;
 
 export default function AlertList({ home }) {
   const { t } = useTranslation('home');
   const user = useUser();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const alerts = ALERT_SOURCES.flatMap((getAlerts) => getAlerts(home, user));
-  const hiddenCount = alerts.length - visibleCount;
+  const { visibleItems, hiddenCount, showMore } = useVisibleItems(alerts, INITIAL_ROW_COUNT);
   return (
     <Section title={t('alerts.title')}>
       <RowGroup>
@@ -36,14 +35,11 @@ export default function AlertList({ home }) {
             detail={t('alerts.noneDetail')}
           />
         )}
-        {alerts.slice(0, visibleCount).map(({ id, ...rowProps }) => (
+        {visibleItems.map(({ id, ...rowProps }) => (
           <Row key={id} lines={2} {...rowProps} />
         ))}
         {hiddenCount > 0 && (
-          <Row
-            title={t('alerts.more', { count: hiddenCount })}
-            onPress={() => setVisibleCount(visibleCount * 4)}
-          />
+          <Row title={t('alerts.more', { count: hiddenCount })} onPress={showMore} />
         )}
       </RowGroup>
     </Section>

@@ -46,7 +46,7 @@ export default function EndLeaseSheet({ lease, ledger, renewal, onClose }) {
         name="endOn"
         label={t('ending.endOn')}
         hint={t('ending.endOnHint')}
-        onSubmitEditing={undefined}
+        submitOnReturn={false}
       />
       {isWithinTerm && <EndingPreview lease={lease} ledger={ledger} endOn={endOn} />}
     </FormSheet>

@@ -31,20 +31,16 @@ export default function RunningLeaseFields({ form, lease }) {
         name="billFrom"
         label={t('leases:editor.billFrom')}
         hint={getBillFromHint()}
-        onSubmitEditing={undefined}
+        submitOnReturn={false}
       />
       <MoneyField
         name="arrearsCents"
         label={t('paper.arrears')}
         hint={t('paper.arrearsHint')}
-        onSubmitEditing={undefined}
+        submitOnReturn={false}
       />
       {arrearsCents > 0 && (
-        <DateField
-          name="arrearsDueOn"
-          label={t('paper.arrearsDueOn')}
-          onSubmitEditing={undefined}
-        />
+        <DateField name="arrearsDueOn" label={t('paper.arrearsDueOn')} submitOnReturn={false} />
       )}
     </>
   );

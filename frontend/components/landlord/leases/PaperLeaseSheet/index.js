@@ -47,7 +47,7 @@ export default function PaperLeaseSheet({ lease, onClose }) {
       onClose={onClose}
     >
       <FileField name="fileId" label={t('paper.file')} sources={['pdf', 'camera', 'library']} />
-      <DateField name="signedOn" label={t('paper.signedOn')} onSubmitEditing={undefined} />
+      <DateField name="signedOn" label={t('paper.signedOn')} submitOnReturn={false} />
       {lease.startOn < lease.today && !isRenewal && (
         <RunningLeaseFields form={form} lease={lease} />
       )}

@@ -32,7 +32,7 @@ export default function SettlementFields({ form, lease, preview, onAddCharge }) 
           amount: formatMoney(maxCents),
         })}
         selectTextOnFocus
-        onSubmitEditing={undefined}
+        submitOnReturn={false}
       />
       <Button
         compact

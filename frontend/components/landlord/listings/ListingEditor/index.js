@@ -51,13 +51,13 @@ export default function ListingEditor({ listing, defaultValues, ...screenProps }
   );
   return (
     <Screen narrow footer={footer} {...screenProps}>
-      {/* `onSubmitEditing` is cleared, so that the Return key cannot publish an unfinished listing. */}
+      {/* The Return key must not publish an unfinished listing. */}
       <Form form={form}>
         <TextField
           name="title"
           label={t('fields.title')}
           placeholder={t('fields.titleExample')}
-          onSubmitEditing={null}
+          submitOnReturn={false}
         />
         <TextField
           name="description"
@@ -67,8 +67,8 @@ export default function ListingEditor({ listing, defaultValues, ...screenProps }
           style={styles.description}
         />
         <Grid minWidth={160}>
-          <MoneyField name="rentCents" label={t('units:fields.rent')} onSubmitEditing={null} />
-          <DateField name="availableOn" label={t('fields.availableOn')} onSubmitEditing={null} />
+          <MoneyField name="rentCents" label={t('units:fields.rent')} submitOnReturn={false} />
+          <DateField name="availableOn" label={t('fields.availableOn')} submitOnReturn={false} />
         </Grid>
         <FileField
           name="photoIds"

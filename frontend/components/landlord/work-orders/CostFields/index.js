@@ -1,8 +1,8 @@
-import { EXPENSE_CATEGORIES } from '@gablebook/rules/categories.js';
 import { DEFAULT_COST_CATEGORY } from '@gablebook/rules/work-orders/order.js';
 import { useTranslation } from 'react-i18next';
 import FileField from '@/components/common/FileField';
 import { DateField, MoneyField, SelectField } from '@/components/fields';
+import { getCategoryOptions } from '@/components/landlord/accounting/category-text';
 import { Grid } from '@/components/ui';
 
 export const getNewCostValues = ({ today }) => ({
@@ -25,7 +25,7 @@ export default function CostFields({ amountLabel, children }) {
       <SelectField
         name="category"
         label={t('costs.category')}
-        options={EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`categories:${value}`) }))}
+        options={getCategoryOptions('expense')}
       />
       <FileField
         name="receiptId"

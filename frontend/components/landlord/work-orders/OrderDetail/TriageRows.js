@@ -3,7 +3,7 @@ import { isActiveStatus } from '@gablebook/rules/work-orders/order.js';
 import { formatVisit } from '@gablebook/rules/work-orders/visit.js';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import EntryRow from '@/components/common/work-orders/EntryRow';
+import EntryPermissionRow from '@/components/common/work-orders/EntryPermissionRow';
 import { IconButton, Row, RowGroup, Stack } from '@/components/ui';
 import { useToast } from '@/contexts/toasts';
 import DetailsSheet from '../DetailsSheet';
@@ -38,7 +38,7 @@ export default function TriageRows({ order, openSheet }) {
           onPress={() => openSheet(PrioritySheet, { order })}
         />
       )}
-      {isActive && <EntryRow order={order} openSheet={openSheet} />}
+      {isActive && <EntryPermissionRow order={order} openSheet={openSheet} />}
       {order.unitId && !order.leaseId && (
         <Row
           icon="eye-off-outline"

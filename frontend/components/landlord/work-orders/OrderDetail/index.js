@@ -11,7 +11,7 @@ import { useSheet } from '@/hooks/useSheet';
 import { updateWorkOrder } from '@/store/endpoints/work-orders';
 import CompletionSheet from '../CompletionSheet';
 import CostSection from '../CostSection';
-import { useJobSheetExport } from '../job-sheet';
+import { useJobSheetExport } from '../useJobSheetExport';
 import { useStatusChange } from '../useStatusChange';
 import OrderMenu from './OrderMenu';
 import styles from './styles';

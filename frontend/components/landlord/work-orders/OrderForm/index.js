@@ -1,7 +1,7 @@
 import { TARGET_DAYS } from '@gablebook/rules/work-orders/order.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import EntryFields from '@/components/common/work-orders/EntryFields';
+import EntryPermissionFields from '@/components/common/work-orders/EntryPermissionFields';
 import ProblemFields from '@/components/common/work-orders/ProblemFields';
 import { useNewOrderForm } from '@/components/common/work-orders/useNewOrderForm';
 import { Form, FormButtons, SegmentsField, SelectField } from '@/components/fields';
@@ -41,7 +41,7 @@ export default function OrderForm({ properties, propertyId, unitId = null }) {
           hint={t('target.hint', { count: TARGET_DAYS[priority] })}
           options={getPriorityOptions()}
         />
-        <EntryFields />
+        <EntryPermissionFields />
       </Form>
     </Screen>
   );

@@ -55,7 +55,7 @@ export default function PayRentForm({ lease, methods }) {
           label={t('amount')}
           hint={t('amountHint', { amount: formatMoney(lease.payableCents) })}
           selectTextOnFocus
-          onSubmitEditing={undefined}
+          submitOnReturn={false}
         />
         <PaymentMethodField
           name="paymentMethodRef"

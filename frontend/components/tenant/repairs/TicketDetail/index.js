@@ -1,7 +1,7 @@
 import { awaitsConfirmation, isActiveStatus } from '@gablebook/rules/work-orders/order.js';
 import { formatVisit } from '@gablebook/rules/work-orders/visit.js';
 import { useTranslation } from 'react-i18next';
-import EntryRow from '@/components/common/work-orders/EntryRow';
+import EntryPermissionRow from '@/components/common/work-orders/EntryPermissionRow';
 import OrderPills from '@/components/common/work-orders/OrderPills';
 import ProblemCard from '@/components/common/work-orders/ProblemCard';
 import Timeline from '@/components/common/work-orders/Timeline';
@@ -35,7 +35,9 @@ export default function TicketDetail({ query }) {
             {isActiveStatus(ticket.status) && (
               <RowGroup>
                 <VisitRow ticket={ticket} />
-                {!ticket.hasLeaseEnded && <EntryRow order={ticket} openSheet={sheet.open} />}
+                {!ticket.hasLeaseEnded && (
+                  <EntryPermissionRow order={ticket} openSheet={sheet.open} />
+                )}
               </RowGroup>
             )}
             <Timeline events={ticket.timeline} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import EntryFields from '@/components/common/work-orders/EntryFields';
+import EntryPermissionFields from '@/components/common/work-orders/EntryPermissionFields';
 import ProblemFields from '@/components/common/work-orders/ProblemFields';
 import { useNewOrderForm } from '@/components/common/work-orders/useNewOrderForm';
 import { Form, FormButtons, SelectField, SwitchField } from '@/components/fields';
@@ -25,7 +25,7 @@ export default function TicketForm({ unitOptions, defaultUnitId }) {
           <SelectField name="unitId" label={t('form.unit')} options={unitOptions} />
         )}
         <ProblemFields />
-        <EntryFields>
+        <EntryPermissionFields>
           <SwitchField
             name="isUrgent"
             icon="warning-outline"
@@ -33,7 +33,7 @@ export default function TicketForm({ unitOptions, defaultUnitId }) {
             title={t('form.urgent')}
             detail={t('form.emergency')}
           />
-        </EntryFields>
+        </EntryPermissionFields>
       </Form>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/modals';
 import { Row } from '@/components/ui';
-import EntryFields from '../EntryFields';
+import EntryPermissionFields from '../EntryPermissionFields';
 import { useOrderEditForm } from '../useOrderEditForm';
 
-export default function EntryRow({ order, openSheet }) {
+export default function EntryPermissionRow({ order, openSheet }) {
   const { t } = useTranslation('workOrders');
   return (
     <Row
@@ -12,12 +12,12 @@ export default function EntryRow({ order, openSheet }) {
       tone={order.entryPermitted ? 'good' : 'neutral'}
       title={t(order.entryPermitted ? 'entry.permitted' : 'entry.notPermitted')}
       detail={order.entryNote}
-      onPress={() => openSheet(EntrySheet, { order })}
+      onPress={() => openSheet(EntryPermissionSheet, { order })}
     />
   );
 }
 
-function EntrySheet({ order, onClose }) {
+function EntryPermissionSheet({ order, onClose }) {
   const { t } = useTranslation('workOrders');
   const form = useOrderEditForm({
     order,
@@ -32,7 +32,7 @@ function EntrySheet({ order, onClose }) {
       submitLabel={t('save')}
       onClose={onClose}
     >
-      <EntryFields />
+      <EntryPermissionFields />
     </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { RowGroup } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 
 /** The entry permission and its note. `children` are further switch rows, rendered first. */
-export default function EntryFields({ children }) {
+export default function EntryPermissionFields({ children }) {
   const { t } = useTranslation('workOrders');
   const { role } = useUser();
   return (
@@ -17,7 +17,7 @@ export default function EntryFields({ children }) {
         name="entryNote"
         label={t('entry.note')}
         placeholder={t('entry.noteExample')}
-        onSubmitEditing={undefined}
+        submitOnReturn={false}
       />
     </>
   );
