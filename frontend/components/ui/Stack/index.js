@@ -3,7 +3,7 @@ import { space } from '@/styles/theme';
 import styles from './styles';
 
 /** A flex container with a gap: vertical by default, horizontal with `row`. */
-export default function Stack({ gap = 'ms', row, wrap, spread, center, grow, style, ...rest }) {
+export default function Stack({ gap = 'ms', row, wrap, spread, grow, style, ...rest }) {
   return (
     <View
       style={[
@@ -11,7 +11,6 @@ export default function Stack({ gap = 'ms', row, wrap, spread, center, grow, sty
         row && styles.row,
         wrap && styles.wrap,
         spread && styles.spread,
-        center && styles.center,
         grow && styles.grow,
         style,
       ]}

@@ -4,6 +4,5 @@ export default StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
-  center: { alignItems: 'center' },
   grow: { flex: 1 },
 });
