@@ -58,6 +58,8 @@ export function useInputForm({
     try {
       await runner.runTask(async (mutate) => {
         const input = schema.parse(toInput(await uploadFormFiles(values, dispatch)));
+        // The idempotency key is stored first, in case the app is killed before the response.
+        await draft.save();
         await handler(input, mutate);
         await draft.clear();
       });

@@ -18,8 +18,9 @@ test('Pay Rent is preset to the current balance, not the one that Home showed', 
   server,
 }) => {
   const { tenant } = await rentedUnit(server);
+  const methodsResponsePromise = page.waitForResponse('**/api/payment-methods*');
   await openAs(page, server, tenant);
-  await page.waitForLoadState('networkidle');
+  await methodsResponsePromise;
   await server.travelTo('2027-03-07');
 
   await followLink(page, 'Pay rent');
