@@ -1,4 +1,6 @@
+create extension if not exists btree_gin;
 create extension if not exists btree_gist;
+create extension if not exists pg_trgm;
 
 -- Sorts unit 2 before unit 10.
 create collation natural_order (provider = icu, locale = 'en-u-kn-true');

@@ -22,6 +22,11 @@ create index on transactions (lease_id) where lease_id is not null;
 create index on transactions (receipt_id) where receipt_id is not null;
 create unique index on transactions (payment_id, category, (amount_cents > 0))
   where payment_id is not null;
+-- A search term is an OR over several columns, which avoids a full scan only if each has an index.
+create index on transactions (owner_id, category);
+create index on transactions (owner_id, abs(amount_cents));
+create index on transactions using gin (owner_id, note gin_trgm_ops)
+  with (gin_pending_list_limit = 512) where note is not null;
 
 create table daily_sums (
   owner_id uuid not null,

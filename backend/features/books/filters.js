@@ -1,11 +1,10 @@
 import { BELOW_NET_CATEGORIES, CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
 import { NO_PROPERTY, transactionFields } from '@gablebook/rules/inputs/books.js';
 import { anyLine, date, id } from '@gablebook/rules/inputs/fields.js';
-import { MAX_CENTS, readAmount } from '@gablebook/rules/money.js';
 import * as z from 'zod';
-import { empty, join, matching, sql } from '../../db/sql.js';
-import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
+import { empty, matching, sql } from '../../db/sql.js';
 import { queryCents, queryFlag } from '../../http/shapes.js';
+import { buildSearchConditions } from './search.js';
 
 /** The filter fields of an entry list, for `listQuery` or `filterQuery`. */
 export const entryFilters = {
@@ -53,31 +52,11 @@ export const hasEntryLevelFilter = (filters) =>
   Object.values(pickExactMatchFilters(filters)).some((value) => value !== null);
 
 /** Returns the `and …` conditions of all `filters`, on `transactions` aliased `t`. */
-export function buildEntryConditions(ctx, filters) {
+export async function buildEntryConditions(ctx, filters) {
   const { propertyId, search } = filters;
-  const termConditions = splitSearchTerms(search).map((term) => buildTermCondition(ctx, term));
   return sql`
     ${buildSummaryConditions(filters)}
     ${propertyId === NO_PROPERTY ? sql`and t.property_id is null` : matching('t', { propertyId })}
     ${matching('t', pickExactMatchFilters(filters))}
-    ${join([empty, ...termConditions], ' ')}`;
-}
-
-/** A term matches the note, category, property, unit, tenants or exact amount of an entry. */
-function buildTermCondition({ user }, term) {
-  const pattern = toContainsPattern(term);
-  const categories = Object.values(CATEGORIES_BY_TYPE)
-    .flat()
-    .filter((category) => category.split('_').some((word) => word.startsWith(term.toLowerCase())));
-  const { cents } = readAmount(term);
-  return sql`and (
-    t.category = any(${categories})
-    or t.note ilike ${pattern}
-    ${cents <= MAX_CENTS ? sql`or abs(t.amount_cents) = ${cents}` : empty}
-    or t.property_id in (
-      select id from properties where owner_id = ${user.id} and name ilike ${pattern})
-    or t.lease_id in (
-      select leases.id from leases join units on units.id = leases.unit_id
-      where leases.owner_id = ${user.id}
-        and (leases.tenant_names ilike ${pattern} or lower(units.label) = lower(${term}))))`;
+    ${await buildSearchConditions(ctx, search)}`;
 }

@@ -1,11 +1,11 @@
 import { BELOW_NET_CATEGORIES, CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
 import { sumCents } from '@gablebook/rules/money.js';
 import { sql } from '../../db/sql.js';
-import { buildEntryConditions, buildSummaryConditions, hasEntryLevelFilter } from './filters.js';
+import { buildSummaryConditions, hasEntryLevelFilter } from './filters.js';
 
 /** Returns the totals of the filtered entries. As in the income report, `belowNet` is kept apart. */
-export async function getEntryTotals(ctx, filters) {
-  const sums = await ctx.db.all(selectCategorySums(ctx, filters));
+export async function getEntryTotals(ctx, filters, entryConditions) {
+  const sums = await ctx.db.all(selectCategorySums(ctx, filters, entryConditions));
   const isBelowNet = ({ category }) => BELOW_NET_CATEGORIES.includes(category);
   const sumType = (type) =>
     sumCents(
@@ -22,11 +22,11 @@ export async function getEntryTotals(ctx, filters) {
   };
 }
 
-function selectCategorySums(ctx, filters) {
+function selectCategorySums(ctx, filters, entryConditions) {
   if (hasEntryLevelFilter(filters)) {
     return sql`
       select category, sum(amount_cents) as amount_cents, count(*) as entry_count
-      from transactions t where owner_id = ${ctx.user.id} ${buildEntryConditions(ctx, filters)}
+      from transactions t where owner_id = ${ctx.user.id} ${entryConditions}
       group by category order by category`;
   }
   return sql`

@@ -4,6 +4,7 @@ import { ENTRY_COLUMNS, NO_PROPERTY_NAME } from '@gablebook/rules/reports/income
 import { pageOf } from '../../db/pages.js';
 import { sql } from '../../db/sql.js';
 import { streamCsv } from '../../http/csv.js';
+import { buildEntryConditions } from '../books/filters.js';
 import { selectEntries } from '../books/queries.js';
 import { loadScope } from './scope.js';
 
@@ -17,7 +18,7 @@ export async function streamEntriesCsv(ctx, filters, reply) {
       : (await loadScope(ctx, filters.propertyId)).propertyName;
   const query = sql`
     select seq, date, type, category, amount_cents, property_name, unit_label, tenant_names, note, receipt_id
-    from (${selectEntries(ctx, filters)}) entries`;
+    from (${selectEntries(ctx, await buildEntryConditions(ctx, filters))}) entries`;
   return streamCsv(reply, {
     fileName: buildReportFileName('entries', { ...filters, propertyName }, 'csv'),
     columns: ENTRY_COLUMNS,

@@ -1,0 +1,42 @@
+import { CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
+import { MAX_CENTS, readAmount } from '@gablebook/rules/money.js';
+import { empty, join, sql } from '../../db/sql.js';
+import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
+
+const CATEGORIES = Object.values(CATEGORIES_BY_TYPE).flat();
+
+/**
+ * Returns an `and …` condition on `transactions` aliased `t` for each term of `search`. A term
+ * matches the note, category, property, unit, tenants or exact amount of an entry.
+ */
+export async function buildSearchConditions(ctx, search) {
+  const terms = [...new Set(splitSearchTerms(search))];
+  if (terms.length === 0) return empty;
+  return join((await findMatchingIds(ctx, terms)).map(buildTermCondition), ' ');
+}
+
+/**
+ * Returns `{term, pattern, propertyIds, leaseIds}` per term. The ids are an array literal, or null.
+ * This is a separate query, because PostgreSQL uses no index for an OR that contains a subquery.
+ */
+const findMatchingIds = ({ db, user }, terms) =>
+  db.all(sql`
+    select term, pattern,
+      (select array_agg(id)::text from properties where owner_id = ${user.id} and name ilike pattern) as property_ids,
+      (select array_agg(id)::text from leases
+        where owner_id = ${user.id} and (tenant_names ilike pattern or unit_id in (
+          select id from units where owner_id = ${user.id} and lower(label) = lower(term)))) as lease_ids
+    from unnest(${terms}::text[], ${terms.map(toContainsPattern)}::text[]) as terms (term, pattern)`);
+
+function buildTermCondition({ term, pattern, propertyIds, leaseIds }) {
+  const categories = CATEGORIES.filter((category) =>
+    category.split('_').some((word) => word.startsWith(term.toLowerCase())),
+  );
+  const { cents } = readAmount(term);
+  return sql`and (
+    ${categories.length > 0 ? sql`t.category = any(${categories}) or` : empty}
+    ${propertyIds ? sql`t.property_id = any(${propertyIds}) or` : empty}
+    ${leaseIds ? sql`t.lease_id = any(${leaseIds}) or` : empty}
+    ${cents <= MAX_CENTS ? sql`abs(t.amount_cents) = ${cents} or` : empty}
+    t.note ilike ${pattern})`;
+}
