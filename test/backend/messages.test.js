@@ -217,6 +217,16 @@ test("deleteUserMessages removes the user's text and photos, and leaves other se
   assert.doesNotMatch(JSON.stringify(await landlord.get('/notices')), /gate code/);
 });
 
+test('a thread shows its previous message once its last one is deleted', async (t) => {
+  const { server, landlord, sam, path } = await createThread(t);
+  await landlord.post(path, { body: 'Welcome.' });
+  await sam.post(path, { body: 'Thanks.' });
+  await inTransaction(contextOf(server), (ctx) => deleteUserMessages(ctx, sam.user.id));
+
+  const [thread] = (await landlord.get('/threads')).items;
+  assert.equal(thread.lastMessage.body, 'Welcome.');
+});
+
 test('a message is rejected when every other party has deleted their account', async (t) => {
   const server = await worldFor(t);
   const { landlord, tenant, lease } = await rentedUnit(server);

@@ -9,26 +9,30 @@ import { isOwnRecipientRow, isVisibleMessage } from './access.js';
 // Threads without a message have `lastSeq` 0, so they come last, the newest lease first.
 const LATEST_FIRST = { keys: { lastSeq: 'bigint', seq: 'bigint' }, descending: true };
 
+/** A tenant may not see the lease's last message, so the stored value serves only the landlord. */
+const selectLastSeq = (ctx) =>
+  ctx.user.role === 'landlord'
+    ? sql`l.last_message_seq`
+    : sql`coalesce((select m.seq from messages m where m.lease_id = l.id and ${isVisibleMessage(ctx)}
+        order by m.seq desc limit 1), 0)`;
+
 const selectThreads = (ctx) => sql`
   select l.id, l.seq, l.tenant_names,
     case when l.status = 'active' and l.start_on > ${propertyToday(ctx.now)} then 'upcoming'
       else l.status end as lease_status,
     o.name as landlord_name, p.name as property_name, u.label as unit_label,
-    coalesce(latest.seq, 0) as last_seq
+    ${selectLastSeq(ctx)} as last_seq
   from leases l
   join users o on o.id = l.owner_id
   join properties p on p.id = l.property_id
   join units u on u.id = l.unit_id
-  left join lateral (
-    select m.seq from messages m where m.lease_id = l.id and ${isVisibleMessage(ctx)}
-    order by m.seq desc limit 1) as latest on true
   where ${isVisibleLease(ctx)}`;
 
 /** Lists the threads that have a message, then those of the other sent and active leases. */
 export async function listThreads(ctx, { search, ...pageOptions }) {
   const patterns = splitSearchTerms(search).map(toContainsPattern);
   const query = sql`
-    ${selectThreads(ctx)} and (latest.seq is not null or l.status in ('sent', 'active'))
+    ${selectThreads(ctx)} and (${selectLastSeq(ctx)} > 0 or l.status in ('sent', 'active'))
     ${search ? sql`and concat_ws(' ', l.tenant_names, p.name, u.label) ilike all(${patterns})` : empty}`;
   const page = await pageOf(ctx.db, query, LATEST_FIRST, pageOptions);
   return { ...page, items: await addActivity(ctx, page.items) };
