@@ -39,7 +39,7 @@ create index on leases (owner_id, seq);
 create index on leases (owner_id, last_day) where status in ('active', 'ended');
 create index on leases (last_day) where status = 'active';
 create index on leases (unit_id, start_on);
-create index on leases (property_id);
+create index on leases (property_id, last_day);
 create index on leases (tenancy_id);
 create index on leases (previous_lease_id) where previous_lease_id is not null;
 create index on leases (start_on) where awaits_takeover;

@@ -1,6 +1,6 @@
 import { lockLandlord } from '../../db/locks.js';
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
-import { empty, matching, propertyToday, raw, sql } from '../../db/sql.js';
+import { empty, latestToday, matching, propertyToday, raw, sql } from '../../db/sql.js';
 import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
@@ -89,6 +89,7 @@ export const expiringLeases = ({ db, now, user }) =>
     join properties p on p.id = l.property_id
     join units u on u.id = l.unit_id
     where l.owner_id = ${user.id} and l.status = 'active'
+      and l.last_day <= ${latestToday(now)} + ${EXPIRING_DAYS}::integer
       and l.last_day - ${propertyToday(now)} between 0 and ${EXPIRING_DAYS}
       and not exists (select from leases where previous_lease_id = l.id and status = 'active')
     order by l.end_on, p.name, u.label`);

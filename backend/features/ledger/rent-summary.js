@@ -1,5 +1,8 @@
 import { latestToday, propertyToday, sql } from '../../db/sql.js';
 
+// Counted back from `latestToday`. Without a constant lower bound, the planner scans every charge.
+const MAX_DAYS_SINCE_MONTH_START = 32;
+
 /** A landlord's figures for this month's rent, raised yet or not, and all that is past due. */
 export const rentSummary = ({ db, now, user }) =>
   db.first(sql`
@@ -14,7 +17,7 @@ export const rentSummary = ({ db, now, user }) =>
         coalesce(sum(pending_cents), 0) as rent_pending_cents
       from charges join days using (property_id)
       where owner_id = ${user.id} and kind = 'rent' and status <> 'void'
-        and due_on >= (select min(month_start) from days)
+        and due_on >= ${latestToday(now)} - ${MAX_DAYS_SINCE_MONTH_START}::integer
         and due_on >= month_start and due_on < next_month
     ), coming as (
       select coalesce(sum(next_rent_cents), 0) as cents
