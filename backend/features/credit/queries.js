@@ -8,7 +8,7 @@ const NO_ENROLLMENT = { id: null, status: null, optedInAt: null, reports: [] };
 
 // An enrollment covers a renewal chain. It is listed under `leaseId`, or else the chain's last lease.
 const selectOwnEnrollments = (ctx, { leaseId, ...filters }) => sql`
-  select e.id, e.tenant_id, e.status, e.opted_in_at, lease.id as lease_id, lease.seq as lease_seq,
+  select e.id, e.tenant_id, e.tenancy_id, e.status, e.opted_in_at, lease.id as lease_id, lease.seq as lease_seq,
     array(
       select json_build_object('month', to_char(month_on, 'YYYY-MM'), 'amountCents', amount_cents)
       from credit_reports where enrollment_id = e.id and sent_at is not null order by month_on desc
@@ -26,12 +26,19 @@ const toEnrollmentResponse = (enrollment) => ({
   lastReportedMonth: enrollment.reports[0]?.month ?? null,
 });
 
-/** Returns the signed-in tenant's `creditReportingOut` for `lease`, also before any opt-in. */
+/** Returns the signed-in tenant's `creditReportingOut` for each of `leases`, also before any opt-in. */
+export async function listCreditReporting(ctx, leases) {
+  const enrollments = await ctx.db.all(selectOwnEnrollments(ctx, {}));
+  return leases.map((lease) => {
+    const enrollment =
+      enrollments.find(({ tenancyId }) => tenancyId === lease.tenancyId) ?? NO_ENROLLMENT;
+    return toEnrollmentResponse({ ...enrollment, leaseId: lease.id, tenantId: ctx.user.id });
+  });
+}
+
 export async function getCreditReporting(ctx, lease) {
-  const enrollment = await ctx.db.first(selectOwnEnrollments(ctx, { leaseId: lease.id }));
-  return toEnrollmentResponse(
-    enrollment ?? { ...NO_ENROLLMENT, leaseId: lease.id, tenantId: ctx.user.id },
-  );
+  const [creditReporting] = await listCreditReporting(ctx, [lease]);
+  return creditReporting;
 }
 
 export async function getEnrollment(ctx, id) {

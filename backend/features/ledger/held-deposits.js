@@ -33,11 +33,21 @@ export async function rebuildHeldDeposits(ctx, tenancyIds) {
   await db.insertMany('depositStretches', rows);
 }
 
-export async function depositHeldToday({ db }, lease) {
-  const held = await db.first(sql`
-    select cents from deposit_stretches
-    where lease_id = ${lease.id} and from_on <= ${lease.today} and until_on > ${lease.today}`);
-  return held?.cents ?? 0;
+/** Returns the cents that each of `leases` holds on its `today`, in order. */
+export async function listHeldDeposits({ db }, leases) {
+  const stretches = await db.all(
+    sql`select * from deposit_stretches where lease_id = any(${leases.map(({ id }) => id)})`,
+  );
+  return leases.map(({ id, today }) => {
+    const isCurrent = ({ leaseId, fromOn, untilOn }) =>
+      leaseId === id && fromOn <= today && untilOn > today;
+    return stretches.find(isCurrent)?.cents ?? 0;
+  });
+}
+
+export async function depositHeldToday(ctx, lease) {
+  const [heldCents] = await listHeldDeposits(ctx, [lease]);
+  return heldCents;
 }
 
 /** What a tenancy's earlier leases hold or have charged, which a renewal does not charge again. */

@@ -9,23 +9,33 @@ import { loadLedgers } from './load.js';
 import { allocationRows, chargeRow, creditRows, depositEntryRows, paymentRow } from './rows.js';
 import { listSettlements } from './settlement-queries.js';
 
-/** A lease's ledger as its parties read it, oldest first. */
-export async function statementOf(ctx, lease) {
-  const [ledger] = await loadLedgers(ctx, [lease]);
-  const nextRent = lease.activatedOn ? comingRent(ledger) : null;
+/** Returns the `ledgerTotals` fields of `ledger`. */
+export function getLedgerTotals(ledger, depositHeldCents) {
+  const nextRent = ledger.lease.activatedOn ? comingRent(ledger) : null;
   const raisedEarly = ledger.charges.find(
     (charge) => isScheduledRent(charge) && charge.dueOn > ledger.today && unpaidCents(charge) > 0,
   );
   return {
     ...balanceOf(ledger.charges, ledger.today),
-    depositHeldCents: await depositHeldToday(ctx, lease),
+    depositHeldCents,
     owedBackCents: owedBackCents(ledger),
     today: ledger.today,
     nextDueOn: (raisedEarly ?? nextRent)?.dueOn ?? null,
     nextRent,
-    charges: ledger.charges
-      .map((charge) => chargeRow(ledger, charge))
-      .sort((a, b) => compareDates(a.dueOn, b.dueOn)),
+  };
+}
+
+export const listChargeRows = (ledger) =>
+  ledger.charges
+    .map((charge) => chargeRow(ledger, charge))
+    .sort((a, b) => compareDates(a.dueOn, b.dueOn));
+
+/** Returns the ledger of `lease` as its parties read it, oldest first. */
+export async function statementOf(ctx, lease) {
+  const [ledger] = await loadLedgers(ctx, [lease]);
+  return {
+    ...getLedgerTotals(ledger, await depositHeldToday(ctx, lease)),
+    charges: listChargeRows(ledger),
     payments: paymentsOf(ledger).sort((a, b) => compareDates(a.paidOn, b.paidOn)),
     credits: creditRows(ledger),
     allocations: allocationRows(ledger),

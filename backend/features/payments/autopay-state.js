@@ -25,9 +25,14 @@ export async function findAutopay(ctx, lease) {
   return autopay ?? null;
 }
 
-/** Returns an `autopayOut`. Only the paying tenant sees the payment method. */
 export async function getAutopayState(ctx, lease) {
-  const autopay = await findAutopay(ctx, lease);
+  const [ledger] = await loadLedgers(ctx, [lease]);
+  return toAutopayState(ctx, ledger, await findAutopay(ctx, lease));
+}
+
+/** Returns an `autopayOut`. Only the paying tenant sees the payment method. */
+export function toAutopayState(ctx, ledger, autopay) {
+  const { lease } = ledger;
   const active = Boolean(autopay?.active);
   const payer = active ? lease.tenants.find(({ userId }) => userId === autopay.tenantId) : null;
   const isOwn = payer?.userId === ctx.user.id;
@@ -40,12 +45,6 @@ export async function getAutopayState(ctx, lease) {
     tenantName: payer?.name ?? null,
     paymentMethodRef: isOwn ? autopay.paymentMethodRef : null,
     methodLabel: isOwn ? autopay.methodLabel : null,
-    nextDebitOn: await findNextDebitDate(ctx, lease, fromOn),
+    nextDebitOn: lease.status === 'active' ? findNextRentDate(ledger, fromOn) : null,
   };
-}
-
-async function findNextDebitDate(ctx, lease, fromOn) {
-  if (lease.status !== 'active') return null;
-  const [ledger] = await loadLedgers(ctx, [lease]);
-  return findNextRentDate(ledger, fromOn);
 }

@@ -47,3 +47,6 @@ export const payoutAccountOf = ({ db }, ownerId) =>
   db.first(
     sql`select * from payment_methods where user_id = ${ownerId} and method = 'payout' order by seq desc limit 1`,
   );
+
+export const listPayoutAccounts = ({ db }, ownerIds) =>
+  db.all(sql`select * from payment_methods where user_id = any(${ownerIds}) and method = 'payout'`);

@@ -2,7 +2,7 @@ import { MAX_CLOSED_COUNT } from '@gablebook/rules/work-orders/order.js';
 import { pageOf } from '../../db/pages.js';
 import { sql } from '../../db/sql.js';
 import { buildFilterCondition } from './filters.js';
-import { loadOrders, presentOrder } from './queries.js';
+import { buildVisibilityCondition, loadOrders, presentOrder } from './queries.js';
 
 const LIST_ORDER = { keys: { sortKey: 'bigint', ownerId: 'uuid' } };
 const MEDIAN_SAMPLE_SIZE = 50;
@@ -14,6 +14,16 @@ export async function listOrders(ctx, { limit, cursor, ...filters }) {
   if (items.length === 0) return { items, nextCursor };
   const orders = await loadOrders(ctx, sql`w.id = any(${items.map(({ id }) => id)})`);
   return { items: orders.map((order) => presentOrder(ctx, order)), nextCursor };
+}
+
+/** Returns the first `limit` orders of each of `unitIds`, in list order. */
+export async function listFirstOrdersByUnit(ctx, unitIds, limit) {
+  const idQuery = sql`
+    select id from unnest(${unitIds}::uuid[]) as unit (unit_id), lateral (
+      select id from work_orders w where ${buildVisibilityCondition(ctx)} and w.unit_id = unit.unit_id
+      order by sort_key limit ${limit}) as first_orders`;
+  const orders = await loadOrders(ctx, sql`w.id = any(array(${idQuery}))`);
+  return orders.map((order) => presentOrder(ctx, order));
 }
 
 /** Returns the count per status under `filters`, and the median duration of recent orders. */

@@ -1,6 +1,6 @@
 import { awaitsConfirmation, isActiveStatus } from '@gablebook/rules/work-orders/order.js';
 import * as z from 'zod';
-import { listOrders } from '../../features/work-orders/list.js';
+import { listFirstOrdersByUnit } from '../../features/work-orders/list.js';
 import { ticketOut } from '../../features/work-orders/shapes.js';
 
 const MAX_HOME_TICKETS = 5;
@@ -9,14 +9,15 @@ const ticketsPart = {
   shape: {
     tickets: z.array(ticketOut).describe('Active tickets, and those that await "Is it fixed?".'),
   },
-  async load(ctx, { unitId }) {
+  async load(ctx, { leases }) {
     // Filtering by unit includes a ticket that was completed just before a renewal started.
-    const { items } = await listOrders(ctx, { unitId, limit: MAX_HOME_TICKETS });
-    return {
-      tickets: items.filter(
-        (ticket) => isActiveStatus(ticket.status) || awaitsConfirmation(ticket, ticket.today),
-      ),
-    };
+    const unitIds = leases.map(({ unitId }) => unitId);
+    const tickets = (await listFirstOrdersByUnit(ctx, unitIds, MAX_HOME_TICKETS)).filter(
+      (ticket) => isActiveStatus(ticket.status) || awaitsConfirmation(ticket, ticket.today),
+    );
+    return unitIds.map((unitId) => ({
+      tickets: tickets.filter((ticket) => ticket.unitId === unitId),
+    }));
   },
 };
 

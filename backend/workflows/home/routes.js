@@ -2,16 +2,17 @@ import { LIMITS } from '@gablebook/rules/limits.js';
 import * as z from 'zod';
 import { listLeases } from '../../features/leases/queries.js';
 import { leaseOut } from '../../features/leases/shapes.js';
+import { loadLedgers } from '../../features/ledger/load.js';
 import { wrongRole } from '../../http/refusals.js';
 import { route } from '../../http/routes.js';
 import { LANDLORD_PARTS, SHARED_PARTS, TENANT_LEASE_PARTS } from './parts.js';
 
 const shapeOf = (parts) => Object.assign({}, ...parts.map(({ shape }) => shape));
 
-async function loadParts(parts, ...subject) {
-  const answer = {};
-  for (const { load } of parts) Object.assign(answer, await load(...subject));
-  return answer;
+async function loadParts(parts, ctx) {
+  const fields = {};
+  for (const { load } of parts) Object.assign(fields, await load(ctx));
+  return fields;
 }
 
 /** The lease that the tenant lives in comes first, then those to come, then past ones. */
@@ -24,11 +25,14 @@ const leasesPart = {
   shape: { leases: z.array(leaseOut.extend(shapeOf(TENANT_LEASE_PARTS))) },
   load: async (ctx) => {
     const { items } = await listLeases(ctx, { limit: LIMITS.pageSize });
-    const leases = [];
-    for (const lease of items.sort((a, b) => rank(a) - rank(b))) {
-      leases.push({ ...lease, ...(await loadParts(TENANT_LEASE_PARTS, ctx, lease)) });
+    const leases = items.sort((a, b) => rank(a) - rank(b));
+    const ledgers = await loadLedgers(ctx, leases);
+    const homeLeases = leases.map((lease) => ({ ...lease }));
+    for (const { load } of TENANT_LEASE_PARTS) {
+      const fieldsByIndex = await load(ctx, { leases, ledgers });
+      fieldsByIndex.forEach((fields, index) => Object.assign(homeLeases[index], fields));
     }
-    return { leases };
+    return { leases: homeLeases };
   },
 };
 
