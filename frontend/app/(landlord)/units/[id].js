@@ -25,7 +25,9 @@ export default function UnitScreen() {
     <>
       <Screen
         back={unit ? `/properties/${unit.propertyId}` : '/properties'}
-        title={unit ? joinParts(unit.propertyName, unit.label) : t('unit')}
+        pageTitle={unit && joinParts(unit.propertyName, unit.label)}
+        title={unit?.label ?? t('unit')}
+        subtitle={unit?.propertyName}
         actions={[
           unit && {
             icon: 'ellipsis-horizontal',

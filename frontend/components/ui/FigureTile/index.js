@@ -1,4 +1,5 @@
 import Card from '../Card';
+import FittedText from '../FittedText';
 import IconSquare from '../IconSquare';
 import Stack from '../Stack';
 import Text from '../Text';
@@ -13,7 +14,7 @@ export default function FigureTile({ icon, tone, label, figure, note, small, ...
         <Text variant="label">{label}</Text>
       </Stack>
       <Stack gap="none">
-        <Text variant={small ? 'heading' : 'figure'}>{figure}</Text>
+        <FittedText variant={small ? 'heading' : 'figure'}>{figure}</FittedText>
         {Boolean(note) && <Text variant="caption">{note}</Text>}
       </Stack>
     </Card>

@@ -2,12 +2,11 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/styles/theme';
 
 export default StyleSheet.create({
-  fact: {
+  row: {
     flexDirection: 'row',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    gap: space.md,
+    columnGap: space.md,
   },
-  shortLabel: { flexShrink: 0, maxWidth: '50%' },
-  value: { flex: 1, minWidth: 0 },
+  wrapping: { flexWrap: 'wrap' },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
 import { goBack } from '@/services/navigation';
 import Button from '../Button';
@@ -7,15 +7,19 @@ import IconButton from '../IconButton';
 import Text from '../Text';
 import styles from './styles';
 
+// Below this window height, as with a browser's keyboard open, the header keeps to single lines.
+const SHORT_WINDOW_HEIGHT = 500;
+
 export default function Header({ title, subtitle, eyebrow, back, actions = [], style }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const lineCount = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 1 : 2;
   const titleSize = isWide ? 'figure' : back ? 'heading' : 'title';
   return (
     <View style={[style, styles.header, isWide && styles.wideHeader]}>
       {back && <IconButton icon="arrow-back" label={t('back')} onPress={() => goBack(back)} />}
       <View style={styles.titles}>
-        <Text variant={titleSize} role="heading" aria-level={1} numberOfLines={2}>
+        <Text variant={titleSize} role="heading" aria-level={1} numberOfLines={lineCount}>
           {title}
         </Text>
         {Boolean(eyebrow) && (
@@ -24,7 +28,7 @@ export default function Header({ title, subtitle, eyebrow, back, actions = [], s
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="small" numberOfLines={2}>
+          <Text variant="small" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}

@@ -91,13 +91,13 @@ function CostTotal({ order }) {
   const receiptUrls = new Set(order.costs.map(({ receiptUrl }) => receiptUrl).filter(Boolean));
   return (
     <Stack style={styles.total}>
-      <Stack row wrap spread>
+      <Stack row wrap>
         {order.unpostedCents > 0 ? (
           <UnpostedPill cents={order.unpostedCents} />
         ) : (
           <Pill tone="good" label={t('costs.posted')} />
         )}
-        <Amount variant="heading" cents={order.costCents} />
+        <Amount variant="heading" cents={order.costCents} style={styles.totalAmount} />
       </Stack>
       {receiptUrls.size > 0 && <Text variant="label">{t('costs.receipts')}</Text>}
       <FileGallery urls={[...receiptUrls]} title={t('costs.receipt')} />

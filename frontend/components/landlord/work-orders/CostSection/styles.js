@@ -3,4 +3,5 @@ import { space } from '@/styles/theme';
 
 export default StyleSheet.create({
   total: { padding: space.md },
+  totalAmount: { marginLeft: 'auto' },
 });

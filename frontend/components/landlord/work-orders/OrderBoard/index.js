@@ -63,7 +63,9 @@ function BoardColumn({ status, filters, overview }) {
         onEndReachedThreshold={1}
         ListEmptyComponent={
           query.data ? (
-            <Text variant="small">{t('empty.column')}</Text>
+            <Text variant="small" align="center" style={styles.emptyColumn}>
+              {t('empty.column')}
+            </Text>
           ) : (
             <QueryBoundary query={query} />
           )

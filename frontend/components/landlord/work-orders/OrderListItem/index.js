@@ -21,12 +21,8 @@ function OrderListItem({ order, hideStatus }) {
       noteTone={order.daysOverdue > 0 ? 'danger' : undefined}
     >
       {(nextStatus || hasUnpostedCosts || !hideStatus) && (
-        <Stack row gap="sm">
-          <Stack grow>
-            <OrderPills order={order} hideStatus={hideStatus}>
-              {hasUnpostedCosts && <UnpostedPill cents={order.unpostedCents} />}
-            </OrderPills>
-          </Stack>
+        <OrderPills order={order} hideStatus={hideStatus}>
+          {hasUnpostedCosts && <UnpostedPill cents={order.unpostedCents} />}
           {nextStatus && (
             <Stack style={styles.nextStatus}>
               <Chip
@@ -38,7 +34,7 @@ function OrderListItem({ order, hideStatus }) {
               />
             </Stack>
           )}
-        </Stack>
+        </OrderPills>
       )}
     </OrderCard>
   );

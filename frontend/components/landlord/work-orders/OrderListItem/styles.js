@@ -3,5 +3,5 @@ import { space } from '@/styles/theme';
 
 export default StyleSheet.create({
   // A full touch target that overlaps the card's padding instead of adding to its height.
-  nextStatus: { marginVertical: -space.sm, marginRight: -space.xs },
+  nextStatus: { marginVertical: -space.xs, marginLeft: 'auto', marginRight: -space.xs },
 });
