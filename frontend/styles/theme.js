@@ -46,6 +46,7 @@ export const paperColor = {
 export const gradient = {
   accent: ['#10B981', '#059669'],
   hero: ['rgba(55, 65, 81, 0.42)', 'rgba(31, 41, 55, 0.22)'],
+  pageFade: ['rgba(11, 15, 25, 0)', color.page, color.page],
 };
 
 export const space = { none: 0, xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32 };

@@ -6,7 +6,7 @@
  */
 export const SECTIONS_BY_ROLE = {
   landlord: [
-    { name: 'home', icon: 'grid', inTabBar: true },
+    { name: 'home', icon: 'grid', inTabBar: true, childSegments: ['inbox'] },
     { name: 'properties', icon: 'business', inTabBar: true, childSegments: ['units', 'listings'] },
     { name: 'applications', icon: 'people' },
     { name: 'leases', icon: 'document-text', childSegments: ['ledger', 'documents'] },
@@ -19,10 +19,10 @@ export const SECTIONS_BY_ROLE = {
     },
     { name: 'accounting', icon: 'wallet' },
     { name: 'reports', icon: 'bar-chart', inTabBar: true },
-    { name: 'settings', icon: 'settings' },
+    { name: 'settings', icon: 'settings', childSegments: ['notification-settings'] },
   ],
   tenant: [
-    { name: 'portal', icon: 'home', inTabBar: true },
+    { name: 'portal', icon: 'home', inTabBar: true, childSegments: ['inbox', 'documents'] },
     { name: 'payments', icon: 'card', inTabBar: true, childSegments: ['pay', 'ledger'] },
     { name: 'repairs', icon: 'construct', inTabBar: true, childSegments: ['work-orders'] },
     {
@@ -32,7 +32,7 @@ export const SECTIONS_BY_ROLE = {
       badgeField: 'unreadMessages',
       childSegments: ['threads'],
     },
-    { name: 'account', icon: 'settings', inTabBar: true },
+    { name: 'account', icon: 'settings', inTabBar: true, childSegments: ['notification-settings'] },
   ],
 };
 

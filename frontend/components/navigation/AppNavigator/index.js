@@ -15,18 +15,20 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, primary: color.accent, background: color.page },
 };
 
-const renderGuardedScreen = ({ route, children }) => (
-  <AccessGuard routeName={route.name}>{children}</AccessGuard>
-);
+function renderGuardedScreen({ route, children }) {
+  // A tab navigator guards its own screens. Unmounting it would discard the open tab and its params.
+  if (route.name.endsWith('(tabs)')) return children;
+  return <AccessGuard group={/^\((\w+)\)/.exec(route.name)?.[1]}>{children}</AccessGuard>;
+}
 
 export default function AppNavigator() {
   const user = useUser();
   const role = user?.role;
   const [routeGroup] = useSegments();
-  const isPublicRoute = routeGroup === '(public)';
+  const isStandaloneRoute = ['(public)', '(auth)'].includes(routeGroup);
   // The index route has no group. Its redirect would replace a screen that a push had opened.
   const usesPush = Boolean(role && routeGroup) && user.services.push && isPushSupported();
-  const hasSidebar = useIsWide() && Boolean(role) && !isPublicRoute;
+  const hasSidebar = useIsWide() && Boolean(role) && !isStandaloneRoute;
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <View style={styles.container}>

@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { goToTab } from '@/services/navigation';
-import { space } from '@/styles/theme';
+import { gradient, space } from '@/styles/theme';
 import { MORE_SECTION } from '../sections';
 import { useBadgeCounts } from '../useBadgeCounts';
 import styles from './styles';
@@ -18,37 +19,38 @@ export default function TabBar({ sections, routeName }) {
   const selectedTab = mainTabs.find(({ name }) => name === routeName) ?? MORE_SECTION;
 
   return (
-    <View
-      role="navigation"
-      aria-label={t('label')}
-      style={[styles.bar, { bottom: Math.max(bottom, space.ms) }]}
+    <LinearGradient
+      colors={gradient.pageFade}
+      style={[styles.backdrop, { paddingBottom: Math.max(bottom, space.ms) }]}
     >
-      {tabs.map((tab) => {
-        const isSelected = tab === selectedTab;
-        const tone = isSelected ? 'good' : 'secondary';
-        return (
-          <Touchable
-            key={tab.name}
-            href={`/${tab.name}`}
-            navigate={goToTab}
-            aria-current={isSelected ? 'page' : undefined}
-            accessibilityState={{ selected: isSelected }}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={22} tone={tone} />
-            <Text
-              variant="tiny"
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-              style={styles.label}
+      <View role="navigation" aria-label={t('label')} style={styles.bar}>
+        {tabs.map((tab) => {
+          const isSelected = tab === selectedTab;
+          const tone = isSelected ? 'good' : 'secondary';
+          return (
+            <Touchable
+              key={tab.name}
+              href={`/${tab.name}`}
+              navigate={goToTab}
+              aria-current={isSelected ? 'page' : undefined}
+              accessibilityState={{ selected: isSelected }}
+              style={styles.tab}
             >
-              {t([`short.${tab.name}`, tab.name])}
-            </Text>
-            <Badge count={badgeCounts[tab.badgeField]} style={styles.badge} />
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={22} tone={tone} />
+              <Text
+                variant="tiny"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+                style={styles.label}
+              >
+                {t([`short.${tab.name}`, tab.name])}
+              </Text>
+              <Badge count={badgeCounts[tab.badgeField]} style={styles.badge} />
+            </Touchable>
+          );
+        })}
+      </View>
+    </LinearGradient>
   );
 }

@@ -2,10 +2,9 @@ import { StyleSheet } from 'react-native';
 import { color, cornerRadius, elevation, size, space } from '@/styles/theme';
 
 export default StyleSheet.create({
+  // Fades out the content that scrolls under the bar.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: space.ms },
   bar: {
-    position: 'absolute',
-    left: space.ms,
-    right: space.ms,
     height: size.tabBar,
     flexDirection: 'row',
     paddingHorizontal: space.sm,
