@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import { Pressable } from 'react-native';
 import styles from './styles';
 
+// react-native-web presses only buttons with the Space key.
+const SPACE_KEY_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+
 /**
  * A pressable with pressed and hover feedback. With `href` it calls `navigate(href)`, and is an
  * anchor element on the web. `onPress` is called with no arguments.
@@ -9,6 +12,7 @@ import styles from './styles';
 export default function Touchable({
   href,
   navigate = router.push,
+  role = href ? 'link' : 'button',
   onPress,
   disabled,
   style,
@@ -22,12 +26,19 @@ export default function Touchable({
     navigate(href);
   }
 
+  function handleKeyDown(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!disabled && !event.repeat) handlePress(event);
+  }
+
   return (
     <Pressable
-      role={href ? 'link' : 'button'}
+      role={role}
       href={href}
       disabled={disabled}
       onPress={handlePress}
+      onKeyDown={SPACE_KEY_ROLES.includes(role) ? handleKeyDown : undefined}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

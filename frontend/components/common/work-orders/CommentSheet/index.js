@@ -1,5 +1,6 @@
 import { commentInput } from '@gablebook/rules/inputs/work-orders.js';
 import { MAX_WORK_ORDER_PHOTOS } from '@gablebook/rules/work-orders/order.js';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentsField, TextField } from '@/components/fields';
@@ -21,6 +22,9 @@ export default function CommentSheet({ order, onClose }) {
     onSubmit: (input, mutate) => mutate(createComment, { id: order.id, ...input }).then(onClose),
   });
   const isPrivate = useWatch({ control: form.control, name: 'private' });
+  const { setFocus } = form;
+  // `autoFocus` would run before the modal has recorded which element to return the focus to.
+  useEffect(() => setFocus('body'), [setFocus]);
   const visibilityOptions = [
     { value: false, label: t('comment.shared') },
     { value: true, label: t('comment.private') },
@@ -36,6 +40,7 @@ export default function CommentSheet({ order, onClose }) {
       {role === 'landlord' && order.leaseId && (
         <SegmentsField name="private" label={t('comment.visibility')} options={visibilityOptions} />
       )}
+      <TextField multiline name="body" label={t('comment.body')} />
       {isPrivate ? (
         <Banner tone="warning" icon="lock-closed-outline" text={t('comment.readers.private')} />
       ) : (
@@ -44,7 +49,6 @@ export default function CommentSheet({ order, onClose }) {
           text={t(`comment.readers.${role}`, { names: order.tenantNames })}
         />
       )}
-      <TextField multiline autoFocus name="body" label={t('comment.body')} />
       <FileField name="photoIds" label={t('photos')} maxCount={MAX_WORK_ORDER_PHOTOS} />
     </FormSheet>
   );
