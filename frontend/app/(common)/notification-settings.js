@@ -11,7 +11,7 @@ export default function NotificationSettingsScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'notifications' });
   const { role, services } = useUser();
   return (
-    <Screen narrow back={SETTINGS_HREFS[role]} title={t('title')}>
+    <Screen narrow back={SETTINGS_HREFS[role]} title={t('screenTitle')}>
       <Text variant="small">{t('intro')}</Text>
       <Section title={t('channels.email.title')}>
         <TopicSwitches channel="email" />

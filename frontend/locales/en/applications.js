@@ -44,7 +44,7 @@ export default {
     title: 'Answers',
     received: 'Received',
     requested: 'Requested',
-    consent: 'Consent to screening',
+    consent: 'Consent',
     notGiven: 'Not given',
     incomeToRent: 'Income to rent',
     incomeMultiple: '{{multiple}} × {{rent}}',

@@ -43,7 +43,7 @@ export default {
     edit: 'Edit draft',
     replace: 'Replace document',
     title: 'Title',
-    titleExample: 'Pet addendum',
+    titleExample: 'Such as Pet addendum',
     file: 'PDF',
     fileHint: 'Write the terms, add a PDF, or both.',
     leaseHint:

@@ -25,6 +25,7 @@ export default {
   },
   notifications: {
     title: 'Notifications',
+    screenTitle: 'Notification settings',
     detail: 'E-mail and push',
     intro:
       'Everything also appears under the bell on Home. Sign-in codes and invites are always sent.',

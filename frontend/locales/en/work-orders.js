@@ -181,7 +181,7 @@ export default {
   },
   bill: {
     title: 'Bill tenant',
-    dueOn: 'Due on',
+    dueOn: 'Due date',
     submit: 'Add to their ledger',
     billed: 'Billed to tenant',
     exceedsCost: 'That is more than the {{amount}} of cost that is not billed yet.',

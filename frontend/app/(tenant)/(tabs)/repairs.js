@@ -9,7 +9,6 @@ export default function RepairsScreen() {
   const reportAction = { label: t('report'), href: '/repairs/new' };
   return (
     <ListScreen
-      narrow
       title={t('navigation:repairs')}
       actions={[{ icon: 'add', primary: true, ...reportAction }]}
       query={usePagedQuery(listWorkOrders)}

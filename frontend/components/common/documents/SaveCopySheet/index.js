@@ -50,9 +50,8 @@ export default function SaveCopySheet({ document, onClose }) {
     { onError: setError },
   );
 
-  return (
-    <Sheet icon="download-outline" title={t('saveCopy.open')} subtitle={title} onClose={onClose}>
-      <Text tone="secondary">{t(hasPdf ? 'saveCopy.twoFiles' : 'saveCopy.oneFile')}</Text>
+  const footer = (
+    <>
       {error && <Banner tone="danger" text={error.message} />}
       <Button label={t('saveCopy.record')} busy={saveRecord.isPending} onPress={saveRecord.run} />
       {hasPdf && (
@@ -63,6 +62,17 @@ export default function SaveCopySheet({ document, onClose }) {
           onPress={savePdf.run}
         />
       )}
+    </>
+  );
+  return (
+    <Sheet
+      icon="download-outline"
+      title={t('saveCopy.open')}
+      subtitle={title}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Text tone="secondary">{t(hasPdf ? 'saveCopy.twoFiles' : 'saveCopy.oneFile')}</Text>
     </Sheet>
   );
 }

@@ -9,7 +9,6 @@ export default function ThreadList(listProps) {
   const { t } = useTranslation('navigation');
   return (
     <ListScreen
-      narrow
       title={t('messages')}
       renderItem={(thread) => <ThreadCard thread={thread} />}
       {...listProps}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet } from '@/components/modals';
-import { Section, Text } from '@/components/ui';
+import { Stack, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { requestDeletion } from '@/store/endpoints/accounts';
 import { reloadUser } from '@/store/session';
@@ -29,9 +29,12 @@ export default function DeletionSheet({ onClose }) {
       onClose={onClose}
     >
       {SECTION_KEYS.map((key) => (
-        <Section key={key} title={t(`${key}.title`)}>
-          <Text>{t(`${key}.${role}`)}</Text>
-        </Section>
+        <Stack key={key} gap="xs">
+          <Text variant="strong" role="heading" aria-level={3}>
+            {t(`${key}.title`)}
+          </Text>
+          <Text tone="secondary">{t(`${key}.${role}`)}</Text>
+        </Stack>
       ))}
     </ConfirmSheet>
   );

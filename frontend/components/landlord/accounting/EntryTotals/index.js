@@ -30,7 +30,11 @@ export default function EntryTotals({ totals, isStale }) {
       <Grid minWidth={260} gap={isWide ? 'xl' : 'ms'}>
         <Stack gap="xs">
           <Text variant="label">{headline.label}</Text>
-          <Amount variant="figure" cents={headline.cents} />
+          <Amount
+            variant="figure"
+            cents={headline.cents}
+            tone={headline.cents < 0 ? 'danger' : undefined}
+          />
           {details.map(renderFigure)}
         </Stack>
         {belowNetFigures.length > 0 && (

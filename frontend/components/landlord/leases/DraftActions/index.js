@@ -1,47 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/modals';
 import { Button, Stack } from '@/components/ui';
 import { useToast } from '@/contexts/toasts';
 import { useAction } from '@/hooks/useAction';
-import { useSheet } from '@/hooks/useSheet';
-import { goBack } from '@/services/navigation';
-import { deleteLease, sendLease } from '@/store/endpoints/leases';
+import { useIsWide } from '@/hooks/useIsWide';
+import { sendLease } from '@/store/endpoints/leases';
 import PaperLeaseSheet from '../PaperLeaseSheet';
+import styles from './styles';
 
-export default function DraftActions({ lease }) {
+/** The footer of a draft lease, with the two ways to get it signed. */
+export default function DraftActions({ lease, openSheet }) {
   const { t } = useTranslation('leases');
-  const sheet = useSheet();
+  const isWide = useIsWide();
   const showToast = useToast();
   const sendForSigning = useAction(async (mutate) => {
     await mutate(sendLease, { id: lease.id });
     showToast(t('sentToast', { count: lease.tenants.length }));
   });
-  const confirmDeletion = () =>
-    sheet.open(ConfirmSheet, {
-      danger: true,
-      icon: 'trash-outline',
-      title: t('confirmDelete.title'),
-      text: t('confirmDelete.text'),
-      confirmLabel: t('delete'),
-      onConfirm: (mutate) => mutate(deleteLease, { id: lease.id }).then(() => goBack('/leases')),
-    });
   return (
-    <Stack>
+    <Stack row wrap style={styles.buttons}>
       <Button
-        icon="paper-plane-outline"
+        grow={!isWide}
+        variant="secondary"
+        label={t('tenancy:paper.button')}
+        onPress={() => openSheet(PaperLeaseSheet, { lease })}
+      />
+      <Button
+        grow={!isWide}
         label={t('send')}
         busy={sendForSigning.isPending}
         onPress={sendForSigning.run}
       />
-      <Button
-        variant="secondary"
-        icon="document-attach-outline"
-        label={t('tenancy:paper.button')}
-        onPress={() => sheet.open(PaperLeaseSheet, { lease })}
-      />
-      <Button variant="secondary" label={t('edit')} href={`/leases/${lease.id}/edit`} />
-      <Button variant="quietDanger" label={t('delete')} onPress={confirmDeletion} />
-      {sheet.element}
     </Stack>
   );
 }
