@@ -14,6 +14,7 @@ export default {
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches. Try fewer letters.',
+  moreMatches: 'Search to find {{count, number}} more.',
   retry: 'Retry',
   tryAgain: 'Try again',
   goHome: 'Go to Home',

@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ChoiceRow, SearchBox, Text } from '@/components/ui';
 import Sheet from '../Sheet';
 import styles from './styles';
 
 const MIN_OPTIONS_FOR_SEARCH = 12;
+const MAX_VISIBLE_OPTIONS = 100;
 
 /** A searchable single-choice list of `options`, each `{value, label, detail}`. */
 export default function OptionSheet({ title, options, value, onChange, onClose }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const matches = options.filter(({ label }) => label.toLowerCase().includes(search.toLowerCase()));
   const createSelectHandler = (option) => () => {
     onClose();
     onChange(option.value);
@@ -22,28 +24,30 @@ export default function OptionSheet({ title, options, value, onChange, onClose }
           <SearchBox label={t('search')} onSearch={setSearch} />
         </View>
       )}
-      <FlatList
-        role="radiogroup"
-        aria-label={title}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}
-        initialNumToRender={20}
-        data={options.filter(({ label }) => label.toLowerCase().includes(search.toLowerCase()))}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => (
-          <ChoiceRow
-            title={item.label}
-            detail={item.detail}
-            selected={item.value === value}
-            onPress={createSelectHandler(item)}
-          />
-        )}
-        ListEmptyComponent={
-          <Text variant="small" style={styles.emptyText}>
+      {/* In a browser, a FlatList does not scroll when the sheet opens from another list's header. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.options}>
+        <View role="radiogroup" aria-label={title}>
+          {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
+            <ChoiceRow
+              key={String(option.value)}
+              title={option.label}
+              detail={option.detail}
+              selected={option.value === value}
+              onPress={createSelectHandler(option)}
+            />
+          ))}
+        </View>
+        {matches.length === 0 && (
+          <Text variant="small" style={styles.note}>
             {t('noMatches')}
           </Text>
-        }
-      />
+        )}
+        {matches.length > MAX_VISIBLE_OPTIONS && (
+          <Text variant="small" style={styles.note}>
+            {t('moreMatches', { count: matches.length - MAX_VISIBLE_OPTIONS })}
+          </Text>
+        )}
+      </ScrollView>
     </Sheet>
   );
 }

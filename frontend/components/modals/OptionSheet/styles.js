@@ -4,5 +4,5 @@ import { space } from '@/styles/theme';
 export default StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   options: { paddingHorizontal: space.sm, paddingBottom: space.md },
-  emptyText: { padding: space.md },
+  note: { padding: space.md },
 });
