@@ -70,6 +70,23 @@ test("offline, a Pay Rent screen that was never opened shows You're offline", as
   expect((await ledger()).payments).toEqual([]);
 });
 
+test('offline, a screen with nested queries shows one banner', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { tenant } = await rentedUnit(server);
+  await openAs(page, server, tenant, '/payments');
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await expect.poll(() => readLocalStorage(page)).toContain('depositHeldCents');
+  await openTab(page, 'Settings');
+  await context.setOffline(true);
+  await openTab(page, 'Payments');
+
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await expect(getText(page, 'Last updated')).toHaveCount(1);
+});
+
 test("offline, signing shows You're offline and records no signature, then or later", async ({
   page,
   context,

@@ -30,7 +30,7 @@ export default {
     landlord: {
       title: 'No one to write to yet',
       text: 'Each lease gets a thread with its tenants.',
-      action: 'Add a lease',
+      action: 'Start a lease',
     },
     search: { title: 'No threads match', text: 'Try fewer letters.' },
   },

@@ -1,9 +1,14 @@
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatTimestamp } from '@/services/formatting';
 import Banner from '../Banner';
 import EmptyState from '../EmptyState';
 import Spinner from '../Spinner';
+import NotFoundState from './NotFoundState';
+
+// True inside a boundary that shows the stale-data banner, so that a nested one does not repeat it.
+const HasBannerContext = createContext(false);
 
 /**
  * Renders the loading, error, offline and empty states of `query`. It calls `children(data)` only
@@ -11,27 +16,20 @@ import Spinner from '../Spinner';
  */
 export default function QueryBoundary({ query, empty, children }) {
   const { data, error } = query;
+  const hasOuterBanner = useContext(HasBannerContext);
+  const isOutdated = Boolean(error || query.cachedAt);
   if (data === undefined) return error ? <ErrorState {...query} /> : <Spinner />;
   return (
-    <>
-      {(error || query.cachedAt) && <StaleDataBanner {...query} />}
+    <HasBannerContext value={hasOuterBanner || isOutdated}>
+      {isOutdated && !hasOuterBanner && <StaleDataBanner {...query} />}
       {empty && (data.items ?? data).length === 0 ? <EmptyState {...empty} /> : children?.(data)}
-    </>
+    </HasBannerContext>
   );
 }
 
 function ErrorState({ error, refetch }) {
   const { t } = useTranslation();
-  if (error.status === 404) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        tone="neutral"
-        title={t('notFound.title')}
-        text={t('notFound.text')}
-      />
-    );
-  }
+  if (error.status === 404) return <NotFoundState />;
   const isOffline = error.code === 'offline';
   return (
     <EmptyState
