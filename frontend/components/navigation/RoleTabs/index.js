@@ -8,7 +8,7 @@ import { SECTIONS_BY_ROLE } from '../sections';
 import TabBar from '../TabBar';
 
 // On by default only on a phone. Without it, inactive tabs stay in a browser's focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 // A browser's Back retraces every visit. Android's back button visits each tab once.
 const BACK_BEHAVIOR = Platform.select({ web: 'fullHistory', default: 'history' });
