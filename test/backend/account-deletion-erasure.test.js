@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { identifier, sql } from '../../backend/db/sql.js';
-import { signaturePicture } from '../../dev/acting/files.js';
 import { acceptInvite } from '../../dev/acting/steps.js';
 import {
   DAY_30,
@@ -9,6 +8,7 @@ import {
   deleteAccount,
   reachEndOfWithdrawalPeriod,
 } from '../support/account-deletion.js';
+import { uploadPhoto } from '../support/media.js';
 import { createRental } from '../support/rent-options.js';
 import { ALDER_COURT, RUTH, SAM, addUnit, usualTerms } from '../support/rentals.js';
 import { findTablesContaining } from '../support/table-search.js';
@@ -56,14 +56,14 @@ async function findColumnsReferencing({ database }, columns, userId) {
   return matches;
 }
 
-const uploadPhoto = async (client, seed) => (await client.upload(await signaturePicture(seed))).id;
+const createPhotoId = async (client, caption) => (await uploadPhoto(client, caption)).id;
 
 /** Has `client` use the features common to both roles. Returns the strings that deletion must erase. */
 async function addPersonalData({ server, unit, lease }, client) {
   const { email } = client.user;
   const [messagePhotoId, orderPhotoId, commentPhotoId, unattachedPhotoId] = await Promise.all(
-    ['Message', 'Work order', 'A comment', 'Unattached file'].map((seed) =>
-      uploadPhoto(client, seed),
+    ['Message', 'Work order', 'A comment', 'Unattached file'].map((caption) =>
+      createPhotoId(client, caption),
     ),
   );
   await server.visitor.post('/auth/request', { email });
@@ -110,7 +110,7 @@ async function addApplication({ server, landlord, unit }) {
     description: 'Near the park.',
     rentCents: 100_000,
     availableOn: '2027-06-01',
-    photoIds: [await uploadPhoto(landlord, 'The listing')],
+    photoIds: [await createPhotoId(landlord, 'The listing')],
   });
   await landlord.post(`/listings/${listing.id}/publish`);
   await server.visitor.post(`/public/listings/${listing.publicSlug}/applications`, {
@@ -245,7 +245,7 @@ test("a deleted landlord's document that was voided before signing is erased", a
 test("a tenant's signature on a deleted landlord's unsigned document expires", async (t) => {
   const rental = await createPaidRental(t);
   const { server, landlord, tenant } = rental;
-  const imageId = await uploadPhoto(tenant, 'Addendum');
+  const imageId = await createPhotoId(tenant, 'Addendum');
   await tenant.post(`/documents/${(await sendAddendum(rental)).id}/signatures`, {
     typedName: SAM.name,
     imageId,

@@ -8,6 +8,7 @@ import {
   deleteAccount,
   reachEndOfWithdrawalPeriod,
 } from '../support/account-deletion.js';
+import { listMailSubjects } from '../support/mail.js';
 import { createRental, enableAutopay, renewLease } from '../support/rent-options.js';
 import { SAM } from '../support/rentals.js';
 
@@ -38,7 +39,7 @@ test("a deleted landlord's lease that had not started charges nothing", async (t
 test("tenants are notified of their landlord's removal", async (t) => {
   const { server, landlord } = await createPaidRental(t);
   await deleteAccount(server, landlord);
-  const subjects = (await server.mailTo(SAM.email)).map(({ subject }) => subject);
+  const subjects = await listMailSubjects(server, SAM.email);
   assert.ok(subjects.includes('Your landlord has left Gablebook'));
 });
 

@@ -9,6 +9,7 @@ import {
   createScreenedApplication,
   submitApplication,
 } from '../support/listings.js';
+import { listMailSubjects } from '../support/mail.js';
 import { RUTH, vacantUnit } from '../support/rentals.js';
 import { findTablesContaining } from '../support/table-search.js';
 import { worldFor } from '../support/world.js';
@@ -116,7 +117,7 @@ test('approving twice mails the decision once', async (t) => {
   const { landlord, path } = await createApplication(server);
   await landlord.post(`${path}/approve`);
   await landlord.post(`${path}/approve`);
-  const subjects = (await server.mailTo(applicantEmail)).map(({ subject }) => subject);
+  const subjects = await listMailSubjects(server, applicantEmail);
   assert.deepEqual(subjects, [
     'You are approved for 412 Alder Court · 2B',
     'Your application for 412 Alder Court · 2B',

@@ -5,11 +5,12 @@ import { leasesWithIds } from '../../backend/features/leases/queries.js';
 import { catchUp } from '../../backend/features/ledger/catch-up.js';
 import { loadLedgers } from '../../backend/features/ledger/load.js';
 import { addMethod } from '../../dev/acting/steps.js';
+import { retryFailedJobs } from '../support/job-queue.js';
+import { listMailSubjects } from '../support/mail.js';
 import {
   createRental,
   enableAutopay,
   renewLease,
-  retryFailedJobs,
   runScheduleConcurrently,
 } from '../support/rent-options.js';
 import { DANA, RUTH, SAM } from '../support/rentals.js';
@@ -75,7 +76,7 @@ test('a failed debit notifies the tenant and the landlord once', async (t) => {
   await server.setProviders({ payments: 'fail' });
   await server.travelTo('2027-03-01');
   for (const { email } of [SAM, DANA]) {
-    const subjects = (await server.mailTo(email)).map(({ subject }) => subject);
+    const subjects = await listMailSubjects(server, email);
     assert.deepEqual(
       subjects.filter((subject) => subject.includes('failed')),
       ['Autopay payment of $1,000.00 failed'],

@@ -66,7 +66,7 @@ async function createHistory(server) {
   return rental;
 }
 
-async function download(server, session, url) {
+async function downloadBytes(server, session, url) {
   const { status, bytes } = await clientOf(server, session).send('GET', url);
   assert.equal(status, 200, url);
   return bytes;
@@ -81,8 +81,8 @@ test('a restored backup gives the same reports and files, byte for byte', async 
 
   assert.equal(files.length, 4);
   for (const url of [...REPORT_PATHS, '/transactions.csv', ...filePaths]) {
-    const expected = await download(server, landlord, url);
-    assert.deepEqual(await download(restoredServer, landlord, url), expected, url);
+    const expected = await downloadBytes(server, landlord, url);
+    assert.deepEqual(await downloadBytes(restoredServer, landlord, url), expected, url);
   }
 });
 

@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { contextOf } from '../../backend/context.js';
-import { runSchedule } from '../../backend/workflows/scheduled-run.js';
+import { runScheduleConcurrently } from '../support/rent-options.js';
 import { DANA, SAM, booked, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
 import { createTenancy, listCharges } from '../support/tenancy.js';
 import { worldFor } from '../support/world.js';
 
 test('concurrent scheduled runs create each charge once', async (t) => {
   const { server, lease } = await createTenancy(t, { today: '2027-02-28' });
-  await server.clock.set('2027-04-02T16:00:00Z');
-  await Promise.all([runSchedule(contextOf(server)), runSchedule(contextOf(server))]);
+  await runScheduleConcurrently(server, '2027-04-02');
 
   const landlord = await server.signIn(DANA.email);
   assert.deepEqual(listCharges(await landlord.get(`/leases/${lease.id}/ledger`)), [

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listMailSubjects } from '../support/mail.js';
 import { DANA, RUTH, SAM, booked, vacantUnit } from '../support/rentals.js';
 import { assertRefused, createTenancy, listCharges } from '../support/tenancy.js';
 
@@ -7,9 +8,6 @@ const voidCharge = ({ landlord }, { id }) => landlord.post(`/charges/${id}/void`
 
 const creditCharge = ({ landlord }, { id }, amountCents) =>
   landlord.post(`/charges/${id}/credits`, { amountCents, note: 'Painted the hall' });
-
-const listSubjects = async (server, { email }) =>
-  (await server.mailTo(email)).map(({ subject }) => subject);
 
 test('a December check corrected in February changes December alone', async (t) => {
   const { server, landlord, receive, reversePayment } = await createTenancy(t, {
@@ -60,7 +58,9 @@ test('both parties are notified of a bounced check', async (t) => {
   await reversePayment(await receive(100_000), 'bounced');
 
   for (const recipient of [DANA, SAM])
-    assert.ok((await listSubjects(server, recipient)).includes('Payment of $1,000.00 bounced'));
+    assert.ok(
+      (await listMailSubjects(server, recipient.email)).includes('Payment of $1,000.00 bounced'),
+    );
 });
 
 test('a payment is reversed once', async (t) => {
@@ -110,7 +110,7 @@ test('the tenant is notified of a credit', async (t) => {
   const tenancy = await createTenancy(t);
   await creditCharge(tenancy, await tenancy.findCharge('rent'), 40_000);
 
-  const subjects = await listSubjects(tenancy.server, SAM);
+  const subjects = await listMailSubjects(tenancy.server, SAM.email);
   assert.ok(subjects.includes('Credit of $400.00 for Alder Court · 2B'));
 });
 

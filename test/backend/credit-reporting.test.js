@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { retryFailedJobs } from '../support/job-queue.js';
 import {
   createRental,
   enableAutopay,
   renewLease,
-  retryFailedJobs,
   runScheduleConcurrently,
   setCreditReporting,
 } from '../support/rent-options.js';

@@ -12,6 +12,7 @@ import {
   createPublishedListing,
   submitApplication,
 } from '../support/listings.js';
+import { getStatusCode, uploadPhoto } from '../support/media.js';
 import { RUTH, leaseOut, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
 import { worldFor } from '../support/world.js';
 
@@ -19,9 +20,6 @@ const getPublicListing = (server, listing) =>
   server.visitor.get(`/public/listings/${listing.publicSlug}`);
 const getUnitStatus = async ({ landlord, unit }) =>
   (await landlord.get(`/units/${unit.id}`)).status;
-const getStatusCode = async (client, url) => (await client.send('GET', url)).status;
-const uploadPhoto = async (landlord, caption = 'Kitchen') =>
-  landlord.upload(await captionedPicture(caption));
 
 test('publishing makes the unit listed', async (t) => {
   const rental = await createListedUnit(await worldFor(t));
@@ -67,7 +65,7 @@ test('a unit has at most one published listing', async (t) => {
 test('photos are public only while the listing is published', async (t) => {
   const server = await worldFor(t);
   const rental = await vacantUnit(server);
-  const photo = await uploadPhoto(rental.landlord);
+  const photo = await uploadPhoto(rental.landlord, 'Kitchen');
   const { id } = await createDraftListing(rental, { photoIds: [photo.id] });
   assert.equal(await getStatusCode(server.visitor, photo.url), 401);
   await rental.landlord.post(`/listings/${id}/publish`);
@@ -89,7 +87,7 @@ test('replacing a photo of a published listing moves public access to the new ph
 
 test('an update without photoIds keeps the photos', async (t) => {
   const rental = await vacantUnit(await worldFor(t));
-  const photo = await uploadPhoto(rental.landlord);
+  const photo = await uploadPhoto(rental.landlord, 'Kitchen');
   const { id } = await createDraftListing(rental, { photoIds: [photo.id] });
   const updated = await rental.landlord.patch(`/listings/${id}`, { rentCents: 120_000 });
   assert.deepEqual([updated.rentCents, updated.photoUrls], [120_000, [photo.url]]);
@@ -147,7 +145,7 @@ test('entering a lease that has already ended leaves the listing published', asy
 test('deleting a property removes its listing and photos from public access', async (t) => {
   const server = await worldFor(t);
   const rental = await vacantUnit(server);
-  const photo = await uploadPhoto(rental.landlord);
+  const photo = await uploadPhoto(rental.landlord, 'Kitchen');
   const listing = await createPublishedListing(rental, { photoIds: [photo.id] });
   await rental.landlord.delete(`/properties/${rental.property.id}`);
   await assert.rejects(getPublicListing(server, listing), { status: 404 });

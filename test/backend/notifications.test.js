@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NOTIFICATION_TOPICS } from '@gablebook/rules/notifications.js';
-import { createRental, retryFailedJobs } from '../support/rent-options.js';
+import { retryFailedJobs } from '../support/job-queue.js';
+import { createRental } from '../support/rent-options.js';
 import { SAM } from '../support/rentals.js';
 
 const registerToken = (client, token) => client.put('/me/push-token', { token, platform: 'ios' });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pdfWith } from '../../dev/acting/files.js';
 import { acceptInvite, enterPaperLease, inviteCodeFor } from '../../dev/acting/steps.js';
+import { listMailSubjects } from '../support/mail.js';
 import { DANA, RUTH, SAM, booked, usualTerms, vacantUnit } from '../support/rentals.js';
 import { listCharges } from '../support/tenancy.js';
 import { worldFor } from '../support/world.js';
@@ -48,7 +49,7 @@ test('a tenant who joins a running lease gets no mail about its past', async (t)
   await acceptInvite(server, SAM.email);
   await server.travelTo('2027-06-07');
 
-  const subjects = (await server.mailTo(SAM.email)).map(({ subject }) => subject);
+  const subjects = await listMailSubjects(server, SAM.email);
   assert.deepEqual(subjects, ['Your lease for Alder Court · 2B']);
 });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from '../../backend/db/sql.js';
 import { clientOf } from '../../dev/acting/client.js';
+import { requestSignInCode } from '../support/mail.js';
 import { createServerPair, worldFor } from '../support/world.js';
 
 const email = 'dana@example.com';
@@ -62,12 +63,6 @@ test("a browser's credential is a cookie that scripts cannot read", async (t) =>
   assert.equal(resumed.user.email, email);
 });
 
-async function requestCode(server, address = email) {
-  await server.visitor.post('/auth/request', { email: address });
-  const [latestMail] = await server.mailTo(address);
-  return /\d{6}/.exec(latestMail.text)[0];
-}
-
 /** Sends `code` 12 times at once across `servers`, and counts the responses with `status`. */
 async function countConcurrentResponses(servers, code, status) {
   const responses = await Promise.all(
@@ -80,12 +75,15 @@ async function countConcurrentResponses(servers, code, status) {
 
 test('a code sent to two servers at once opens one session', async (t) => {
   const servers = await createServerPair(t);
-  assert.equal(await countConcurrentResponses(servers, await requestCode(servers[0]), 200), 1);
+  assert.equal(
+    await countConcurrentResponses(servers, await requestSignInCode(servers[0], email), 200),
+    1,
+  );
 });
 
 test('concurrent guesses on two servers share the five tries', async (t) => {
   const servers = await createServerPair(t);
-  const wrongCode = getWrongCode(await requestCode(servers[0]));
+  const wrongCode = getWrongCode(await requestSignInCode(servers[0], email));
   assert.equal(await countConcurrentResponses(servers, wrongCode, 400), 5);
 });
 
@@ -100,8 +98,11 @@ test('sign-out on one server ends the token on another', async (t) => {
 
 test('a new code differs from the previous one, and replaces it', async (t) => {
   const server = await worldFor(t);
-  const earlierCodes = [await requestCode(server), await requestCode(server)];
-  const latestCode = await requestCode(server);
+  const earlierCodes = [
+    await requestSignInCode(server, email),
+    await requestSignInCode(server, email),
+  ];
+  const latestCode = await requestSignInCode(server, email);
   const code = earlierCodes.find((earlierCode) => earlierCode !== latestCode);
 
   await assert.rejects(server.visitor.post('/auth/verify', { email, code }), {
@@ -117,7 +118,7 @@ test('responses are the same whether or not the account exists', async (t) => {
     const responses = [
       await send('/auth/verify', '000000'),
       await send('/auth/request'),
-      await send('/auth/verify', getWrongCode(await requestCode(server, address))),
+      await send('/auth/verify', getWrongCode(await requestSignInCode(server, address))),
     ];
     return responses.map(({ status, body }) => ({ status, body }));
   }
@@ -127,7 +128,7 @@ test('responses are the same whether or not the account exists', async (t) => {
 
 test('the database holds no code, token or device credential in plain text', async (t) => {
   const server = await worldFor(t);
-  const code = await requestCode(server);
+  const code = await requestSignInCode(server, email);
   const session = await server.visitor.post('/auth/verify', { email, code, keepIn: 'app' });
   const { storedText } = await server.database.first(sql`
     select concat(c, s, d) as stored_text from sign_in_codes c, sessions s, devices d`);

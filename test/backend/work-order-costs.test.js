@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signLease } from '../../dev/acting/steps.js';
+import { uploadPhoto } from '../support/media.js';
 import { booked, usualTerms } from '../support/rentals.js';
-import { createOrder, listOrderNumbers, setUpTicket, uploadPhoto } from '../support/work-orders.js';
+import { createOrder, listOrderNumbers, setUpTicket } from '../support/work-orders.js';
 
 const LABOR = { description: 'Labor', amountCents: 30_000 };
 

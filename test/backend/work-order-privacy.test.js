@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { joinAsLandlord, signLease } from '../../dev/acting/steps.js';
+import { getStatusCode, uploadPhoto } from '../support/media.js';
 import { renewLease } from '../support/rent-options.js';
 import { RUTH, SAM, leaseOut, usualTerms } from '../support/rentals.js';
-import { createOrder, listOrderNumbers, setUpTicket, uploadPhoto } from '../support/work-orders.js';
+import { createOrder, listOrderNumbers, setUpTicket } from '../support/work-orders.js';
 
 const PRIVATE_DATA_PATTERN = /\b31337\b|313\.37|Gasket kit|out of warranty|costCents|receipt/i;
 const MARCH_ONLY = { endOn: '2027-03-31' };
-
-const getStatusCode = async (account, url) => (await account.send('GET', url)).status;
 
 async function setUpPrivateData(t) {
   const fixture = await setUpTicket(t);

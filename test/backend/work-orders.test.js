@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { uploadPhoto } from '../support/media.js';
 import { addUnit, vacantUnit } from '../support/rentals.js';
 import {
   LEAK_DESCRIPTION,
@@ -7,7 +8,6 @@ import {
   createOrder,
   listOrderNumbers,
   setUpTicket,
-  uploadPhoto,
 } from '../support/work-orders.js';
 import { worldFor } from '../support/world.js';
 

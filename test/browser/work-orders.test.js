@@ -1,11 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { uploadPhoto } from '../support/media.js';
 import { vacantUnit } from '../support/rentals.js';
-import {
-  LEAK_TITLE,
-  createOrder,
-  createRentalWithTicket,
-  uploadPhoto,
-} from '../support/work-orders.js';
+import { LEAK_TITLE, createOrder, createRentalWithTicket } from '../support/work-orders.js';
 import { fillFields, followLink, getText, openAs, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -9,7 +9,7 @@ export const listJobs = (database) =>
     select * from graphile_worker.jobs where attempts < max_attempts or locked_at is not null`);
 
 /** The notification wakes the runners before their next poll. */
-const retryFailedJobs = (database) =>
+const skipRetryBackoff = (database) =>
   database.run(sql`
     select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()),
       pg_notify('jobs:insert', '')
@@ -21,6 +21,14 @@ export const expireJobLocks = (database) =>
 
 export const waitForEmptyQueue = (database) =>
   waitUntil('the job queue is empty', async () => {
-    await retryFailedJobs(database);
+    await skipRetryBackoff(database);
     return (await listJobs(database)).length === 0;
   });
+
+/** Runs the failed jobs now, and clears the errors that they logged. */
+export async function retryFailedJobs(server) {
+  await server.finishWork();
+  server.loggedErrors.length = 0;
+  await skipRetryBackoff(server.database);
+  await server.finishWork();
+}

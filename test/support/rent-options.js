@@ -1,6 +1,5 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
 import { contextOf } from '../../backend/context.js';
-import { sql } from '../../backend/db/sql.js';
 import { runSchedule } from '../../backend/workflows/scheduled-run.js';
 import { leaseOut, rentedUnit } from './rentals.js';
 import { worldFor } from './world.js';
@@ -30,14 +29,5 @@ export async function createRental(t, terms, { property, ...serverOptions } = {}
 export async function runScheduleConcurrently(server, date) {
   await server.clock.set(`${date}T16:00:00Z`);
   await Promise.all([runSchedule(contextOf(server)), runSchedule(contextOf(server))]);
-  await server.finishWork();
-}
-
-/** Runs the failed jobs now, without their backoff, and clears the errors that they logged. */
-export async function retryFailedJobs(server) {
-  await server.finishWork();
-  server.loggedErrors.length = 0;
-  await server.database.run(sql`
-    select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs`);
   await server.finishWork();
 }

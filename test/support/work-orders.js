@@ -1,12 +1,8 @@
-import { captionedPicture } from '../../dev/acting/files.js';
 import { rentedUnit } from './rentals.js';
 import { worldFor } from './world.js';
 
 export const LEAK_DESCRIPTION = 'Water is pooling under the kitchen sink. I closed the valve.';
 export const LEAK_TITLE = 'Water is pooling under the kitchen sink';
-
-export const uploadPhoto = async (account, caption) =>
-  account.upload(await captionedPicture(caption));
 
 export const createOrder = (account, unit, overrides) =>
   account.post('/work-orders', {

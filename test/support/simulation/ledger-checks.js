@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { assertFields } from '../assert-fields.js';
 import {
   getCreditedCents,
   getPaidCents,
@@ -22,12 +23,6 @@ export async function checkLedger(simulation, lease) {
   checkCharges(ledger, lease, simulation.today);
   checkPayments(ledger, lease);
   checkTotals(ledger, lease, simulation.today);
-}
-
-/** Asserts that `actual` has the properties of `expected`. */
-export function assertIncludes(actual, expected) {
-  const actualEntries = Object.keys(expected).map((key) => [key, actual[key]]);
-  assert.deepEqual(Object.fromEntries(actualEntries), expected);
 }
 
 function checkOneRentPerPeriod({ charges }) {
@@ -103,7 +98,7 @@ function checkPayments(ledger, lease) {
 export function checkTotals(totals, lease, today) {
   const { charges } = lease;
   const rentsAfterEnd = listRentCharges(lease).filter((rent) => isAfterEnd(lease, rent));
-  assertIncludes(totals, {
+  assertFields(totals, {
     balanceCents: sumBy(charges, (charge) => getUnpaidCents(charge, today)),
     dueCents: sumDueCents(charges, today),
     pendingCents: sumBy(charges, getPendingCents),

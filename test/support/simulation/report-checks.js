@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { assertFields } from '../assert-fields.js';
 import { fetchReport, splitCsvLines } from '../reports.js';
-import { assertIncludes, checkLedger, checkTotals } from './ledger-checks.js';
+import { checkLedger, checkTotals } from './ledger-checks.js';
 import {
   getCreditedCents,
   getPaidCents,
@@ -44,7 +45,7 @@ async function checkLandlordHome({ landlord, leases, today }) {
   const unchargedRents = leases
     .flatMap((lease) => listUnchargedRents(lease, addMonths(today, 1)))
     .filter(isDueThisMonth);
-  assertIncludes(await landlord.get('/home'), {
+  assertFields(await landlord.get('/home'), {
     rentDueCents:
       sumBy([...rents, ...unchargedRents], ({ amountCents }) => amountCents) -
       sumBy(rents, (rent) => getCreditedCents(rent, today)),
@@ -93,7 +94,7 @@ async function checkRentRoll({ landlord, filters, units, leases }) {
       charges,
       (charge) => charge.amountCents - getCreditedCents(charge, to),
     );
-    assertIncludes(row, {
+    assertFields(row, {
       leaseId: lease?.id ?? null,
       rentCents: lease?.rentCents ?? 0,
       depositHeldCents: lease ? getHeldCents(lease, to) : 0,
@@ -138,7 +139,7 @@ async function checkDelinquency({ landlord, filters: { from, ...filters }, lease
   assert.equal(rows.length, expectedRows.length);
   for (const expectedRow of expectedRows) {
     const row = rows.find(({ leaseId }) => leaseId === expectedRow.leaseId);
-    assertIncludes(row, expectedRow);
+    assertFields(row, expectedRow);
   }
   assert.equal(
     await sumCsvColumn(landlord, '/reports/delinquency.csv', filters, 'Total'),

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { requestSignInCode } from '../../mail.js';
 import { createUniqueImage } from '../portfolio.js';
 import { sendAsLandlord, sendAsTenant, targetRecord } from './builders.js';
 
-async function requestSignInCode(server) {
+async function createSignInInput(server) {
   const email = `${randomUUID()}@example.com`;
-  await server.visitor.post('/auth/request', { email });
-  const [{ text }] = await server.mailTo(email);
-  return { email, code: /\d{6}/.exec(text)[0] };
+  return { email, code: await requestSignInCode(server, email) };
 }
 
 const signCallback = ({ callbacks }, body) => ({
@@ -20,7 +19,7 @@ export const buildAccountExamples = async (values, server) => ({
   'GET /home': {},
 
   'POST /auth/request': { body: { email: values.tenantEmail } },
-  'POST /auth/verify': { body: await requestSignInCode(server) },
+  'POST /auth/verify': { body: await createSignInInput(server) },
   'POST /auth/refresh': {
     body: { deviceCredential: values.deviceCredential },
     reveals: [values.deviceCredential, values.tenantId, values.tenantName, values.tenantEmail],
