@@ -1,6 +1,8 @@
 // The conventions that outside clients rely on, checked for every entity of the data model.
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { assertFields } from '../support/assert-fields.js';
+import { APPLICATION_INPUT, submitApplication } from '../support/listings.js';
 import { PORTFOLIO_TODAY, createPortfolio } from '../support/routes/portfolio.js';
 import { openWorld } from '../support/world.js';
 
@@ -131,4 +133,18 @@ test('a field that a list cannot filter by is rejected, not ignored', async () =
   const { status, body } = await users.landlord.send('GET', '/charges?note=Parking');
   assert.equal(status, 400);
   assert.match(body.error.fields.note, /can't be filtered by note. It takes: leaseId, /);
+});
+
+test("a work order's posted and unposted cost lines are listed in pages", async () => {
+  const path = `/work-orders/${values.completedOrderId}`;
+  await users.landlord.post(`${path}/costs`, { description: 'Parts', amountCents: 2_500 });
+  const { costs } = await users.landlord.get(path);
+  assert.equal(costs.length, 2);
+  assert.deepEqual(await listByPagesOfOne(users.landlord, `${path}/costs`), costs);
+});
+
+test('a submitted application is returned with its answers', async () => {
+  const { consent, ...answers } = APPLICATION_INPUT;
+  const application = await submitApplication(server, { publicSlug: values.publicSlug });
+  assertFields(application, answers);
 });

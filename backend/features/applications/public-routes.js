@@ -7,7 +7,7 @@ import { requireScreeningProvider, screeningEvent } from '../../providers/screen
 import { deleteApplicationAsApplicant } from './deletion.js';
 import { getApplicationByKey } from './queries.js';
 import { applyScreeningEvent } from './screening.js';
-import { publicApplicationOut } from './shapes.js';
+import { publicApplicationOut, submittedApplicationOut } from './shapes.js';
 import { recordConsent, submitApplication } from './submission.js';
 
 const getKeyLimits = ({ ip }) => [{ key: `application keys by ${ip}`, max: 200, minutes: 15 }];
@@ -18,7 +18,7 @@ export const publicApplicationRoutes = [
     access: 'public',
     body: applicationInput,
     status: 201,
-    answer: publicApplicationOut,
+    answer: submittedApplicationOut,
     limits: ({ ip, body }) => [
       { key: `applications by ${ip}`, max: 60, minutes: 15 },
       { key: `applications for ${body.applicantEmail}`, max: 10, minutes: 60 },

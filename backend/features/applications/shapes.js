@@ -46,6 +46,14 @@ export const publicApplicationOut = z
   })
   .meta({ id: 'PublicApplication' });
 
+/** The response to a submission, which repeats the answers that the caller has just sent. */
+export const submittedApplicationOut = publicApplicationOut.extend({
+  dob: dateOut,
+  monthlyIncomeCents: centsOut,
+  employer: z.string(),
+  priorAddress: z.string(),
+});
+
 export const applicationOut = z
   .object({
     ...commonFields,

@@ -4,6 +4,9 @@ import { refused } from '../../http/refusals.js';
 import { getCreditReporter } from '../../providers/credit-reporter.js';
 import { assertNoPendingDeletion } from '../accounts/users.js';
 import { lockLease } from '../leases/queries.js';
+import { getCreditReporting } from './queries.js';
+
+export { getCreditReporting };
 
 export async function setCreditReporting(ctx, leaseId, { active }) {
   const lease = await lockLease(ctx, leaseId);
@@ -46,23 +49,3 @@ export const rewindEnrollments = ({ db }, renewal) =>
       date_trunc('month', e.opted_in_at at time zone p.time_zone)::date))
     from properties p
     where p.id = ${renewal.propertyId} and e.tenancy_id = ${renewal.tenancyId}`);
-
-/** Returns the signed-in tenant's `creditReportingOut` for `lease`. */
-export async function getCreditReporting({ db, user }, lease) {
-  const enrollment = await db.first(sql`
-    select status, opted_in_at, array(
-      select json_build_object('month', to_char(month_on, 'YYYY-MM'), 'amountCents', amount_cents)
-      from credit_reports where enrollment_id = e.id and sent_at is not null order by month_on desc
-    ) as reports
-    from credit_enrollments e where tenant_id = ${user.id} and tenancy_id = ${lease.tenancyId}`);
-  const { status = null, optedInAt = null, reports = [] } = enrollment ?? {};
-  return {
-    leaseId: lease.id,
-    tenantId: user.id,
-    active: status === 'active',
-    status,
-    optedInAt,
-    lastReportedMonth: reports[0]?.month ?? null,
-    reports,
-  };
-}

@@ -7,7 +7,7 @@ const monthOut = z.string().describe('YYYY-MM');
 
 export const creditReportingOut = z
   .object({
-    id: idOut.nullish().describe('Null before the first opt-in.'),
+    id: idOut.nullable().describe('Null before the first opt-in.'),
     leaseId: idOut,
     tenantId: idOut,
     active: z.boolean(),

@@ -7,6 +7,7 @@ import {
   leaseFields,
   leaseInput,
 } from '@gablebook/rules/inputs/leases.js';
+import * as z from 'zod';
 import { route } from '../../http/routes.js';
 import { idOut, listQuery, pageOut, queryCents, queryNumber } from '../../http/shapes.js';
 import { changeDraft, deleteDraft, draftLease } from './drafts.js';
@@ -101,11 +102,11 @@ export const leaseRoutes = [
   route('POST /invites/redeem', {
     summary: 'Join a lease with an invite code, signed in as the invited address',
     body: inviteCodeInput,
-    answer: inviteOut.extend({ documentToSignId: idOut.nullable() }),
+    answer: inviteOut.extend({ code: z.string(), documentToSignId: idOut.nullable() }),
     limits: ({ ip }, { user }) => [
       { key: `invite codes tried by ${user.id}`, max: 20, minutes: 15 },
       { key: `invite codes tried by ${ip}`, max: 600, minutes: 15 },
     ],
-    run: (ctx, { body }) => redeemInvite(ctx, body.code),
+    run: async (ctx, { body: { code } }) => ({ ...(await redeemInvite(ctx, code)), code }),
   }),
 ];

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { sumCents } from '@gablebook/rules/money.js';
 import { DEFAULT_COST_CATEGORY } from '@gablebook/rules/work-orders/order.js';
 import { sql } from '../../db/sql.js';
-import { found, refused } from '../../http/refusals.js';
+import { refused } from '../../http/refusals.js';
 import { changeEntry, deleteEntry, insertExpenses } from '../books/entries.js';
 import { addCharge } from '../ledger/charges.js';
 import { attachFiles, detachFiles } from '../media/attachments.js';
-import { listCosts } from './queries.js';
+import { getCost, listCosts } from './queries.js';
 import { recordEvent } from './timeline.js';
 import { updateOrder } from './update.js';
 
@@ -17,14 +17,6 @@ const toExpenseFields = ({ description, amountCents, paidOn, category, receiptId
   category,
   receiptId,
 });
-
-async function getCost(ctx, order, costId) {
-  const costs = await listCosts(ctx, order.id);
-  return found(
-    costs.find(({ id }) => id === costId),
-    'cost',
-  );
-}
 
 const attachReceipt = (ctx, { id, ownerId, receiptId }) =>
   attachFiles(ctx, {

@@ -1,6 +1,7 @@
 import { addressLine } from '@gablebook/rules/place.js';
 import { getDaysOverdue } from '@gablebook/rules/work-orders/order.js';
 import { lockLandlord } from '../../db/locks.js';
+import { pageOf } from '../../db/pages.js';
 import { propertyToday, sql } from '../../db/sql.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
@@ -49,7 +50,7 @@ export function presentOrder({ user }, order) {
   return ticketOut.parse({ ...order, entryNote: order.hasLeaseEnded ? null : order.entryNote });
 }
 
-async function getOrder(ctx, id) {
+export async function getOrder(ctx, id) {
   const [order] = await loadOrders(ctx, sql`w.id = ${id} and ${buildVisibilityCondition(ctx)}`);
   return found(order, 'work order');
 }
@@ -63,16 +64,29 @@ export async function lockOrder(ctx, id) {
   return getOrder(ctx, id);
 }
 
+const selectCosts = (orderId) => sql`
+  select *, (not is_posted)::int as posting_rank from work_order_costs where work_order_id = ${orderId}`;
+
+const toCostResponse = (cost) => ({
+  ...cost,
+  receiptUrl: fileUrl(cost.receiptId),
+  transactionId: cost.isPosted ? cost.id : null,
+});
+
+/** Returns the order's cost lines, posted ones first. */
 export async function listCosts({ db }, orderId) {
-  const rows = await db.all(
-    sql`select * from work_order_costs where work_order_id = ${orderId} order by is_posted desc, seq`,
-  );
-  return rows.map((cost) => ({
-    ...cost,
-    receiptUrl: fileUrl(cost.receiptId),
-    transactionId: cost.isPosted ? cost.id : null,
-  }));
+  const rows = await db.all(sql`${selectCosts(orderId)} order by posting_rank, seq`);
+  return rows.map(toCostResponse);
 }
+
+export async function listCostPage({ db }, orderId, pageOptions) {
+  const order = { keys: { postingRank: 'bigint', seq: 'bigint' } };
+  const page = await pageOf(db, selectCosts(orderId), order, pageOptions);
+  return { ...page, items: page.items.map(toCostResponse) };
+}
+
+export const getCost = async ({ db }, order, costId) =>
+  toCostResponse(found(await db.first(sql`${selectCosts(order.id)} and id = ${costId}`), 'cost'));
 
 /** Returns `{leaseId, userId}` for each tenant of the orders' leases who has an account. */
 export const listJoinedTenants = ({ db }, orders) =>

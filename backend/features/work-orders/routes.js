@@ -30,7 +30,7 @@ import {
 } from './costs.js';
 import { createOrder } from './create.js';
 import { getOverview, listOrders, listVendors } from './list.js';
-import { getOrderDetail, lockOrder } from './queries.js';
+import { getCost, getOrder, getOrderDetail, listCostPage, lockOrder } from './queries.js';
 import {
   costOut,
   eventOut,
@@ -161,6 +161,22 @@ const orderRoutes = [
 ];
 
 const costRoutes = [
+  route('GET /work-orders/:id/costs', {
+    summary: "List a work order's cost lines, posted ones first",
+    access: 'landlord',
+    query: listQuery(),
+    answer: pageOut(costOut),
+    async run(ctx, { params, query }) {
+      const order = await getOrder(ctx, params.id);
+      return listCostPage(ctx, order.id, query);
+    },
+  }),
+  route('GET /work-orders/:id/costs/:costId', {
+    summary: 'Read a cost line',
+    access: 'landlord',
+    answer: costOut,
+    run: async (ctx, { params }) => getCost(ctx, await getOrder(ctx, params.id), params.costId),
+  }),
   route('POST /work-orders/:id/costs', {
     summary: 'Add a cost line',
     access: 'landlord',

@@ -33,6 +33,8 @@ export function buildWorkOrderExamples(values) {
     ],
     'POST /work-orders/:id/completion': targetRecord(orderId, cost),
     'POST /work-orders/:id/confirmation': targetRecord(values.completedOrderId),
+    'GET /work-orders/:id/costs': targetRecord(orderId),
+    'GET /work-orders/:id/costs/:costId': { params: { id: orderId, costId } },
     'POST /work-orders/:id/costs': targetRecord(orderId, { ...cost, description: 'Parts' }),
     'PATCH /work-orders/:id/costs/:costId': { params: { id: orderId, costId }, body: cost },
     'DELETE /work-orders/:id/costs/:costId': { params: { id: orderId, costId } },
