@@ -159,3 +159,12 @@ test('Home lists an ended lease until its deposit is settled', async (t) => {
   await settleDeposit(0);
   assert.deepEqual((await landlord.get('/home')).unsettledDeposits, []);
 });
+
+test('the mailed list names what the deposit left unpaid', async (t) => {
+  const { server, settleDeposit } = await createMoveOut(t);
+  await server.finishWork();
+  await settleDeposit(30_000);
+
+  const [{ text }] = await server.mailTo(SAM.email);
+  assert.match(text, /You still owe: \$250\.00/);
+});

@@ -156,3 +156,11 @@ test("paying online needs the landlord's payout account", async (t) => {
   const { pay } = await leaseOut(world, { landlord, unit });
   await assert.rejects(pay(100_000), { status: 409, code: 'no_payout_account' });
 });
+
+test("a payment's notice names the roommate who paid", async (t) => {
+  const { world: server, pay, tenants } = await inMarch(t, { tenants: [SAM, RUTH] });
+  await server.gatewayReports(await pay(50_000, tenants[1]), 'succeeded');
+
+  const [{ text }] = await server.mailTo(DANA.email);
+  assert.match(text, /^Payment of \$500\.00 from Ruth Okafor for /);
+});

@@ -151,3 +151,37 @@ test("a renewal's first reminder names the autopay that it inherits", async (t) 
   await rental.server.travelTo('2027-03-29');
   assert.match(await getLastText(rental.server), /Autopay will take \$1,100\.00/);
 });
+
+/** Returns the subjects mailed 3 days before the due date, with autopay on and the rent paid early. */
+async function listSubjectsAfterEarlyPayment(t, terms) {
+  const rental = await createRental(t, terms);
+  await enableAutopay(rental);
+  await rental.receive(100_000, { withNextRent: true });
+  const earlierMails = await rental.server.mailTo(SAM.email);
+  await rental.server.travelTo('2027-02-26');
+  const mails = await rental.server.mailTo(SAM.email);
+  return mails.slice(0, mails.length - earlierMails.length).map(({ subject }) => subject);
+}
+
+test('with the rent paid early, the tenant is told what else autopay will take', async (t) => {
+  const subjects = await listSubjectsAfterEarlyPayment(t, { depositCents: 80_000 });
+  assert.deepEqual(subjects, ['Autopay will take $800.00 on Mar 1']);
+});
+
+test('with the rent paid early and nothing else to take, autopay sends no notice', async (t) => {
+  assert.deepEqual(await listSubjectsAfterEarlyPayment(t), []);
+});
+
+test('a reminder is recorded for the channels that the tenant has left on', async (t) => {
+  const { server, tenant } = await createRental(t);
+  await tenant.put('/me/push-token', { token: 'device-token', platform: 'ios' });
+  await server.travelTo('2027-02-26');
+  await tenant.patch('/me', { notificationPreferences: { reminders: { email: false } } });
+  await server.travelTo('2027-03-01');
+
+  const { items } = await tenant.get('/reminders');
+  assert.deepEqual(
+    items.map(({ kind, channel }) => `${kind} ${channel}`),
+    ['due push', 'upcoming push', 'upcoming email'],
+  );
+});

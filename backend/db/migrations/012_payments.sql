@@ -19,7 +19,7 @@ create table reminders (
   seq bigint generated always as identity,
   lease_id uuid not null references leases,
   due_on date not null,
-  kind text not null check (kind in ('upcoming', 'due', 'overdue')),
+  kind text not null check (kind in ('upcoming', 'due', 'overdue', 'autopay')),
   -- Null if the reminder reached only the in-app inbox.
   channel text check (channel in ('email', 'push')),
   charge_id uuid,

@@ -77,9 +77,10 @@ export async function mailInvite(ctx, id) {
     returning lease_id, email`);
   const [lease] = invite ? await leasesWithIds(ctx, [invite.leaseId]) : [];
   if (!lease) return;
+  const leaseName = lease.previousLeaseId ? 'lease renewal' : 'lease';
   const purpose =
     lease.status === 'sent'
-      ? 'read and sign your lease'
+      ? `read and sign your ${leaseName}`
       : 'see your lease, pay rent and report repairs';
   await sendEmail(ctx, {
     to: invite.email,

@@ -5,8 +5,13 @@ import { notify } from '../notices/notify.js';
 
 const KIND_NAMES = { rent: 'Rent', late_fee: 'Late fee', deposit: 'Deposit', other: 'Charge' };
 
-const describeCharge = ({ kind, note, dueOn, amountCents }) =>
-  `${KIND_NAMES[kind]}${note ? ` (${note})` : ''}, due ${formatDate(dueOn)}: ${formatMoney(amountCents)}`;
+function getChargeName({ kind, note }) {
+  if (!note) return KIND_NAMES[kind];
+  return kind === 'other' ? note : `${KIND_NAMES[kind]} (${note})`;
+}
+
+const describeCharge = (charge) =>
+  `${getChargeName(charge)}, due ${formatDate(charge.dueOn)}: ${formatMoney(charge.amountCents)}`;
 
 const aboutLedger = (lease, userIds, subject, text) => ({
   userIds,
@@ -71,8 +76,12 @@ export function tellOfPayment(ctx, lease, payment) {
   const isLandlordRefund = method === 'offline' && endReason === 'returned';
   const outcome = OUTCOMES[isLandlordRefund ? 'refunded' : (endReason ?? 'received')];
   const what = `${autopayDueOn ? 'Autopay payment' : 'Payment'} of ${formatMoney(amountCents)}`;
+  const payer = lease.tenants.find(({ userId }) => userId && userId === payment.payerId);
+  const source = payer ? ` from ${payer.name}` : '';
   const autopayNote =
-    autopayDueOn && endReason ? ' Autopay stays on, and runs again on the next due date.' : '';
+    autopayDueOn && endReason
+      ? ' Autopay stays on, but does not try again before the next due date.'
+      : '';
   // A landlord needs no word of what they have just typed in, but a bounce is a record for both.
   const tellsLandlord = method !== 'offline' || endReason === 'bounced';
   return notify(
@@ -81,18 +90,20 @@ export function tellOfPayment(ctx, lease, payment) {
       lease,
       tellsLandlord ? [lease.ownerId, ...lease.tenantIds] : lease.tenantIds,
       `${what} ${outcome.subject}`,
-      `${what} for ${placeName(lease)}, dated ${formatDate(paidOn)}, ${outcome.text}${autopayNote}`,
+      `${what}${source} for ${placeName(lease)}, dated ${formatDate(paidOn)}, ${outcome.text}${autopayNote}`,
     ),
   );
 }
 
-export function tellOfSettlement(ctx, lease, { heldCents, appliedCents, returnedCents, items }) {
+export function notifySettlement(ctx, lease, settlement, unpaidCents) {
+  const { heldCents, appliedCents, returnedCents, items } = settlement;
   const lines = [
     `Deposit held: ${formatMoney(heldCents)}`,
     ...items.map((item) => `- ${describeCharge(item)}`),
     `Kept for charges: ${formatMoney(appliedCents)}`,
     `Returned to you by your landlord: ${formatMoney(returnedCents)}`,
   ];
+  if (unpaidCents > 0) lines.push(`You still owe: ${formatMoney(unpaidCents)}`);
   return notify(
     ctx,
     aboutLedger(

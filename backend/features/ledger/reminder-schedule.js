@@ -2,7 +2,7 @@ import { earlierOf, plusDays } from '@gablebook/rules/calendar.js';
 import { unreservedCents } from '@gablebook/rules/ledger/charge.js';
 import { lastDayOfGrace } from '@gablebook/rules/ledger/late-fee.js';
 import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
-import { iterateUnchargedRents, listRentCharges } from './catch-up.js';
+import { forecastAutopayCents, iterateUnchargedRents, listRentCharges } from './catch-up.js';
 
 const ADVANCE_NOTICE_DAYS = 3;
 
@@ -23,7 +23,24 @@ function listRemindersFrom(ledger, fromOn) {
       { ...rent, kind: 'due', sendOn: rent.dueOn },
       { ...rent, kind: 'overdue', sendOn: plusDays(lastDayOfGrace(ledger.lease, rent.dueOn), 1) },
     ])
-    .filter(({ sendOn }) => sendOn >= fromOn);
+    .filter(({ sendOn }) => sendOn >= fromOn)
+    .concat(listAutopayNoticesFrom(ledger, fromOn));
+}
+
+/** Rent paid early gets no reminder, but autopay still takes the other charges on its due date. */
+function listAutopayNoticesFrom(ledger, fromOn) {
+  if (!ledger.autopay?.active) return [];
+  return listRentCharges(ledger)
+    .filter((rent) => rent.dueOn >= plusDays(fromOn, ADVANCE_NOTICE_DAYS))
+    .filter((rent) => unreservedCents(rent) < MIN_PAYMENT_CENTS)
+    .map(({ id, dueOn }) => ({
+      kind: 'autopay',
+      sendOn: plusDays(dueOn, -ADVANCE_NOTICE_DAYS),
+      dueOn,
+      amountCents: forecastAutopayCents(ledger, dueOn),
+      chargeId: id,
+    }))
+    .filter(({ amountCents }) => amountCents > 0);
 }
 
 /**

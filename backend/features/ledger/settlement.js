@@ -5,7 +5,7 @@ import { refused } from '../../http/refusals.js';
 import { listTenancyLeases, lockLease } from '../leases/queries.js';
 import { catchUpLedgers, changeLedger } from './change.js';
 import { enterDepositMove, enterPayment, enterPaymentEnd } from './entries.js';
-import { notifySettlementUndone, tellOfSettlement } from './notices.js';
+import { notifySettlement, notifySettlementUndone } from './notices.js';
 import { getSettlementPreview, listSettlements } from './settlement-queries.js';
 
 /** Applies `applyCents` of the deposit to the tenancy's open charges, and returns the rest. */
@@ -27,7 +27,7 @@ export async function settleDeposit(ctx, leaseId, { applyCents }) {
   }
 
   const settlement = (await listSettlements(ctx, lease)).at(-1);
-  await tellOfSettlement(ctx, lease, settlement);
+  await notifySettlement(ctx, lease, settlement, sumCents(preview.openItems) - applyCents);
   return settlement;
 }
 

@@ -6,7 +6,12 @@ import { formatMoney, sumCents } from '@gablebook/rules/money.js';
 import { placeName } from '@gablebook/rules/place.js';
 import { forecastAutopayCents } from '../ledger/catch-up.js';
 
-const DESCRIBERS = { upcoming: describeUpcoming, due: describeDue, overdue: describeOverdue };
+const DESCRIBERS = {
+  upcoming: describeUpcoming,
+  due: describeDue,
+  overdue: describeOverdue,
+  autopay: describeOtherCharges,
+};
 
 /** Returns one notice per kind, because all back-billed rents become overdue on the same day. */
 export function buildReminderNotices(ledger, reminders) {
@@ -64,6 +69,16 @@ function describeOverdue(ledger, rent) {
       `${describeRent(ledger, rent)} is overdue, since ${formatDate(rent.dueOn)}.`,
       feeCents > 0 && `A late fee of ${formatMoney(feeCents)} has been added.`,
       describeTotalDue(ledger, rent),
+    ],
+  };
+}
+
+function describeOtherCharges(ledger, { dueOn, amountCents }) {
+  return {
+    subject: `Autopay will take ${formatMoney(amountCents)} on ${formatDay(dueOn)}`,
+    sentences: [
+      `The rent for ${placeName(ledger.lease)} is covered, but other charges are due by ${formatDate(dueOn)}.`,
+      describeAutopay(ledger, dueOn),
     ],
   };
 }

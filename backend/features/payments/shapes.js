@@ -43,7 +43,7 @@ export const reminderOut = z
     id: idOut,
     leaseId: idOut,
     chargeId: idOut.nullable().describe('Null while the rent is not a charge yet.'),
-    kind: z.enum(['upcoming', 'due', 'overdue']),
+    kind: z.enum(['upcoming', 'due', 'overdue', 'autopay']),
     channel: z
       .enum(NOTIFICATION_CHANNELS)
       .nullable()

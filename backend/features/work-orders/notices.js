@@ -5,11 +5,14 @@ import { getWorkOrderPath } from '../notices/links.js';
 import { notify } from '../notices/notify.js';
 import { listJoinedTenants } from './queries.js';
 
-const STATUS_HEADLINES = {
-  open: 'is open again',
-  in_progress: 'is in progress',
-  completed: 'is completed',
-  cancelled: 'is cancelled',
+const STATUS_TEXTS = {
+  open: { headline: 'is open again', action: 'reopened it.' },
+  in_progress: { headline: 'is in progress', action: 'says that the work has started.' },
+  completed: {
+    headline: 'is completed',
+    action: 'marked it completed. Is it fixed? If not, you can reopen it.',
+  },
+  cancelled: { headline: 'is cancelled', action: 'cancelled it.' },
 };
 
 const getAuthorName = ({ authorName, authorRole }) => authorName || `Your ${authorRole}`;
@@ -23,13 +26,8 @@ const describeVisit = (order) =>
   `${order.vendorName ?? 'Someone'} is coming on ${formatVisit(order)}.`;
 
 function describeStatus(order, event) {
-  const asksForConfirmation = order.status === 'completed';
-  return {
-    headline: STATUS_HEADLINES[order.status],
-    text: asksForConfirmation
-      ? `${getAuthorName(event)} marked it completed. Is it fixed? If not, you can reopen it.`
-      : `${getAuthorName(event)} changed its status: it ${STATUS_HEADLINES[order.status]}.`,
-  };
+  const { headline, action } = STATUS_TEXTS[order.status];
+  return { headline, text: `${getAuthorName(event)} ${action}` };
 }
 
 function describeHold({ holdReason, status }) {
