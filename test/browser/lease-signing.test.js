@@ -66,7 +66,7 @@ test('a lease stays sent after both tenants sign, until the landlord signs', asy
 
   await openAs(page, server, landlord, `/leases/${draft.id}`);
   await expect(getText(page, 'Waiting for signatures')).toBeVisible();
-  await followLink(page, 'Lease for Alder Court');
+  await followLink(page, 'Sign the lease');
   await signOpenDocument(page, 'Dana Whitfield');
   await pressButton(page, 'Back');
   await expect(getText(page, 'Active')).toBeVisible();

@@ -3,11 +3,11 @@ export default {
   status: {
     off: 'Turn on to start {{date}}',
     on: 'Next on {{date}}, from {{methodLabel}}',
-    onWithoutRent: 'No more rent is due. It carries over if you renew.',
+    onWithoutRent: 'No more due dates. It carries over if you renew.',
     roommate: '{{tenantName}} has autopay on',
     noGateway: 'Online payment is not set up',
     noPayoutAccount: "Your landlord can't be paid online yet",
-    noRent: 'No more rent is due on this lease',
+    noRent: 'This lease has no more due dates',
   },
   setup: {
     text: 'On each due date, starting {{date}}, autopay takes your rent and anything else that is due by then. We tell you the amount 3 days before, and you can turn it off at any time.',

@@ -28,6 +28,8 @@ export default {
     active_monthToMonth: 'Runs until you end it',
     ended: 'The last day was {{end}}',
   },
+  sign: { title: 'Sign the lease', detail: 'It needs your signature too' },
+  addTerms: { title: 'Add the terms', detail: 'To sign online, write them or attach a PDF' },
   invite: { sent: 'Invited', expired: 'Invite expired', accepted: 'Joined' },
   empty: {
     title: 'No leases yet',

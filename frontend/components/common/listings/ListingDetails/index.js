@@ -15,7 +15,7 @@ export default function ListingDetails({ listing, children }) {
           <Text tone="secondary">{t('perMonth')}</Text>
         </Stack>
         <KeyValue label={t('units:unit')} value={listing.unitLabel} />
-        <KeyValue label={t('units:size')} value={t('units:rooms', { beds, baths })} />
+        <KeyValue label={t('units:size')} value={t('units:rooms', { count: beds, baths })} />
         <KeyValue
           label={t('available')}
           value={availableOn <= today ? t('availableNow') : formatDate(availableOn)}

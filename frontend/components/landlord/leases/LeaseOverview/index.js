@@ -6,37 +6,41 @@ import { Row, RowGroup } from '@/components/ui';
 import ScreenTenantRow from '../../applications/ScreenTenantRow';
 import LeaseStatusPill from '../LeaseStatusPill';
 import LedgerLinkRow from '../LedgerLinkRow';
+import NextStepRow from './NextStepRow';
 
 /** The lease's status, and links to the screens that belong to it. */
 export default function LeaseOverview({ lease }) {
   const { t } = useTranslation('leases');
   const hasJoinedTenant = lease.tenantIds.length > 0;
   return (
-    <RowGroup>
-      <Row
-        icon="document-text-outline"
-        title={lease.tenantNames}
-        detail={t(`statusDetail.${getLeasePhase(lease)}`, {
-          start: formatDate(lease.startOn),
-          end: formatDate(lease.endOn),
-          context: lease.monthToMonth ? 'monthToMonth' : undefined,
-        })}
-        lines={3}
-      >
-        <LeaseStatusPill status={lease.status} />
-      </Row>
-      {Boolean(lease.activatedOn) && <LedgerLinkRow lease={lease} />}
-      {hasJoinedTenant && <ThreadLinkRow lease={lease} />}
-      {hasJoinedTenant && lease.status === 'active' && <ScreenTenantRow lease={lease} />}
-      {Boolean(lease.previousLeaseId) && (
+    <>
+      <RowGroup>
         <Row
-          icon="time-outline"
-          tone="neutral"
-          title={t('tenancy:previousLease')}
-          detail={t('tenancy:previousLeaseDetail')}
-          href={`/leases/${lease.previousLeaseId}`}
-        />
-      )}
-    </RowGroup>
+          icon="document-text-outline"
+          title={lease.tenantNames}
+          detail={t(`statusDetail.${getLeasePhase(lease)}`, {
+            start: formatDate(lease.startOn),
+            end: formatDate(lease.endOn),
+            context: lease.monthToMonth ? 'monthToMonth' : undefined,
+          })}
+          lines={3}
+        >
+          <LeaseStatusPill status={lease.status} />
+        </Row>
+        {Boolean(lease.activatedOn) && <LedgerLinkRow lease={lease} />}
+        {hasJoinedTenant && lease.status !== 'draft' && <ThreadLinkRow lease={lease} />}
+        {hasJoinedTenant && lease.status === 'active' && <ScreenTenantRow lease={lease} />}
+        {Boolean(lease.previousLeaseId) && (
+          <Row
+            icon="time-outline"
+            tone="neutral"
+            title={t('tenancy:previousLease')}
+            detail={t('tenancy:previousLeaseDetail')}
+            href={`/leases/${lease.previousLeaseId}`}
+          />
+        )}
+      </RowGroup>
+      <NextStepRow lease={lease} />
+    </>
   );
 }

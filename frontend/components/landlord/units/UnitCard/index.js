@@ -5,7 +5,7 @@ import UnitStatusPill from '../UnitStatusPill';
 
 export default function UnitCard({ unit }) {
   const { t } = useTranslation('units');
-  const rooms = t('rooms', { beds: unit.beds, baths: unit.baths });
+  const rooms = t('rooms', { count: unit.beds, baths: unit.baths });
   return (
     <RowGroup>
       <Row

@@ -17,7 +17,7 @@ export default function UnitSummary({ unit, leases }) {
           </Stack>
           <Amount variant="hero" cents={unit.rentCents} />
         </Stack>
-        <KeyValue label={t('size')} value={t('rooms', { beds: unit.beds, baths: unit.baths })} />
+        <KeyValue label={t('size')} value={t('rooms', { count: unit.beds, baths: unit.baths })} />
         <KeyValue label={t('fields.deposit')} cents={unit.depositCents} />
       </Card>
       <RowGroup>

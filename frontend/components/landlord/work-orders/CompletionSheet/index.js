@@ -4,19 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { SwitchField } from '@/components/fields';
 import { FormSheet } from '@/components/modals';
 import { Banner, RowGroup } from '@/components/ui';
+import { useToast } from '@/contexts/toasts';
 import { useInputForm } from '@/hooks/useInputForm';
 import { completeWorkOrder } from '@/store/endpoints/work-orders';
 import CostFields, { getNewCostValues } from '../CostFields';
 
 export default function CompletionSheet({ order, onClose }) {
   const { t } = useTranslation('workOrders');
+  const showToast = useToast();
   const hasCosts = order.costCents > 0;
   const form = useInputForm({
     schema: completionInput,
     defaultValues: { ...getNewCostValues(order), addToExpenses: true },
     draftKey: `work-order:${order.id}:completion`,
-    onSubmit: (input, mutate) =>
-      mutate(completeWorkOrder, { id: order.id, ...input }).then(onClose),
+    async onSubmit(input, mutate) {
+      await mutate(completeWorkOrder, { id: order.id, ...input });
+      showToast(t('statusChanged.completed', { number: order.number }));
+      onClose();
+    },
   });
   return (
     <FormSheet
