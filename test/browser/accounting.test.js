@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { pdfWith } from '../../dev/acting/files.js';
+import { DESKTOP_VIEWPORT } from '../../dev/chromium.js';
 import { booked, rentedUnit, vacantUnit } from '../support/rentals.js';
 import {
-  attachFiles,
+  attachPdf,
   attachPhoto,
+  downloadFile,
   fillFields,
   followLink,
   getField,
@@ -11,6 +11,7 @@ import {
   openAs,
   openTab,
   pressButton,
+  selectFilter,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -31,11 +32,6 @@ async function createBooks(server) {
     propertyId: rental.property.id,
   });
   return { ...rental, repair };
-}
-
-async function selectFilter(page, title, optionName) {
-  await page.getByRole('button', { name: `${title}:` }).click();
-  await page.getByRole('radio', { name: optionName }).click();
 }
 
 const getEntryRows = (page) => page.getByRole('main').getByRole('link');
@@ -71,11 +67,7 @@ test('a PDF receipt added in an edit is shown on the entry', async ({ page, serv
   const { landlord, repair } = await createBooks(server);
   await openAs(page, server, landlord, `/accounting/${repair.id}`);
   await pressButton(page, 'Add a receipt');
-  await attachFiles(page, 'Choose a PDF', {
-    name: 'invoice.pdf',
-    mimeType: 'application/pdf',
-    buffer: pdfWith(['Invoice 1042']),
-  });
+  await attachPdf(page, 'Invoice 1042');
   await pressButton(page, 'Save expense');
 
   await expect(page.frameLocator('iframe').locator('canvas')).toHaveText('Invoice 1042');
@@ -130,7 +122,7 @@ test('a report figure opens its entries without an earlier search, and Back retu
   server,
 }) => {
   const { landlord } = await createBooks(server);
-  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.setViewportSize(DESKTOP_VIEWPORT);
   await openAs(page, server, landlord, '/accounting?search=paint');
   await openTab(page, 'Reports');
   await page.getByRole('tab', { name: 'Income' }).click();
@@ -146,10 +138,8 @@ test('a report figure opens its entries without an earlier search, and Back retu
 test('the CSV has the filtered entries', async ({ page, server }) => {
   const { landlord } = await createBooks(server);
   await openAs(page, server, landlord, '/accounting?search=heater');
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Export CSV');
+  const { text: csv } = await downloadFile(page, 'Export CSV');
 
-  const csv = await readFile(await (await downloadPromise).path(), 'utf8');
   expect(csv.trim().split('\r\n').slice(1)).toEqual([expect.stringContaining('Water heater')]);
 });
 

@@ -6,7 +6,7 @@ import {
   submitApplication,
 } from '../support/listings.js';
 import { SAM, rentedUnit } from '../support/rentals.js';
-import { followLink, getText, openAs, pressButton } from './support/actions.js';
+import { followLink, getText, openAs, pressButton, pressRow } from './support/actions.js';
 import { fillApplicantDetails, toggleConsent } from './support/applications.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -106,7 +106,7 @@ test('a current tenant who is asked for screening gives details and consent', as
 }) => {
   const { landlord, lease } = await rentedUnit(server);
   await openAs(page, server, landlord, `/leases/${lease.id}`);
-  await page.getByRole('button', { name: 'Screen a tenant' }).click();
+  await pressRow(page, 'Screen a tenant');
   await pressButton(page, 'Ask for consent');
   await expect(getText(page, 'We e-mailed Sam Ferreira a private link')).toBeVisible();
 

@@ -1,5 +1,5 @@
 import { booked, rentedUnit } from '../support/rentals.js';
-import { fillFields, getText, openAs, pressButton } from './support/actions.js';
+import { fillFields, getText, openAs, pressButton, pressRow } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const getRow = (page, name) => page.getByRole('button', { name });
@@ -19,8 +19,8 @@ test('a bounced check stays in the history, and raises the running balance', asy
   server,
 }) => {
   await openLedger(page, server, 100_000);
-  await getRow(page, 'Check 1042').click();
-  await getRow(page, 'Mark as bounced').click();
+  await pressRow(page, 'Check 1042');
+  await pressRow(page, 'Mark as bounced');
   await pressButton(page, 'Mark as bounced');
 
   await expect(getRow(page, 'Check 1042')).toContainText('Bounced Mar 9-$1,000.00Balance $0.00');
@@ -30,8 +30,8 @@ test('a bounced check stays in the history, and raises the running balance', asy
 
 test('a mistyped payment is undone, and leaves the books', async ({ page, server }) => {
   const { landlord } = await openLedger(page, server, 100_000);
-  await getRow(page, 'Check 1042').click();
-  await getRow(page, 'Undo payment').click();
+  await pressRow(page, 'Check 1042');
+  await pressRow(page, 'Undo payment');
   await pressButton(page, 'Undo payment');
 
   await expect(getRow(page, 'Check 1042')).toContainText('Undone Mar 9');
@@ -40,8 +40,8 @@ test('a mistyped payment is undone, and leaves the books', async ({ page, server
 
 test('a voided fee stays in the history with its reason', async ({ page, server }) => {
   await openLedger(page, server, 60_000);
-  await getRow(page, 'Late fee').click();
-  await getRow(page, 'Void charge').click();
+  await pressRow(page, 'Late fee');
+  await pressRow(page, 'Void charge');
   await pressButton(page, 'Void charge');
 
   await expect(getRow(page, 'Late fee')).toContainText('Voided by the landlord');
@@ -52,8 +52,8 @@ test('a credit over the unpaid rest is refused, and is saved once corrected', as
   server,
 }) => {
   await openLedger(page, server, 60_000);
-  await getRow(page, 'March rent').click();
-  await getRow(page, 'Give a credit').click();
+  await pressRow(page, 'March rent');
+  await pressRow(page, 'Give a credit');
   await fillFields(page, { Amount: '500', Reason: 'Painted the hall' });
   await pressButton(page, 'Save credit');
   await expect(page.getByRole('alert')).toContainText('at most the $400.00');

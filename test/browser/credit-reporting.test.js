@@ -1,6 +1,6 @@
 import { setCreditReporting } from '../support/rent-options.js';
 import { rentedUnit } from '../support/rentals.js';
-import { openAs, pressButton } from './support/actions.js';
+import { openAs, pressButton, pressRow } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const getCreditSwitch = (page) => page.getByRole('switch', { name: /Build credit/ });
@@ -16,7 +16,7 @@ test('a tenant opts in and later sees the month that was sent', async ({ page, s
   await receive(100_000);
   await server.travelTo('2027-04-01');
   await page.reload();
-  await page.getByRole('button', { name: '1 month reported' }).click();
+  await pressRow(page, '1 month reported');
   await expect(page.getByRole('dialog')).toContainText('March 2027$1,000.00');
 });
 

@@ -1,11 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { pdfWith } from '../../dev/acting/files.js';
 import { sign } from '../../dev/acting/steps.js';
 import { leaseOut, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
 import {
-  attachFiles,
+  attachPdf,
+  downloadFile,
   fillFields,
   followLink,
+  getPrintFrame,
   getText,
   openAs,
   pressButton,
@@ -80,11 +81,7 @@ test('a draft is filed as signed on paper', async ({ page, server }) => {
   });
   await openAs(page, server, landlord, `/documents/${id}`);
   await selectMenuItem(page, 'Already signed on paper');
-  await attachFiles(page, 'Choose a PDF', {
-    name: 'scan.pdf',
-    mimeType: 'application/pdf',
-    buffer: pdfWith(['Bay 4']),
-  });
+  await attachPdf(page, 'Bay 4');
   await fillFields(page, { 'Signed on': '2/19/2027' });
   await pressButton(page, 'File as signed');
 
@@ -101,7 +98,7 @@ test("a tenant's signed copy has the terms as text and each signature's record",
   await pressButton(page, 'Save a copy');
   await pressButton(page, 'Save signed copy');
 
-  const signedCopy = page.frameLocator('#print-frame');
+  const signedCopy = getPrintFrame(page);
   await expect(signedCopy.locator('body')).toContainText('No <b>smoking</b> & no pets.');
   await expect(signedCopy.locator('section:has(img[src^="data:image/png"])')).toHaveText(
     ['Sam Ferreira', 'Dana Whitfield'].map(
@@ -118,8 +115,7 @@ test("a signed document's attached PDF is saved byte for byte", async ({ page, s
   });
   await openAs(page, server, tenant, `/documents/${lease.documentId}`);
   await pressButton(page, 'Save a copy');
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Save attached PDF');
+  const { bytes } = await downloadFile(page, 'Save attached PDF');
 
-  expect(await readFile(await (await downloadPromise).path())).toEqual(pdf);
+  expect(bytes).toEqual(pdf);
 });

@@ -2,7 +2,7 @@ import { captionedPicture } from '../../dev/acting/files.js';
 import { createListedUnit, createPublishedListing } from '../support/listings.js';
 import { vacantUnit } from '../support/rentals.js';
 import {
-  attachFiles,
+  attachPhoto,
   fillFields,
   followLink,
   getText,
@@ -47,9 +47,7 @@ test('a draft is saved with its photo and stays private', async ({ page, server 
   const { landlord, unit } = await vacantUnit(server);
   await openAs(page, server, landlord, `/listings/new?unitId=${unit.id}`);
   await fillFields(page, { Title: 'Sunny one-bedroom' });
-  await attachFiles(page, 'Choose photos', [
-    { name: 'kitchen.jpg', mimeType: 'image/jpeg', buffer: await captionedPicture('Kitchen') },
-  ]);
+  await attachPhoto(page);
   await expect(page.getByRole('button', { name: 'Remove file 1' })).toBeEnabled();
   await pressButton(page, 'Save draft');
 

@@ -1,3 +1,4 @@
+import { DESKTOP_VIEWPORT } from '../../dev/chromium.js';
 import { rentedUnit } from '../support/rentals.js';
 import {
   attachPhoto,
@@ -24,7 +25,7 @@ test('an open thread shows a reply and the read mark without a reload', async ({
   await expect(page.getByRole('log')).toContainText(/The gate <b>sticks<\/b>\..*Sent/);
   await expect(getField(page, 'Message')).toHaveValue('');
 
-  const landlordPage = await openPage({ viewport: { width: 1280, height: 800 } });
+  const landlordPage = await openPage({ viewport: DESKTOP_VIEWPORT });
   await openAs(landlordPage, server, landlord, `/threads/${lease.id}`);
   await fillFields(landlordPage, { Message: 'I will oil it.' });
   await landlordPage.keyboard.press('Enter');

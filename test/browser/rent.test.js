@@ -1,6 +1,13 @@
 import { joinAsLandlord } from '../../dev/acting/steps.js';
 import { DANA, booked, rentedUnit } from '../support/rentals.js';
-import { fillFields, followLink, getText, openAs, pressButton } from './support/actions.js';
+import {
+  fillFields,
+  followLink,
+  getText,
+  openAs,
+  pressButton,
+  pressRow,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Creates a lease with $1,000 of rent and a $50 late fee open on March 7. */
@@ -61,7 +68,7 @@ test("a card added on the gateway's page is used for the payment", async ({ page
 
 test('a landlord adds a payout account in Settings', async ({ page, server }) => {
   await openAs(page, server, await joinAsLandlord(server, DANA), '/settings');
-  await page.getByRole('button', { name: 'Add a payout account' }).click();
+  await pressRow(page, 'Add a payout account');
   await pressButton(page, 'Add a test payout account');
 
   await expect(getText(page, 'Online rent goes here')).toBeVisible();

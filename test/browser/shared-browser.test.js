@@ -1,6 +1,13 @@
 // Two tabs of one browser share the device credential's cookie and the stored data.
 import { RUTH, vacantUnit } from '../support/rentals.js';
-import { fillFields, getField, openAs, pressButton, signInWithCode } from './support/actions.js';
+import {
+  fillFields,
+  getField,
+  openAs,
+  pressButton,
+  signInWithCode,
+  signOut,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const listStorageKeys = (page) => page.evaluate(() => Object.keys(localStorage));
@@ -16,8 +23,7 @@ async function signOutInSecondTab(page, server) {
 
   const secondTab = await page.context().newPage();
   await secondTab.goto('/settings');
-  await pressButton(secondTab, 'Sign out');
-  await pressButton(secondTab.getByRole('dialog'), 'Sign out');
+  await signOut(secondTab);
   await expect.poll(() => listStorageKeys(secondTab)).toEqual([]);
   return secondTab;
 }

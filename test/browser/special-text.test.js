@@ -3,7 +3,7 @@ import {
   SPECIAL_NAME,
   createRentalWithSpecialText,
 } from '../support/special-text.js';
-import { openAs, pressButton } from './support/actions.js';
+import { getPrintFrame, openAs, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 /** `innerText` has a line break only where one is rendered, and `toContainText` would ignore it. */
@@ -11,8 +11,6 @@ async function expectRenderedText(scope, texts) {
   for (const text of texts)
     await expect.poll(() => scope.locator('body').innerText()).toContain(text);
 }
-
-const getPrintFrame = (page) => page.frameLocator('#print-frame');
 
 test('a work order and its job sheet show markup, emoji and line breaks as typed', async ({
   page,

@@ -7,6 +7,7 @@ import {
   getField,
   openAs,
   pressButton,
+  pressRow,
   submitSheet,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -39,7 +40,7 @@ test("a tenant's abandoned amount is not restored for the next month's rent", as
   await server.travelTo('2027-04-01');
 
   await page.reload();
-  await page.getByRole('button', { name: 'Pay $' }).click();
+  await pressRow(page, 'Pay $');
 
   await expect(page.getByRole('main')).toContainText('Amount$1,000.00');
 });

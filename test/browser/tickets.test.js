@@ -1,4 +1,3 @@
-import { captionedPicture } from '../../dev/acting/files.js';
 import { rentedUnit } from '../support/rentals.js';
 import {
   LEAK_DESCRIPTION,
@@ -7,7 +6,8 @@ import {
   listOrderNumbers,
 } from '../support/work-orders.js';
 import {
-  attachFiles,
+  attachPhoto,
+  dropNextResponse,
   fillFields,
   followLink,
   getField,
@@ -15,6 +15,7 @@ import {
   openAs,
   openTab,
   pressButton,
+  submitSheet,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -25,20 +26,13 @@ async function fillTicket(page, server, tenant, { isOffline = false } = {}) {
   await page.context().setOffline(isOffline);
   await page.getByRole('radio', { name: 'Plumbing' }).click();
   await fillFields(page, { 'What is happening?': LEAK_DESCRIPTION });
-  await attachFiles(page, 'Choose photos', [
-    { name: 'sink.jpg', mimeType: 'image/jpeg', buffer: await captionedPicture('Sink') },
-  ]);
+  await attachPhoto(page);
   await expect(getText(page, 'Photos · 1 of 10')).toBeVisible();
 }
 
 async function sendTicket(page) {
   await pressButton(page, 'Send to landlord');
   await expect(page.getByRole('heading', { name: 'Repair #1' })).toBeVisible();
-}
-
-async function submitSheet(page, buttonName) {
-  await pressButton(page.getByRole('dialog'), buttonName);
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test("the landlord sees a tenant's ticket with its photo as open, and starts it", async ({
@@ -158,8 +152,7 @@ test('resending after a lost response and a reload creates one ticket', async ({
 }) => {
   const { tenant } = await rentedUnit(server);
   await fillTicket(page, server, tenant);
-  const dropResponse = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/api/work-orders', dropResponse, { times: 1 });
+  await dropNextResponse(page, '**/api/work-orders');
   await pressButton(page, 'Send to landlord');
   await expect(page.getByRole('alert')).toContainText("can't be reached");
 

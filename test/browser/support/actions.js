@@ -1,4 +1,5 @@
-import { captionedPicture } from '../../../dev/acting/files.js';
+import { readFile } from 'node:fs/promises';
+import { captionedPicture, pdfWith } from '../../../dev/acting/files.js';
 import { installSession } from '../../../dev/browser-session.js';
 import { expect } from './fixtures.js';
 
@@ -21,6 +22,9 @@ export const getField = (page, label) =>
 export const pressButton = (scope, name) =>
   scope.getByRole('button', { name, exact: true }).click();
 
+/** Presses the button whose name contains `text`, such as a row with a title and a detail. */
+export const pressRow = (scope, text) => scope.getByRole('button', { name: text }).click();
+
 export const followLink = (scope, name) => scope.getByRole('link', { name }).click();
 
 export const openTab = (page, name) => followLink(page.getByRole('navigation'), name);
@@ -31,13 +35,19 @@ export async function submitSheet(page, buttonName) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** Opens the filter chip titled `title`, and selects `optionName`. */
+export async function selectFilter(page, title, optionName) {
+  await pressRow(page, `${title}:`);
+  await page.getByRole('radio', { name: optionName }).click();
+}
+
 /** Fills text fields from `valuesByLabel`, in order. */
 export async function fillFields(page, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel))
     await getField(page, label).fill(value);
 }
 
-/** Presses `buttonName` and answers the file dialog with `files`, each `{name, mimeType, buffer}`. */
+/** Presses `buttonName` and selects `files` in the file dialog, each `{name, mimeType, buffer}`. */
 export async function attachFiles(page, buttonName, files) {
   const fileChooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
@@ -50,6 +60,27 @@ export async function attachPhoto(page) {
   await attachFiles(page, 'Choose photos', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
+/** Attaches a generated PDF that contains `text`, and waits for its thumbnail. */
+export async function attachPdf(page, text) {
+  await attachFiles(page, 'Choose a PDF', {
+    name: 'file.pdf',
+    mimeType: 'application/pdf',
+    buffer: pdfWith([text]),
+  });
+  await expect(page.getByRole('button', { name: 'Remove file 1' })).toBeEnabled();
+}
+
+/** Presses the button whose name contains `buttonText`, and returns the download that it starts. */
+export async function downloadFile(page, buttonText) {
+  const downloadPromise = page.waitForEvent('download');
+  await pressRow(page, buttonText);
+  const download = await downloadPromise;
+  const bytes = await readFile(await download.path());
+  return { name: download.suggestedFilename(), bytes, text: bytes.toString() };
+}
+
+export const getPrintFrame = (page) => page.frameLocator('#print-frame');
+
 /** Completes the sign-in form on the current page with the e-mailed code. */
 export async function signInWithCode(page, server, email) {
   await fillFields(page, { 'E-mail': email });
@@ -57,6 +88,12 @@ export async function signInWithCode(page, server, email) {
   await expect(getField(page, 'Sign-in code')).toBeVisible();
   const [latestMail] = await server.mailTo(email.trim().toLowerCase());
   await fillFields(page, { 'Sign-in code': /\d{6}/.exec(latestMail.text)[0] });
+}
+
+/** Signs out from the open settings screen. */
+export async function signOut(page) {
+  await pressButton(page, 'Sign out');
+  await submitSheet(page, 'Sign out');
 }
 
 /** Signs the open document with `typedName` and a drawn stroke. */
