@@ -19,7 +19,8 @@ create table media_bytes (
 -- Photos and PDFs are compressed already.
 alter table media_bytes alter content set storage external, alter thumbnail set storage external;
 
--- A holder is whatever the file is attached to. An audience is a user's id or a lease's.
+-- A holder is whatever the file is attached to. An audience is the id of a user, a lease or a
+-- lease_tenants row.
 create table attachments (
   holder_id uuid not null,
   media_id uuid not null references media on delete cascade,

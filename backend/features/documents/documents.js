@@ -48,19 +48,27 @@ export async function detachDocumentFiles(ctx, condition) {
   for (const { id } of holders) await detachFiles(ctx, id);
 }
 
-/** Freezes a draft and names who must sign it. A party is `{partyId, userId, role, name}`. */
+/** Marks a draft as sent, and stores its hash and signers. Each of `parties` is `{partyId, userId, role, name}`. */
 export async function openForSigning(ctx, document, parties) {
   const { id, title, keyTerms, terms, fileId } = document;
-  const shown = { title, keyTerms, terms, fileSha256: await digestOfFile(ctx, fileId) };
+  const content = { title, keyTerms, terms, fileSha256: await digestOfFile(ctx, fileId) };
   await ctx.db.update('documents', id, {
     status: 'sent',
-    contentSha256: sha256(JSON.stringify(shown)),
+    contentSha256: sha256(JSON.stringify(content)),
   });
   await ctx.db.insertMany(
     'signers',
     parties.map((party, position) => ({ ...party, documentId: id, position })),
   );
-  await shareFile(ctx, document, [document.ownerId, document.leaseId]);
+  await shareFile(ctx, document, await listSignerAudienceIds(ctx, id));
+}
+
+/** A signer who has not joined yet is covered by their party id, which becomes an audience then. */
+export async function listSignerAudienceIds({ db }, documentId) {
+  const signers = await db.all(
+    sql`select party_id, user_id from signers where document_id = ${documentId}`,
+  );
+  return signers.flatMap(({ partyId, userId }) => [partyId, userId]).filter(Boolean);
 }
 
 const shareFile = (ctx, { id, fileId }, audienceIds) =>

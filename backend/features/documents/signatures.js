@@ -1,8 +1,9 @@
 import { sql } from '../../db/sql.js';
 import { invalid, refused } from '../../http/refusals.js';
 import { attachFiles } from '../media/attachments.js';
+import { listSignerAudienceIds } from './documents.js';
 
-/** Records the user's signature, and answers whether it was the last one needed. */
+/** Records the user's signature, and returns whether it was the last one needed. */
 export async function addSignature(ctx, document, { typedName, imageId, consent, ip }) {
   const { db, now, user } = ctx;
   const signer = document.signers.find(({ userId }) => userId === user.id);
@@ -10,7 +11,7 @@ export async function addSignature(ctx, document, { typedName, imageId, consent,
   if (document.status !== 'sent')
     throw refused('not_open_for_signing', 'This document is not open for signing.');
 
-  const audienceIds = [document.ownerId, document.leaseId];
+  const audienceIds = await listSignerAudienceIds(ctx, document.id);
   await attachFiles(ctx, {
     holderId: signer.id,
     fileIds: [imageId],

@@ -29,7 +29,10 @@ async function joinTenancy(ctx, { tenancyId, email }) {
     where l.id = t.lease_id and l.tenancy_id = ${tenancyId} and t.email = ${email}
       and (t.user_id is null or t.user_id = ${user.id})
     returning t.id, t.lease_id`);
-  for (const party of parties) await linkSigner(ctx, party.id, user.id);
+  for (const party of parties) {
+    await linkSigner(ctx, party.id, user.id);
+    await setAudience(ctx, party.id, [user.id]);
+  }
   const leases = await leasesWithIds(
     ctx,
     parties.map(({ leaseId }) => leaseId),

@@ -59,7 +59,7 @@ export async function sendMessage(ctx, leaseId, { body, photoId }) {
   await attachFiles(ctx, {
     holderId: id,
     fileIds: [photoId],
-    audienceIds: [lease.ownerId, leaseId],
+    audienceIds: [user.id, ...recipientIds],
     field: 'photoId',
     imagesOnly: true,
   });
