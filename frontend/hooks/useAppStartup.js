@@ -1,16 +1,23 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { FontDisplay, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { subscribeToDeviceEvents } from '@/store';
 import { restoreSession } from '@/store/session';
-import { font } from '@/styles/theme';
+import { fontNames } from '@/styles/theme';
+
+const toTextFont = (uri) => ({ uri, display: FontDisplay.SWAP });
 
 const FONT_FILES = {
-  [font.regular]: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  [font.semibold]: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-  [font.bold]: require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+  [fontNames.regular]: toTextFont(
+    require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  ),
+  [fontNames.semibold]: toTextFont(
+    require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+  ),
+  [fontNames.bold]: toTextFont(require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')),
   ...Ionicons.font,
 };
 
@@ -21,7 +28,9 @@ export function useAppStartup() {
   const store = useStore();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isSessionRestored = useSelector((state) => state.session.isRestored);
-  const isReady = isSessionRestored && (areFontsLoaded || Boolean(fontError));
+  // A browser has to download the fonts, and swaps them in by itself.
+  const canRenderText = Platform.OS === 'web' || areFontsLoaded || Boolean(fontError);
+  const isReady = isSessionRestored && canRenderText;
 
   useEffect(() => {
     store.dispatch(restoreSession());

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const color = {
   page: '#0B0F19',
   field: '#111827',
@@ -69,7 +71,20 @@ export const elevation = {
   floating: '0 12px 32px rgba(0, 0, 0, 0.5)',
 };
 
-export const font = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
+export const fontNames = {
+  regular: 'Inter-Regular',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+};
+
+// A browser shows the system font until Inter has loaded. A phone accepts only one family.
+const addFallback = (name) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
+export const font = {
+  regular: addFallback(fontNames.regular),
+  semibold: addFallback(fontNames.semibold),
+  bold: addFallback(fontNames.bold),
+};
 
 export const typeScale = {
   hero: { fontFamily: font.bold, fontSize: 36, lineHeight: 44, letterSpacing: -1 },
