@@ -13,6 +13,7 @@ export const updateProperty = defineMutation('PATCH /properties/:id');
 export const deleteProperty = defineMutation('DELETE /properties/:id');
 
 export const listUnits = definePagedQuery('/units');
+export const listFirstUnits = defineQuery('/units');
 export const listAllUnits = defineFullListQuery('/units');
 export const getUnit = defineQuery('/units/:id');
 export const createUnit = defineMutation('POST /units');

@@ -6,7 +6,7 @@ import { Banner, Screen } from '@/components/ui';
 import { useQueryParams } from '@/hooks/useQueryParams';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { goToTab } from '@/services/navigation';
-import { listAllUnits } from '@/store/endpoints/properties';
+import { getUnit, listFirstUnits } from '@/store/endpoints/properties';
 
 /**
  * The optional query parameters `unitId`, `tenantName`, `tenantEmail`, `rentCents` and `startOn`
@@ -15,8 +15,13 @@ import { listAllUnits } from '@/store/endpoints/properties';
 export default function NewLeaseScreen() {
   const { t } = useTranslation('leases');
   const { unitId = '', tenantName = '', tenantEmail = '', rentCents, startOn } = useQueryParams();
-  const query = useScreenQuery(listAllUnits);
+  const query = useScreenQuery(listFirstUnits);
   const units = query.data?.items ?? [];
+  const hasMoreUnits = Boolean(query.data?.nextCursor);
+  const needsUnitQuery = hasMoreUnits && unitId !== '';
+  const unitQuery = useScreenQuery(getUnit, { id: unitId }, { skip: !needsUnitQuery });
+  if (needsUnitQuery && !unitQuery.data && unitQuery.error?.status !== 404)
+    return <Screen narrow back="/leases" title={t('new')} query={unitQuery} />;
   if (units.length === 0) {
     const action = { label: t('noUnits.action'), href: '/properties', navigate: goToTab };
     return (
@@ -29,7 +34,8 @@ export default function NewLeaseScreen() {
       />
     );
   }
-  const unit = units.length === 1 ? units[0] : units.find(({ id }) => id === unitId);
+  const unit =
+    units.length === 1 ? units[0] : (unitQuery.data ?? units.find(({ id }) => id === unitId));
   const defaultValues = getNewLeaseValues({
     unit,
     tenant: { name: tenantName, email: tenantEmail },
@@ -41,6 +47,7 @@ export default function NewLeaseScreen() {
     <LeaseEditor
       title={t('new')}
       units={units}
+      hasMoreUnits={hasMoreUnits}
       defaultValues={defaultValues}
       draftKey={`lease:new:${unitId}:${tenantEmail}`}
     >

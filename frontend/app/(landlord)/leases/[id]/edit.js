@@ -6,13 +6,13 @@ import { Screen } from '@/components/ui';
 import { useFreshQuery } from '@/hooks/useFreshQuery';
 import { combineQueries, useScreenQuery } from '@/hooks/useScreenQuery';
 import { getLease } from '@/store/endpoints/leases';
-import { listAllUnits } from '@/store/endpoints/properties';
+import { listFirstUnits } from '@/store/endpoints/properties';
 
 export default function EditLeaseScreen() {
   const { t } = useTranslation('leases');
   const { id } = useLocalSearchParams();
   const query = useFreshQuery(
-    combineQueries(useScreenQuery(getLease, { id }), useScreenQuery(listAllUnits)),
+    combineQueries(useScreenQuery(getLease, { id }), useScreenQuery(listFirstUnits)),
   );
   if (!query.data) return <Screen narrow back={`/leases/${id}`} title={t('edit')} query={query} />;
   const [lease, units] = query.data;
@@ -21,6 +21,7 @@ export default function EditLeaseScreen() {
       title={t('edit')}
       leaseId={id}
       units={units.items}
+      hasMoreUnits={Boolean(units.nextCursor)}
       defaultValues={toFormValues(lease)}
       draftKey={`lease:${id}`}
     />

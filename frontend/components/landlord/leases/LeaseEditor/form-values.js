@@ -11,6 +11,7 @@ const NO_LATE_FEE_INPUT = { lateFeeType: 'flat', lateFeeValue: 0 };
 export const getDefaultEndOn = (startOn) => plusDays(plusMonths(startOn, DEFAULT_TERM_MONTHS), -1);
 
 export const getNewLeaseValues = ({ unit, tenant, rentCents, startOn, today }) => ({
+  propertyId: unit?.propertyId ?? null,
   unitId: unit?.id ?? null,
   tenants: [tenant],
   startOn: startOn ?? null,

@@ -2,10 +2,10 @@ import { leaseInput } from '@gablebook/rules/inputs/leases.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import FileField from '@/components/common/FileField';
-import { Form, FormButtons, SelectField, TextField } from '@/components/fields';
+import { Form, FormButtons, TextField } from '@/components/fields';
 import { Screen } from '@/components/ui';
 import { useInputForm } from '@/hooks/useInputForm';
-import { joinParts } from '@/services/formatting';
+import { usePropertyUnits } from '@/hooks/usePropertyUnits';
 import { goBack } from '@/services/navigation';
 import { createLease, updateLease } from '@/store/endpoints/leases';
 import { addDependentFields, toLeaseInput } from './form-values';
@@ -14,13 +14,18 @@ import RentFields from './RentFields';
 import TenantFields from './TenantFields';
 import TermFields from './TermFields';
 import TermsPreview from './TermsPreview';
+import UnitFields from './UnitFields';
 
-/** Edits the draft lease `leaseId`, or without it creates a draft. `children` go above the fields. */
+/**
+ * Edits the draft lease `leaseId`, or without it creates a draft. `children` go above the fields.
+ * `hasMoreUnits` means `units` is only a first page, so units are then loaded by property.
+ */
 export default function LeaseEditor({
   title,
   subtitle,
   leaseId,
   units,
+  hasMoreUnits,
   defaultValues,
   draftKey,
   children,
@@ -43,19 +48,10 @@ export default function LeaseEditor({
     },
   });
   const isRenewal = Boolean(defaultValues.previousLeaseId);
-  const findUnit = (unitId) => units.find(({ id }) => id === unitId);
-  const { today } = findUnit(form.watch('unitId')) ?? units[0];
-  const unitOptions = units.map(({ id, propertyName, label }) => ({
-    value: id,
-    label: joinParts(propertyName, label),
-  }));
-
-  function copyUnitAmounts(unitId) {
-    for (const name of ['rentCents', 'depositCents']) {
-      if (unitId && !form.getFieldState(name).isTouched)
-        form.setValue(name, findUnit(unitId)[name]);
-    }
-  }
+  const [propertyId, unitId] = form.watch(['propertyId', 'unitId']);
+  const propertyUnits = usePropertyUnits(hasMoreUnits ? propertyId : null);
+  const selectableUnits = hasMoreUnits ? propertyUnits : units;
+  const { today } = selectableUnits.find(({ id }) => id === unitId) ?? units[0];
 
   return (
     <Screen
@@ -68,12 +64,7 @@ export default function LeaseEditor({
       <Form form={form}>
         {children}
         {!isRenewal && (
-          <SelectField
-            name="unitId"
-            label={t('units:unit')}
-            options={unitOptions}
-            onValueChange={copyUnitAmounts}
-          />
+          <UnitFields form={form} units={selectableUnits} isFilteredByProperty={hasMoreUnits} />
         )}
         <TenantFields form={form} />
         <TermFields form={form} today={today} isRenewal={isRenewal} isSaved={Boolean(leaseId)} />

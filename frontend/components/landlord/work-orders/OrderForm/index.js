@@ -6,8 +6,7 @@ import ProblemFields from '@/components/common/work-orders/ProblemFields';
 import { useNewOrderForm } from '@/components/common/work-orders/useNewOrderForm';
 import { Form, FormButtons, SegmentsField, SelectField } from '@/components/fields';
 import { Grid, Screen } from '@/components/ui';
-import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { listAllUnits } from '@/store/endpoints/properties';
+import { usePropertyUnits } from '@/hooks/usePropertyUnits';
 import LeaseField from '../LeaseField';
 import { getPriorityOptions } from '../order-text';
 
@@ -50,10 +49,7 @@ export default function OrderForm({ properties, propertyId, unitId = null }) {
 function LocationFields({ form, properties }) {
   const { t } = useTranslation('workOrders');
   const [propertyId, unitId] = useWatch({ control: form.control, name: ['propertyId', 'unitId'] });
-  const loadedUnits =
-    useScreenQuery(listAllUnits, { propertyId }, { skip: !propertyId }).data?.items ?? [];
-  // The previous property's units stay loaded until the next response arrives.
-  const units = loadedUnits.filter((unit) => unit.propertyId === propertyId);
+  const units = usePropertyUnits(propertyId);
   // Without its option, a picker would show a preselected unit as "Whole property".
   const unitOptions =
     unitId && units.length === 0
