@@ -26,10 +26,14 @@ function depositText({ depositCents, depositHeld, previousLeaseId }) {
 
 /**
  * A lease's figures in words, as `{label, value}`. The editor previews them and the parties sign
- * them, so they are the document's own text and are not translated.
+ * them, so they are the document's own text and are not translated. A rent among `charges` keeps
+ * its charged amount, which ending the lease early does not prorate.
  */
-export function moneyTerms(lease) {
-  const { first, last } = getRentOutline(lease);
+export function moneyTerms(lease, charges = []) {
+  const outline = getRentOutline(lease);
+  const [first, last] = [outline.first, outline.last].map(
+    (rent) => rent && (charges.find(({ periodStart }) => periodStart === rent.periodStart) ?? rent),
+  );
   const term = `${formatDate(lease.startOn)} to ${formatDate(lease.endOn)}`;
   return [
     { label: 'Term', value: lease.monthToMonth ? `${term}, then month to month` : term },

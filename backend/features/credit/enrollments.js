@@ -6,8 +6,6 @@ import { assertNoPendingDeletion } from '../accounts/users.js';
 import { lockLease } from '../leases/queries.js';
 import { getCreditReporting } from './queries.js';
 
-export { getCreditReporting };
-
 export async function setCreditReporting(ctx, leaseId, { active }) {
   const lease = await lockLease(ctx, leaseId);
   if (active) await enrollTenant(ctx, lease);

@@ -57,7 +57,7 @@ export default function LeaseScreen() {
             </Stack>
             <Stack gap="md">
               <Section title={t('terms')}>
-                <KeyTermsCard terms={moneyTerms(lease)} />
+                <KeyTermsCard terms={moneyTerms(lease, ledger.charges)} />
               </Section>
               {!isDraft && <LeaseDocuments lease={lease} />}
             </Stack>
