@@ -95,3 +95,11 @@ test('each control whose provider is missing says that it is not set up', async 
   await followLink(page, 'Notifications');
   await expect(getText(page, 'Push is not set up')).toBeVisible();
 });
+
+test('a user who has not chosen a role can ask for deletion', async ({ page, server }) => {
+  await openAs(page, server, await server.signIn('new@example.com'));
+  await pressButton(page, 'Delete my data');
+  await pressButton(page.getByRole('dialog'), 'Delete my data');
+
+  await expect(getText(page, 'Your account will be deleted on Mar 22, 2027.')).toBeVisible();
+});

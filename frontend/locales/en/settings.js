@@ -50,6 +50,7 @@ export default {
     title: 'Delete your data?',
     when: {
       title: 'When',
+      noRole: 'Your account is removed in 30 days, and until then you can withdraw this request.',
       tenant:
         'Autopay and credit reporting stop now. Your account is removed in 30 days, and until then you can withdraw this request.',
       landlord:
@@ -57,6 +58,7 @@ export default {
     },
     deleted: {
       title: 'What is deleted',
+      noRole: 'Your e-mail address, your sign-ins, and any applications and screening results.',
       tenant:
         'Your e-mail address, sign-ins, payment methods, messages, comments, photos, applications and screening results.',
       landlord:
@@ -74,6 +76,7 @@ export default {
     withdrawn: {
       tenant: 'Your account stays. Autopay and credit reporting are off until you turn them on.',
       landlord: 'Your account stays.',
+      noRole: 'Your account stays.',
     },
   },
   signOut: {

@@ -4,6 +4,7 @@ import { ChoiceRow, RowGroup } from '@/components/ui';
 import AuthScreen from '../AuthScreen';
 import InviteForm from '../InviteForm';
 import SwitchAccountButton from '../SwitchAccountButton';
+import DeletionControls from './DeletionControls';
 import LandlordForm from './LandlordForm';
 
 const ROLE_ICONS = { landlord: 'business-outline', tenant: 'key-outline' };
@@ -27,8 +28,9 @@ export default function RoleSelection() {
         ))}
       </RowGroup>
       {selectedRole === 'landlord' && <LandlordForm />}
-      {selectedRole === 'tenant' && <InviteForm />}
+      {selectedRole === 'tenant' && <InviteForm isInGuard />}
       <SwitchAccountButton />
+      <DeletionControls />
     </AuthScreen>
   );
 }

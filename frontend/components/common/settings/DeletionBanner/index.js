@@ -18,7 +18,7 @@ export default function DeletionBanner() {
   const withdraw = useAction(async (mutate) => {
     await mutate(withdrawDeletion);
     await dispatch(reloadUser());
-    showToast(t(`withdrawn.${role}`), { tone: 'good' });
+    showToast(t(`withdrawn.${role ?? 'noRole'}`), { tone: 'good' });
   });
   if (!deletionDueAt) return null;
   return (

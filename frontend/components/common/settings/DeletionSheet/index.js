@@ -6,12 +6,11 @@ import { useUser } from '@/hooks/useUser';
 import { requestDeletion } from '@/store/endpoints/accounts';
 import { reloadUser } from '@/store/session';
 
-const SECTION_KEYS = ['when', 'deleted', 'retained'];
-
 export default function DeletionSheet({ onClose }) {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
   const dispatch = useDispatch();
   const { email, role } = useUser();
+  const sectionKeys = role ? ['when', 'deleted', 'retained'] : ['when', 'deleted'];
 
   async function submitRequest(mutate) {
     await mutate(requestDeletion);
@@ -28,12 +27,12 @@ export default function DeletionSheet({ onClose }) {
       onConfirm={submitRequest}
       onClose={onClose}
     >
-      {SECTION_KEYS.map((key) => (
+      {sectionKeys.map((key) => (
         <Stack key={key} gap="xs">
           <Text variant="strong" role="heading" aria-level={3}>
             {t(`${key}.title`)}
           </Text>
-          <Text tone="secondary">{t(`${key}.${role}`)}</Text>
+          <Text tone="secondary">{t(`${key}.${role ?? 'noRole'}`)}</Text>
         </Stack>
       ))}
     </ConfirmSheet>
