@@ -71,3 +71,16 @@ test('a lease stays sent after both tenants sign, until the landlord signs', asy
   await pressButton(page, 'Back');
   await expect(getText(page, 'Active')).toBeVisible();
 });
+
+test('an invite code typed after the first sign-in opens the lease', async ({ page, server }) => {
+  const { landlord, unit } = await vacantUnit(server);
+  const draft = await landlord.post('/leases', usualTerms(unit));
+  await landlord.post(`/leases/${draft.id}/send`);
+
+  await openAs(page, server, await server.signIn(SAM.email));
+  await page.getByRole('radio', { name: "I'm a tenant" }).click();
+  await fillFields(page, { 'Invite code': await inviteCodeFor(server, SAM.email) });
+  await pressButton(page, 'Accept invite');
+
+  await expect(getText(page, 'Read this through, then sign it.')).toBeVisible();
+});

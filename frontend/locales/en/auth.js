@@ -2,6 +2,7 @@ export default {
   email: {
     title: 'Sign in',
     text: 'Rentals, rent and repairs in one place. Free for landlords and their tenants.',
+    inviteText: 'To accept your invite, sign in with the address that it was sent to.',
     label: 'E-mail',
     hint: 'New here? The same code opens your account.',
     submit: 'Send me a code',

@@ -7,7 +7,8 @@ import { useInputForm } from '@/hooks/useInputForm';
 import { redeemInvite } from '@/store/endpoints/accounts';
 import { reloadUser } from '@/store/session';
 
-export default function InviteForm({ defaultCode = '' }) {
+/** `isInGuard` is true where `AccessGuard` renders the form in place of another screen. */
+export default function InviteForm({ defaultCode = '', isInGuard = false }) {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const form = useInputForm({
@@ -15,8 +16,11 @@ export default function InviteForm({ defaultCode = '' }) {
     defaultValues: { code: defaultCode },
     async onSubmit(input, mutate) {
       const { documentToSignId } = await mutate(redeemInvite, input);
+      const href = documentToSignId ? `/documents/${documentToSignId}` : '/portal';
+      // The guarded screen mounts as soon as the user has a role, and its own redirect would win.
+      if (isInGuard) router.replace(href);
       await dispatch(reloadUser());
-      router.replace(documentToSignId ? `/documents/${documentToSignId}` : '/portal');
+      if (!isInGuard) router.replace(href);
     },
   });
   return (

@@ -1,4 +1,5 @@
 import { codeRequestInput } from '@gablebook/rules/inputs/accounts.js';
+import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT_PROPS, Form, FormButtons, TextField } from '@/components/fields';
 import { useInputForm } from '@/hooks/useInputForm';
@@ -7,6 +8,7 @@ import AuthScreen from '../AuthScreen';
 
 export default function EmailStep({ defaultEmail, onCodeSent }) {
   const { t } = useTranslation('auth');
+  const isInviteLink = usePathname().startsWith('/invite');
   const form = useInputForm({
     schema: codeRequestInput,
     defaultValues: { email: defaultEmail },
@@ -16,7 +18,7 @@ export default function EmailStep({ defaultEmail, onCodeSent }) {
     },
   });
   return (
-    <AuthScreen title={t('email.title')} text={t('email.text')}>
+    <AuthScreen title={t('email.title')} text={t(isInviteLink ? 'email.inviteText' : 'email.text')}>
       <Form form={form}>
         <TextField
           name="email"
