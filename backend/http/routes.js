@@ -87,7 +87,7 @@ function refuseMalformedIds(params) {
 }
 
 function runRoute({ method, run, status, transaction }, request, reply) {
-  const answer = async (ctx) => {
+  const callHandler = async (ctx) => {
     try {
       return { status, body: await run(ctx, request, reply) };
     } catch (error) {
@@ -96,11 +96,11 @@ function runRoute({ method, run, status, transaction }, request, reply) {
     }
   };
   const { ctx } = request;
-  if (!transaction) return answer(ctx);
-  if (method === 'GET') return ctx.db.snapshot((db) => answer({ ...ctx, db }));
+  if (!transaction) return callHandler(ctx);
+  if (method === 'GET') return ctx.db.snapshot((db) => callHandler({ ...ctx, db }));
   const hasKey = method === 'POST' && ctx.user && request.headers['idempotency-key'];
   return inTransaction(ctx, (tx) =>
-    hasKey ? runIdempotently(tx, request, () => answer(tx)) : answer(tx),
+    hasKey ? runIdempotently(tx, request, () => callHandler(tx)) : callHandler(tx),
   );
 }
 

@@ -7,13 +7,9 @@ import {
   deleteAccount,
   reachEndOfWithdrawalPeriod,
 } from '../support/account-deletion.js';
-import {
-  createRental,
-  enableAutopay,
-  runScheduleConcurrently,
-  setCreditReporting,
-} from '../support/rent-options.js';
+import { createRental, enableAutopay, setCreditReporting } from '../support/rent-options.js';
 import { DANA, RUTH, SAM } from '../support/rentals.js';
+import { runScheduleConcurrently } from '../support/scheduled-run.js';
 
 test('a request stops autopay and credit reporting at once', async (t) => {
   const { server, tenant, ledger } = await createPaidRental(t);

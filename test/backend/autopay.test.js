@@ -7,13 +7,9 @@ import { loadLedgers } from '../../backend/features/ledger/load.js';
 import { addMethod } from '../../dev/acting/steps.js';
 import { retryFailedJobs } from '../support/job-queue.js';
 import { listMailSubjects } from '../support/mail.js';
-import {
-  createRental,
-  enableAutopay,
-  renewLease,
-  runScheduleConcurrently,
-} from '../support/rent-options.js';
+import { createRental, enableAutopay, renewLease } from '../support/rent-options.js';
 import { DANA, RUTH, SAM } from '../support/rentals.js';
+import { runScheduleConcurrently } from '../support/scheduled-run.js';
 
 async function createAutopayRental(t, terms) {
   const rental = await createRental(t, terms);

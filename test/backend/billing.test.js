@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { runScheduleConcurrently } from '../support/rent-options.js';
 import { DANA, SAM, booked, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
+import { runScheduleConcurrently } from '../support/scheduled-run.js';
 import { createTenancy, listCharges } from '../support/tenancy.js';
 import { worldFor } from '../support/world.js';
 

@@ -5,10 +5,10 @@ import {
   createRental,
   enableAutopay,
   renewLease,
-  runScheduleConcurrently,
   setCreditReporting,
 } from '../support/rent-options.js';
 import { RUTH, SAM } from '../support/rentals.js';
+import { runScheduleConcurrently } from '../support/scheduled-run.js';
 
 /** Creates a rental on March 1 whose tenant has opted in. */
 async function createEnrolledRental(t, terms) {

@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { plusDays } from '@gablebook/rules/calendar.js';
-import {
-  createRental,
-  enableAutopay,
-  renewLease,
-  runScheduleConcurrently,
-} from '../support/rent-options.js';
+import { createRental, enableAutopay, renewLease } from '../support/rent-options.js';
 import { DANA, RUTH, SAM } from '../support/rentals.js';
+import { runScheduleConcurrently } from '../support/scheduled-run.js';
 
 const UPCOMING = 'Rent of $1,000.00 is due Mar 1';
 const DUE = 'Rent of $1,000.00 is due today';

@@ -1,6 +1,4 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
-import { contextOf } from '../../backend/context.js';
-import { runSchedule } from '../../backend/workflows/scheduled-run.js';
 import { leaseOut, rentedUnit } from './rentals.js';
 import { worldFor } from './world.js';
 
@@ -23,11 +21,4 @@ export const setCreditReporting = ({ tenant, lease }, active) =>
 export async function createRental(t, terms, { property, ...serverOptions } = {}) {
   const server = await worldFor(t, serverOptions);
   return { server, ...(await rentedUnit(server, terms, { property })) };
-}
-
-/** Sets the clock to `date` and runs the schedule twice at once, as two servers would. */
-export async function runScheduleConcurrently(server, date) {
-  await server.clock.set(`${date}T16:00:00Z`);
-  await Promise.all([runSchedule(contextOf(server)), runSchedule(contextOf(server))]);
-  await server.finishWork();
 }

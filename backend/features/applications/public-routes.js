@@ -1,8 +1,6 @@
 import { applicationInput, consentInput } from '@gablebook/rules/inputs/applications.js';
-import * as z from 'zod';
-import { inTransaction } from '../../context.js';
 import { route } from '../../http/routes.js';
-import { verifyCallback } from '../../providers/calls.js';
+import { createCallbackRoute } from '../../providers/callback-route.js';
 import { requireScreeningProvider, screeningEvent } from '../../providers/screening-provider.js';
 import { deleteApplicationAsApplicant } from './deletion.js';
 import { getApplicationByKey } from './queries.js';
@@ -46,17 +44,10 @@ export const publicApplicationRoutes = [
     limits: getKeyLimits,
     run: (ctx, { params }) => deleteApplicationAsApplicant(ctx, params.key),
   }),
-  route('POST /callbacks/screening', {
+  createCallbackRoute('POST /callbacks/screening', {
     summary: "The screening provider's callback, in its own format",
-    access: 'public',
-    answer: z.object({ received: z.boolean() }),
-    rawBody: true,
-    transaction: false,
-    run: async (ctx, request) => {
-      const provider = requireScreeningProvider(ctx);
-      const event = await verifyCallback(ctx, provider, screeningEvent, request);
-      if (event) await inTransaction(ctx, (tx) => applyScreeningEvent(tx, event));
-      return { received: true };
-    },
+    getProvider: requireScreeningProvider,
+    eventSchema: screeningEvent,
+    applyEvent: applyScreeningEvent,
   }),
 ];

@@ -39,7 +39,7 @@ const screeningReportQuery = listQuery({
 
 /** Limits the requests that can mail a consent request to one person. */
 const getConsentMailLimits = (user, targetId) => [
-  { key: `consent requests by ${user.id} for ${targetId.toLowerCase()}`, max: 10, minutes: 60 },
+  { key: `consent requests by ${user.id} for ${targetId}`, max: 10, minutes: 60 },
 ];
 
 export const applicationRoutes = [

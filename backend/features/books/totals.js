@@ -1,12 +1,13 @@
-import { BELOW_NET_CATEGORIES, CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
+import { CATEGORIES_BY_TYPE } from '@gablebook/rules/categories.js';
 import { sumCents } from '@gablebook/rules/money.js';
+import { isInNetIncome } from '@gablebook/rules/reports/income-expense.js';
 import { sql } from '../../db/sql.js';
 import { buildSummaryConditions, hasEntryLevelFilter } from './filters.js';
 
 /** Returns the totals of the filtered entries. As in the income report, `belowNet` is kept apart. */
 export async function getEntryTotals(ctx, filters, entryConditions) {
   const sums = await ctx.db.all(selectCategorySums(ctx, filters, entryConditions));
-  const isBelowNet = ({ category }) => BELOW_NET_CATEGORIES.includes(category);
+  const isBelowNet = ({ category }) => !isInNetIncome(category);
   const sumType = (type) =>
     sumCents(
       sums.filter((sum) => CATEGORIES_BY_TYPE[type].includes(sum.category) && !isBelowNet(sum)),

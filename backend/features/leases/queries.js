@@ -1,3 +1,4 @@
+import { ENDS_SOON_DAYS } from '@gablebook/rules/reports/rent-roll.js';
 import { lockLandlord } from '../../db/locks.js';
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
 import { empty, latestToday, matching, propertyToday, raw, sql } from '../../db/sql.js';
@@ -66,22 +67,25 @@ export async function lockLease(ctx, id) {
   return getLease(ctx, id);
 }
 
+/** Returns the `and …` condition that the tenants of `l`, `p.name` or `u.label` contain each term. */
+export function buildLeaseSearchCondition(search) {
+  const patterns = splitSearchTerms(search).map(toContainsPattern);
+  if (patterns.length === 0) return empty;
+  return sql`and concat_ws(' ', l.tenant_names, p.name, u.label) ilike all(${patterns})`;
+}
+
 export async function listLeases(ctx, { limit, cursor, search, tenantId, ...filters }) {
   const tenantCondition = tenantId
     ? sql`and l.id in (select lease_id from lease_tenants where user_id = ${tenantId})`
     : empty;
-  const searchPatterns = splitSearchTerms(search).map(toContainsPattern);
   const query = sql`${selectLeases(ctx)}
-    where ${isVisibleLease(ctx)} ${matching('l', filters)} ${tenantCondition}
-      and concat_ws(' ', l.tenant_names, p.name, u.label) ilike all(${searchPatterns}::text[])`;
+    where ${isVisibleLease(ctx)} ${matching('l', filters)} ${tenantCondition} ${buildLeaseSearchCondition(search)}`;
   const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, { limit, cursor });
   return { items: items.map(present), nextCursor };
 }
 
-const EXPIRING_DAYS = 60;
-
-/** Fixed-term leases that end soon and have no signed renewal, the soonest first. */
-export const expiringLeases = ({ db, now, user }) =>
+/** Returns the fixed-term leases that end soon and have no signed renewal, the soonest first. */
+export const listExpiringLeases = ({ db, now, user }) =>
   db.all(sql`
     select l.id, l.unit_id, l.end_on, l.tenant_names, l.end_on - ${propertyToday(now)} as days_left,
       p.name as property_name, u.label as unit_label
@@ -89,7 +93,7 @@ export const expiringLeases = ({ db, now, user }) =>
     join properties p on p.id = l.property_id
     join units u on u.id = l.unit_id
     where l.owner_id = ${user.id} and l.status = 'active'
-      and l.last_day <= ${latestToday(now)} + ${EXPIRING_DAYS}::integer
-      and l.last_day - ${propertyToday(now)} between 0 and ${EXPIRING_DAYS}
+      and l.last_day <= ${latestToday(now)} + ${ENDS_SOON_DAYS}::integer
+      and l.last_day - ${propertyToday(now)} between 0 and ${ENDS_SOON_DAYS}
       and not exists (select from leases where previous_lease_id = l.id and status = 'active')
     order by l.end_on, p.name, u.label`);

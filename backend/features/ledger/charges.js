@@ -10,11 +10,11 @@ import {
 import { formatMoney } from '@gablebook/rules/money.js';
 import { refused } from '../../http/refusals.js';
 import { lockLease } from '../leases/queries.js';
-import { comingRent, enterRent } from './catch-up.js';
 import { changeLedger } from './change.js';
 import { enterCharge, enterCredit, enterVoid } from './entries.js';
 import { notifyChargeCredited, notifyChargeVoided, tellOfCharge } from './notices.js';
 import { getCharge } from './queries.js';
+import { comingRent, enterRent } from './rents.js';
 
 export async function addCharge(ctx, { leaseId, dueOn, ...fields }) {
   const lease = await lockLease(ctx, leaseId);

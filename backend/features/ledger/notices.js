@@ -21,19 +21,16 @@ const aboutLedger = (lease, userIds, subject, text) => ({
   link: `/ledger/${lease.id}`,
 });
 
-export const tellOfCharge = (ctx, lease, charge) =>
-  notify(
-    ctx,
-    aboutLedger(
-      lease,
-      lease.tenantIds,
-      `New charge of ${formatMoney(charge.amountCents)} for ${placeName(lease)}`,
-      `${describeCharge(charge)}.`,
-    ),
-  );
-
 const notifyTenants = (ctx, lease, subject, text) =>
   notify(ctx, aboutLedger(lease, lease.tenantIds, subject, text));
+
+export const tellOfCharge = (ctx, lease, charge) =>
+  notifyTenants(
+    ctx,
+    lease,
+    `New charge of ${formatMoney(charge.amountCents)} for ${placeName(lease)}`,
+    `${describeCharge(charge)}.`,
+  );
 
 export const notifyChargeVoided = (ctx, lease, charge) =>
   notifyTenants(
@@ -82,13 +79,13 @@ export function tellOfPayment(ctx, lease, payment) {
     autopayDueOn && endReason
       ? ' Autopay stays on, but does not try again before the next due date.'
       : '';
-  // A landlord needs no word of what they have just typed in, but a bounce is a record for both.
-  const tellsLandlord = method !== 'offline' || endReason === 'bounced';
+  // The landlord is not notified of their own offline entry, except for a bounced check.
+  const notifiesLandlord = method !== 'offline' || endReason === 'bounced';
   return notify(
     ctx,
     aboutLedger(
       lease,
-      tellsLandlord ? [lease.ownerId, ...lease.tenantIds] : lease.tenantIds,
+      notifiesLandlord ? [lease.ownerId, ...lease.tenantIds] : lease.tenantIds,
       `${what} ${outcome.subject}`,
       `${what}${source} for ${placeName(lease)}, dated ${formatDate(paidOn)}, ${outcome.text}${autopayNote}`,
     ),
@@ -104,13 +101,10 @@ export function notifySettlement(ctx, lease, settlement, unpaidCents) {
     `Returned to you by your landlord: ${formatMoney(returnedCents)}`,
   ];
   if (unpaidCents > 0) lines.push(`You still owe: ${formatMoney(unpaidCents)}`);
-  return notify(
+  return notifyTenants(
     ctx,
-    aboutLedger(
-      lease,
-      lease.tenantIds,
-      `Your deposit for ${placeName(lease)} is settled`,
-      lines.join('\n'),
-    ),
+    lease,
+    `Your deposit for ${placeName(lease)} is settled`,
+    lines.join('\n'),
   );
 }

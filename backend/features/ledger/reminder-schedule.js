@@ -2,7 +2,8 @@ import { earlierOf, plusDays } from '@gablebook/rules/calendar.js';
 import { unreservedCents } from '@gablebook/rules/ledger/charge.js';
 import { lastDayOfGrace } from '@gablebook/rules/ledger/late-fee.js';
 import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
-import { forecastAutopayCents, iterateUnchargedRents, listRentCharges } from './catch-up.js';
+import { forecastAutopayCents } from './catch-up.js';
+import { iterateUnchargedRents, listRentCharges } from './rents.js';
 
 const ADVANCE_NOTICE_DAYS = 3;
 

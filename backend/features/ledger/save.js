@@ -5,9 +5,10 @@ import { incomeOf } from '@gablebook/rules/ledger/income.js';
 import { sql } from '../../db/sql.js';
 import { queueJobs } from '../../jobs/queue.js';
 import { bookPaymentIncome, unbookPayments } from '../books/payment-income.js';
-import { comingRent, findNextWorkDate } from './catch-up.js';
+import { findNextWorkDate } from './catch-up.js';
 import { rebuildHeldDeposits } from './held-deposits.js';
 import { findNextReminderDate } from './reminder-schedule.js';
+import { comingRent } from './rents.js';
 import {
   allocationRows,
   chargeRow,

@@ -2,17 +2,17 @@ import { compareDates } from '@gablebook/rules/calendar.js';
 import { balanceOf } from '@gablebook/rules/ledger/allocation.js';
 import { isScheduledRent, unpaidCents } from '@gablebook/rules/ledger/charge.js';
 import { groupBy } from '@gablebook/rules/lists.js';
-import { comingRent } from './catch-up.js';
 import { depositHeldToday } from './held-deposits.js';
 import { owedBackCents } from './lease-end.js';
 import { loadLedgers } from './load.js';
+import { comingRent } from './rents.js';
 import { allocationRows, chargeRow, creditRows, depositEntryRows, paymentRow } from './rows.js';
 import { listSettlements } from './settlement-queries.js';
 
 /** Returns the `ledgerTotals` fields of `ledger`. */
 export function getLedgerTotals(ledger, depositHeldCents) {
   const nextRent = ledger.lease.activatedOn ? comingRent(ledger) : null;
-  const raisedEarly = ledger.charges.find(
+  const earlyRentCharge = ledger.charges.find(
     (charge) => isScheduledRent(charge) && charge.dueOn > ledger.today && unpaidCents(charge) > 0,
   );
   return {
@@ -20,7 +20,7 @@ export function getLedgerTotals(ledger, depositHeldCents) {
     depositHeldCents,
     owedBackCents: owedBackCents(ledger),
     today: ledger.today,
-    nextDueOn: (raisedEarly ?? nextRent)?.dueOn ?? null,
+    nextDueOn: (earlyRentCharge ?? nextRent)?.dueOn ?? null,
     nextRent,
   };
 }

@@ -1,8 +1,7 @@
 import { pageOf } from '../../db/pages.js';
 import { empty, propertyToday, sql } from '../../db/sql.js';
-import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
 import { found } from '../../http/refusals.js';
-import { isVisibleLease } from '../leases/queries.js';
+import { buildLeaseSearchCondition, isVisibleLease } from '../leases/queries.js';
 import { getThreadPath } from '../notices/links.js';
 import { isOwnRecipientRow, isVisibleMessage } from './access.js';
 
@@ -30,10 +29,9 @@ const selectThreads = (ctx) => sql`
 
 /** Lists the threads that have a message, then those of the other sent and active leases. */
 export async function listThreads(ctx, { search, ...pageOptions }) {
-  const patterns = splitSearchTerms(search).map(toContainsPattern);
   const query = sql`
     ${selectThreads(ctx)} and (${selectLastSeq(ctx)} > 0 or l.status in ('sent', 'active'))
-    ${search ? sql`and concat_ws(' ', l.tenant_names, p.name, u.label) ilike all(${patterns})` : empty}`;
+    ${buildLeaseSearchCondition(search)}`;
   const page = await pageOf(ctx.db, query, LATEST_FIRST, pageOptions);
   return { ...page, items: await addActivity(ctx, page.items) };
 }

@@ -1,7 +1,7 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
 import { sql } from '../../db/sql.js';
-import { findNextRentDate } from '../ledger/catch-up.js';
 import { loadLedgers } from '../ledger/load.js';
+import { findNextRentDate } from '../ledger/rents.js';
 
 /**
  * Returns the autopay that applies to each of `leaseIds`. A renewal that has not started and has no

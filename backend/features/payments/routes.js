@@ -3,11 +3,10 @@ import { SAVED_METHODS, methodSetupInput, paymentInput } from '@gablebook/rules/
 import { autopayInput } from '@gablebook/rules/inputs/rent-options.js';
 import { NOTIFICATION_CHANNELS } from '@gablebook/rules/notifications.js';
 import * as z from 'zod';
-import { inTransaction } from '../../context.js';
 import { wrongRole } from '../../http/refusals.js';
 import { route } from '../../http/routes.js';
 import { listQuery, pageOut, queryFlag } from '../../http/shapes.js';
-import { verifyCallback } from '../../providers/calls.js';
+import { createCallbackRoute } from '../../providers/callback-route.js';
 import { gatewayEvent, gatewayOf } from '../../providers/payment-gateway.js';
 import { getLease } from '../leases/queries.js';
 import { applyGatewayReport, recordOfflinePayment } from '../ledger/payments.js';
@@ -98,17 +97,11 @@ export const paymentRoutes = [
     answer: reminderOut,
     run: (ctx, { params }) => getSentReminder(ctx, params.id),
   }),
-  route('POST /callbacks/payments', {
+  createCallbackRoute('POST /callbacks/payments', {
     summary: "The gateway's callback, in its own format",
-    access: 'public',
-    answer: z.object({ received: z.boolean() }),
-    rawBody: true,
-    transaction: false,
-    run: async (ctx, request) => {
-      const event = await verifyCallback(ctx, gatewayOf(ctx), gatewayEvent, request);
-      const apply = event?.type === 'method' ? saveMethod : applyGatewayReport;
-      if (event) await inTransaction(ctx, (tx) => apply(tx, event));
-      return { received: true };
-    },
+    getProvider: gatewayOf,
+    eventSchema: gatewayEvent,
+    applyEvent: (ctx, event) =>
+      event.type === 'method' ? saveMethod(ctx, event) : applyGatewayReport(ctx, event),
   }),
 ];

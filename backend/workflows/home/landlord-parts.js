@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { sql } from '../../db/sql.js';
 import { countApplicationsToReview } from '../../features/applications/queries.js';
-import { expiringLeases } from '../../features/leases/queries.js';
+import { listExpiringLeases } from '../../features/leases/queries.js';
 import { rentSummary } from '../../features/ledger/rent-summary.js';
 import { listUnsettledDeposits } from '../../features/ledger/settlement-queries.js';
 import { payoutAccountOf } from '../../features/payments/methods.js';
@@ -51,7 +51,7 @@ export const expiringPart = {
     unsettledDeposits: z.array(endingLeaseOut.extend({ heldCents: centsOut })),
   },
   load: async (ctx) => ({
-    expiringLeases: await expiringLeases(ctx),
+    expiringLeases: await listExpiringLeases(ctx),
     unsettledDeposits: await listUnsettledDeposits(ctx),
   }),
 };

@@ -1,6 +1,6 @@
 import { applicationsPart, expiringPart, rentPart, setUpPart } from './landlord-parts.js';
 import { autopayPart, balancePart, creditReportingPart } from './lease-parts.js';
-import { repairParts } from './repair-parts.js';
+import { ticketsPart } from './repair-parts.js';
 import { inboxPart, messagesPart, signingPart } from './shared-parts.js';
 import { workOrderParts } from './work-order-parts.js';
 
@@ -14,4 +14,4 @@ export const LANDLORD_PARTS = [
   expiringPart,
 ];
 
-export const TENANT_LEASE_PARTS = [balancePart, autopayPart, creditReportingPart, ...repairParts];
+export const TENANT_LEASE_PARTS = [balancePart, autopayPart, creditReportingPart, ticketsPart];

@@ -5,7 +5,7 @@ import { ticketOut } from '../../features/work-orders/shapes.js';
 
 const MAX_HOME_TICKETS = 5;
 
-const ticketsPart = {
+export const ticketsPart = {
   shape: {
     tickets: z.array(ticketOut).describe('Active tickets, and those that await "Is it fixed?".'),
   },
@@ -20,5 +20,3 @@ const ticketsPart = {
     }));
   },
 };
-
-export const repairParts = [ticketsPart];
