@@ -23,7 +23,7 @@ export const presetBillFrom = (startOn, today) =>
  * Yields the lease's rent charges in order, as `{periodStart, periodEnd, dueOn, amountCents}`,
  * leaving out periods that start on or before `after`. It is endless for a month-to-month lease.
  */
-export function* rentSchedule(lease, after = null) {
+export function* iterateRents(lease, after = null) {
   const firstIndex = after ? Math.max(0, monthsBetween(lease.startOn, after)) : 0;
   for (let index = firstIndex; ; index += 1) {
     const period = getPeriod(lease, index);
@@ -34,11 +34,11 @@ export function* rentSchedule(lease, after = null) {
   }
 }
 
-export const nextRent = (lease, after) => rentSchedule(lease, after).next().value ?? null;
+export const nextRent = (lease, after) => iterateRents(lease, after).next().value ?? null;
 
 /** Returns the `first` and `last` rent charge, for the lease editor and the signed document. */
 export function getRentOutline(lease) {
-  const charges = lease.monthToMonth ? [nextRent(lease)] : [...rentSchedule(lease)];
+  const charges = lease.monthToMonth ? [nextRent(lease)] : [...iterateRents(lease)];
   return {
     first: charges[0] ?? null,
     last: charges.length > 1 ? charges.at(-1) : null,
@@ -69,15 +69,15 @@ function rentFor(lease, period) {
   const usualDueOn = withDay(period.fullStart, lease.dueDay);
   const dueOn = earlierOf(laterOf(usualDueOn, period.start), period.end);
   if (!lease.prorate && dueOn !== usualDueOn) return null;
-  const amountCents = lease.prorate ? proratedCents(lease, period) : lease.rentCents;
+  const amountCents = lease.prorate ? getProratedCents(lease, period) : lease.rentCents;
   return { periodStart: period.start, periodEnd: period.end, dueOn, amountCents };
 }
 
-function proratedCents(lease, { index, start, end, fullStart, fullEnd }) {
+function getProratedCents(lease, { index, start, end, fullStart, fullEnd }) {
   if (start === fullStart && end === fullEnd) return lease.rentCents;
   // The two part periods of a lease of whole months add up to exactly one rent.
   if (index > 0 && runsWholeMonths(lease)) {
-    return lease.rentCents - proratedCents(lease, getPeriod(lease, 0));
+    return lease.rentCents - getProratedCents(lease, getPeriod(lease, 0));
   }
   return shareOf(lease.rentCents, daysBetween(start, end) + 1, daysBetween(fullStart, fullEnd) + 1);
 }

@@ -10,7 +10,7 @@ const BATCH_SIZE = 100;
  * that holds its landlord's lock. A failed batch is retried row by row, so one bad row holds up
  * no other. Two servers may be given the same rows, so `work` must check that it is still needed.
  */
-export async function inLandlordBatches(ctx, rows, work) {
+export async function runInLandlordBatches(ctx, rows, work) {
   for (const [ownerId, ownerRows] of groupBy(rows, (row) => row.ownerId)) {
     const ids = ownerRows.map(({ id }) => id);
     for (const batch of splitIntoBatches(ids, BATCH_SIZE))

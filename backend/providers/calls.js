@@ -49,7 +49,7 @@ export async function verifyCallback(ctx, provider, eventSchema, request) {
 }
 
 /** Like `callProvider`, inside an HTTP request: any failure becomes a 503 response. */
-export const askProvider = (ctx, call) =>
+export const callProviderForRequest = (ctx, call) =>
   callProvider(ctx, call).catch((error) => {
     ctx.log.error({ err: error }, 'provider call failed');
     throw createUnavailableError();

@@ -1,16 +1,17 @@
 import { leasesWithIds } from '../features/leases/queries.js';
 import { catchUpLedgers } from '../features/ledger/change.js';
 import { ledgersWithWorkDue } from '../features/ledger/queries.js';
-import { inLandlordBatches } from '../jobs/batches.js';
+import { runInLandlordBatches } from '../jobs/batches.js';
 import { leasesRunOut, markEnded } from './tenancy/ending.js';
 import { renewalsStarting, transferToRenewals } from './tenancy/takeover.js';
 
 const onLeases = (work) => async (ctx, ids) => work(ctx, await leasesWithIds(ctx, ids));
 
 export const startRenewals = async (ctx) =>
-  inLandlordBatches(ctx, await renewalsStarting(ctx), onLeases(transferToRenewals));
+  runInLandlordBatches(ctx, await renewalsStarting(ctx), onLeases(transferToRenewals));
 
 export const runLedgers = async (ctx) =>
-  inLandlordBatches(ctx, await ledgersWithWorkDue(ctx), onLeases(catchUpLedgers));
+  runInLandlordBatches(ctx, await ledgersWithWorkDue(ctx), onLeases(catchUpLedgers));
 
-export const endLeases = async (ctx) => inLandlordBatches(ctx, await leasesRunOut(ctx), markEnded);
+export const endLeases = async (ctx) =>
+  runInLandlordBatches(ctx, await leasesRunOut(ctx), markEnded);

@@ -10,7 +10,7 @@ export const renderSvg = (width, height, shapes) =>
   );
 
 /** Returns a PNG of a curve that is derived from `name`. */
-export function signaturePicture(name) {
+export function renderSignatureImage(name) {
   const loops = [...name]
     .slice(0, 12)
     .map((letter) => `q 14 ${((letter.codePointAt(0) * 37) % 150) - 85} 34 0`);

@@ -2,7 +2,7 @@
 import { outboxOf } from '../controls.js';
 import { addPretendMethod } from '../stand-ins/gateway.js';
 import { signedIn } from './client.js';
-import { pdfWith, signaturePicture } from './files.js';
+import { pdfWith, renderSignatureImage } from './files.js';
 
 export async function joinAsLandlord(site, { name, email }) {
   const landlord = await signedIn(site, email);
@@ -26,7 +26,7 @@ export async function acceptInvite(site, email) {
 
 export async function sign(person, documentId) {
   const typedName = person.user.name;
-  const image = await person.upload(await signaturePicture(typedName));
+  const image = await person.upload(await renderSignatureImage(typedName));
   return person.post(`/documents/${documentId}/signatures`, {
     typedName,
     imageId: image.id,

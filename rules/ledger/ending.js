@@ -1,6 +1,6 @@
 import { daysBetween, earlierOf } from '../calendar.js';
 import { shareOf, sumCents } from '../money.js';
-import { lastDayOf, rentSchedule } from '../rent-schedule.js';
+import { iterateRents, lastDayOf } from '../rent-schedule.js';
 import { isScheduledRent, isVoid } from './charge.js';
 
 /** Returns whether `charge` is scheduled rent that is not void and not for a period after the end. */
@@ -36,7 +36,7 @@ export function previewEnding(lease, charges, endOn) {
   const endedLease = { ...lease, endOn, monthToMonth: false };
   const owedBackCents = sumCents(laterRents, 'paidCents');
   return {
-    lastRent: [...keptRents, ...rentSchedule(endedLease, allRents.at(-1)?.periodStart)].at(-1),
+    lastRent: [...keptRents, ...iterateRents(endedLease, allRents.at(-1)?.periodStart)].at(-1),
     removedCents: sumCents(laterRents) - sumCents(laterRents, 'creditedCents') - owedBackCents,
     owedBackCents,
     unusedDays: getUnusedDays(lease, charges, endOn),

@@ -5,12 +5,12 @@ import { openDatabase } from '../../backend/db/database.js';
 import { sql } from '../../backend/db/sql.js';
 import { deleteExhaustedJobs, queueJobs, releaseAbandonedJobs } from '../../backend/jobs/queue.js';
 import { SILENT_LOGGER } from '../../backend/jobs/supervised-runner.js';
-import { freshDatabase } from '../support/databases.js';
+import { createMigratedDatabase } from '../support/databases.js';
 import { listJobs } from '../support/job-queue.js';
 
 /** Returns `{db}` for a database that no worker is connected to. */
 async function createContext(t) {
-  const { url, drop } = await freshDatabase();
+  const { url, drop } = await createMigratedDatabase();
   const db = openDatabase(url);
   t.after(() => db.close().then(drop));
   return { db };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { previewEnding } from '@gablebook/rules/ledger/ending.js';
-import { rentSchedule } from '@gablebook/rules/rent-schedule.js';
+import { iterateRents } from '@gablebook/rules/rent-schedule.js';
 
 const LEASE = {
   startOn: '2027-03-01',
@@ -13,7 +13,7 @@ const LEASE = {
 
 /** Returns a rent charge from March on for each of `paidAmounts`. */
 const createCharges = (...paidAmounts) =>
-  [...rentSchedule(LEASE)]
+  [...iterateRents(LEASE)]
     .slice(0, paidAmounts.length)
     .map((rent, index) => ({ ...rent, paidCents: paidAmounts[index], creditedCents: 0 }));
 

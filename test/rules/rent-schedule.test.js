@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { plusDays, plusMonths } from '@gablebook/rules/calendar.js';
 import { sumCents } from '@gablebook/rules/money.js';
-import { nextRent, rentSchedule } from '@gablebook/rules/rent-schedule.js';
+import { iterateRents, nextRent } from '@gablebook/rules/rent-schedule.js';
 import fc from 'fast-check';
 
 const leaseOf = (startOn, endOn, more) => ({
@@ -14,7 +14,7 @@ const leaseOf = (startOn, endOn, more) => ({
   ...more,
 });
 const chargesOf = (...terms) =>
-  [...rentSchedule(leaseOf(...terms))].map(({ dueOn, amountCents }) => [dueOn, amountCents]);
+  [...iterateRents(leaseOf(...terms))].map(({ dueOn, amountCents }) => [dueOn, amountCents]);
 const twelveFrom = (first) =>
   Array.from({ length: 12 }, (_, month) => [plusMonths(first, month), 100_000]);
 
@@ -77,7 +77,7 @@ test('a lease of whole months costs exactly that many rents, raised one after an
       const raised = [];
       for (let rent = nextRent(lease); rent; rent = nextRent(lease, rent.periodStart))
         raised.push(rent);
-      assert.deepEqual(raised, [...rentSchedule(lease)]);
+      assert.deepEqual(raised, [...iterateRents(lease)]);
       assert.equal(sumCents(raised), months * lease.rentCents);
     }),
     { seed: 1, numRuns: 500 },

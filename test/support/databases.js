@@ -36,7 +36,7 @@ async function createDatabase(template) {
 }
 
 /** Creates a migrated database with no rows. Returns `{url, drop}`. */
-export async function freshDatabase() {
+export async function createMigratedDatabase() {
   await (templateReady ??= administer(prepareTemplate));
   return createDatabase(TEMPLATE);
 }

@@ -4,7 +4,7 @@ import { clientOf, signedIn } from '../../dev/acting/client.js';
 import { finishAllWork, moveClock, outboxOf } from '../../dev/controls.js';
 import { createDevelopmentLog } from '../../dev/log.js';
 import { openSite } from '../../dev/site.js';
-import { freshDatabase } from './databases.js';
+import { createMigratedDatabase } from './databases.js';
 import { createServerReset } from './server-reset.js';
 
 /** A date means that day's late morning, which is the same day all over the mainland. */
@@ -23,7 +23,7 @@ function assertNoLoggedErrors(loggedErrors) {
  * With `databaseUrl` it uses that existing database, and does not drop it.
  */
 export async function openWorld({ now = DEFAULT_NOW, databaseUrl, ...options } = {}) {
-  const ownDatabase = databaseUrl ? null : await freshDatabase();
+  const ownDatabase = databaseUrl ? null : await createMigratedDatabase();
   const loggedErrors = [];
   const log = createDevelopmentLog('error', {
     write: (line) => loggedErrors.push(JSON.parse(line)),

@@ -2,9 +2,9 @@
 // Every step decides from stored facts, so running it twice or late gives the same charges.
 import { earlierOf } from '@gablebook/rules/calendar.js';
 import { getAutopayDate, runAutopay } from './autopay-debits.js';
-import { addLateFees, comingFeeDates, voidUnearnedFees } from './late-fees.js';
+import { addLateFees, listUnchargedFeeDates, voidUnearnedFees } from './late-fees.js';
 import { cancelRentsAfterEnd, creditUnpaidDeposit, getDepositCreditDate } from './lease-end.js';
-import { addDueRent, comingRent } from './rents.js';
+import { addDueRent, findNextRent } from './rents.js';
 
 /** Replays each day that had work on it, in order, up to and including today. */
 export function catchUp(ledger) {
@@ -25,10 +25,10 @@ export function catchUp(ledger) {
 /** Returns the earliest date of a rent, deposit credit, autopay debit or late fee to come, or null. */
 export function findNextWorkDate(ledger) {
   const days = [
-    comingRent(ledger)?.dueOn,
+    findNextRent(ledger)?.dueOn,
     getDepositCreditDate(ledger),
     getAutopayDate(ledger),
-    ...comingFeeDates(ledger),
+    ...listUnchargedFeeDates(ledger),
   ].filter(Boolean);
   return days.length > 0 ? days.reduce(earlierOf) : null;
 }

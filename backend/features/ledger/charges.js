@@ -12,21 +12,21 @@ import { refused } from '../../http/refusals.js';
 import { lockLease } from '../leases/queries.js';
 import { changeLedger } from './change.js';
 import { enterCharge, enterCredit, enterVoid } from './entries.js';
-import { notifyChargeCredited, notifyChargeVoided, tellOfCharge } from './notices.js';
+import { notifyChargeAdded, notifyChargeCredited, notifyChargeVoided } from './notices.js';
 import { getCharge } from './queries.js';
-import { comingRent, enterRent } from './rents.js';
+import { enterRent, findNextRent } from './rents.js';
 
 export async function addCharge(ctx, { leaseId, dueOn, ...fields }) {
   const lease = await lockLease(ctx, leaseId);
   const charge = await changeLedger(ctx, lease, (ledger) =>
     enterCharge(ledger, { ...fields, dueOn: dueOn ?? plusDays(ledger.today, CHARGE_NOTICE_DAYS) }),
   );
-  await tellOfCharge(ctx, lease, charge);
+  await notifyChargeAdded(ctx, lease, charge);
   return getCharge(ctx, charge.id);
 }
 
 export function enterNextRent(ledger) {
-  const rent = comingRent(ledger);
+  const rent = findNextRent(ledger);
   if (!rent) {
     throw refused(
       'no_more_rent',

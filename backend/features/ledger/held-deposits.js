@@ -45,7 +45,7 @@ export async function listHeldDeposits({ db }, leases) {
   });
 }
 
-export async function depositHeldToday(ctx, lease) {
+export async function getHeldDepositCents(ctx, lease) {
   const [heldCents] = await listHeldDeposits(ctx, [lease]);
   return heldCents;
 }

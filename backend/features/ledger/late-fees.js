@@ -18,7 +18,8 @@ function listUnchargedFees({ lease, charges }) {
     .filter(({ dueOn }) => dueOn);
 }
 
-export const comingFeeDates = (ledger) => listUnchargedFees(ledger).map(({ dueOn }) => dueOn);
+export const listUnchargedFeeDates = (ledger) =>
+  listUnchargedFees(ledger).map(({ dueOn }) => dueOn);
 
 export function addLateFees(ledger, day) {
   for (const { rent, dueOn } of listUnchargedFees(ledger)) {

@@ -24,7 +24,7 @@ const aboutLedger = (lease, userIds, subject, text) => ({
 const notifyTenants = (ctx, lease, subject, text) =>
   notify(ctx, aboutLedger(lease, lease.tenantIds, subject, text));
 
-export const tellOfCharge = (ctx, lease, charge) =>
+export const notifyChargeAdded = (ctx, lease, charge) =>
   notifyTenants(
     ctx,
     lease,
@@ -68,7 +68,7 @@ const OUTCOMES = {
   },
 };
 
-export function tellOfPayment(ctx, lease, payment) {
+export function notifyPaymentOutcome(ctx, lease, payment) {
   const { amountCents, autopayDueOn, endReason, method, paidOn } = payment;
   const isLandlordRefund = method === 'offline' && endReason === 'returned';
   const outcome = OUTCOMES[isLandlordRefund ? 'refunded' : (endReason ?? 'received')];

@@ -8,7 +8,7 @@ import { leasesWithIds, lockLease } from '../leases/queries.js';
 import { changeLedger } from './change.js';
 import { enterNextRent } from './charges.js';
 import { enterPayment, enterPaymentEnd } from './entries.js';
-import { tellOfPayment } from './notices.js';
+import { notifyPaymentOutcome } from './notices.js';
 import { getPayment } from './queries.js';
 
 /** Enters a payment, unless it is more than the charges have left after pending payments. */
@@ -46,7 +46,7 @@ export async function recordOfflinePayment(ctx, input) {
       : ledger.charges;
     return enterCheckedPayment(ledger, fields, charges);
   });
-  await tellOfPayment(ctx, lease, payment);
+  await notifyPaymentOutcome(ctx, lease, payment);
   return getPayment(ctx, payment.id);
 }
 
@@ -70,7 +70,7 @@ export async function reversePayment(ctx, id, { reason }) {
     enterPaymentEnd(ledger, payment, REVERSALS[reason].status, REVERSALS[reason].endReason);
     return payment;
   });
-  await tellOfPayment(ctx, lease, reversed);
+  await notifyPaymentOutcome(ctx, lease, reversed);
   return getPayment(ctx, id);
 }
 
@@ -110,5 +110,5 @@ export async function applyGatewayReport(ctx, { paymentId, status: reported, pro
     else enterPaymentEnd(ledger, payment, status, status === 'failed' ? 'declined' : 'returned');
     return payment;
   });
-  if (changed) await tellOfPayment(ctx, lease, changed);
+  if (changed) await notifyPaymentOutcome(ctx, lease, changed);
 }

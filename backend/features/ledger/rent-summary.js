@@ -4,7 +4,7 @@ import { latestToday, propertyToday, sql } from '../../db/sql.js';
 const MAX_DAYS_SINCE_MONTH_START = 32;
 
 /** A landlord's figures for this month's rent, raised yet or not, and all that is past due. */
-export const rentSummary = ({ db, now, user }) =>
+export const getRentSummary = ({ db, now, user }) =>
   db.first(sql`
     with days as materialized (
       select id as property_id, today, date_trunc('month', today::timestamp)::date as month_start,

@@ -1,17 +1,17 @@
 import { laterOf } from '@gablebook/rules/calendar.js';
 import { isScheduledRent } from '@gablebook/rules/ledger/charge.js';
 import { isOwedRent } from '@gablebook/rules/ledger/ending.js';
-import { rentSchedule } from '@gablebook/rules/rent-schedule.js';
+import { iterateRents } from '@gablebook/rules/rent-schedule.js';
 import { enterCharge } from './entries.js';
 
 /** Returns an iterator over the scheduled rents that are not charges yet. It may be infinite. */
 export function iterateUnchargedRents({ lease, charges }) {
   const periodStarts = charges.filter(isScheduledRent).map(({ periodStart }) => periodStart);
-  return rentSchedule(lease, periodStarts.length > 0 ? periodStarts.reduce(laterOf) : null);
+  return iterateRents(lease, periodStarts.length > 0 ? periodStarts.reduce(laterOf) : null);
 }
 
 /** Returns the next rent that is not a charge yet, or null. */
-export const comingRent = (ledger) => iterateUnchargedRents(ledger).next().value ?? null;
+export const findNextRent = (ledger) => iterateUnchargedRents(ledger).next().value ?? null;
 
 export const listRentCharges = ({ lease, charges }) =>
   charges.filter((charge) => isOwedRent(lease, charge));
@@ -30,6 +30,6 @@ export function findNextRentDate(ledger, fromOn) {
 export const enterRent = (ledger, rent) => enterCharge(ledger, { kind: 'rent', ...rent });
 
 export function addDueRent(ledger, day) {
-  const rent = comingRent(ledger);
+  const rent = findNextRent(ledger);
   if (rent && rent.dueOn <= day) enterRent(ledger, rent);
 }

@@ -14,13 +14,13 @@ import { getCharge, getPayment, listCharges, listPayments } from './queries.js';
 import { getSettlementPreview } from './settlement-queries.js';
 import { settleDeposit, undoSettlement } from './settlement.js';
 import { chargeOut, ledgerOut, paymentOut, settlementOut, settlementPreviewOut } from './shapes.js';
-import { statementOf } from './statement.js';
+import { getStatement } from './statement.js';
 
 export const ledgerRoutes = [
   route('GET /leases/:id/ledger', {
     summary: "Read a lease's balance, charges and payments",
     answer: ledgerOut,
-    run: async (ctx, { params }) => statementOf(ctx, await getLease(ctx, params.id)),
+    run: async (ctx, { params }) => getStatement(ctx, await getLease(ctx, params.id)),
   }),
   route('POST /leases/:id/next-rent', {
     summary: 'Create the next rent charge early',

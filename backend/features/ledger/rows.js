@@ -35,7 +35,7 @@ export const chargeRow = (ledger, charge) => ({
   creditedCents: creditedCents(charge),
 });
 
-export const paymentRow = (ledger, payment) => ({
+export const buildPaymentRow = (ledger, payment) => ({
   id: payment.id,
   ...ownerAndLease(ledger),
   payerId: payment.payerId ?? null,

@@ -8,21 +8,21 @@ import { bookPaymentIncome, unbookPayments } from '../books/payment-income.js';
 import { findNextWorkDate } from './catch-up.js';
 import { rebuildHeldDeposits } from './held-deposits.js';
 import { findNextReminderDate } from './reminder-schedule.js';
-import { comingRent } from './rents.js';
+import { findNextRent } from './rents.js';
 import {
   allocationRows,
+  buildPaymentRow,
   chargeRow,
   creditRows,
   depositEntryRows,
   ownerAndLease,
-  paymentRow,
   placeOf,
 } from './rows.js';
 
 /** Writes what changed in any number of ledgers, once, with a fixed number of statements. */
 export async function saveLedgers(ctx, ledgers) {
   const { db } = ctx;
-  const changes = ledgers.map(changesOf);
+  const changes = ledgers.map(collectChanges);
   const every = (part) => changes.flatMap((change) => change[part]);
 
   await db.saveMany('charges', every('charges'));
@@ -42,13 +42,13 @@ export async function saveLedgers(ctx, ledgers) {
 
 const idsOf = (rows) => rows.map(({ id }) => id);
 
-function changesOf(ledger) {
+function collectChanges(ledger) {
   const { stored, lease } = ledger;
   const isNew = (row) => !stored.has(row.id);
   const differs = (row) =>
     isNew(row) || Object.keys(row).some((key) => row[key] !== stored.get(row.id)[key]);
 
-  const payments = ledger.payments.filter((payment) => differs(paymentRow(ledger, payment)));
+  const payments = ledger.payments.filter((payment) => differs(buildPaymentRow(ledger, payment)));
   const changedPayments = new Set(payments);
   const charges = ledger.charges.filter(
     (charge) =>
@@ -60,7 +60,7 @@ function changesOf(ledger) {
 
   return {
     charges: charges.map((charge) => chargeRow(ledger, charge)),
-    payments: payments.map((payment) => paymentRow(ledger, payment)),
+    payments: payments.map((payment) => buildPaymentRow(ledger, payment)),
     allocations: allocationRows(ledger).filter(isNew),
     credits: creditRows(ledger).filter(isNew),
     depositEntries,
@@ -102,7 +102,7 @@ async function replaceStretches(db, chargeIds, stretches) {
 
 function buildOutlookRow(ledger) {
   const { id, ownerId, propertyId } = ledger.lease;
-  const rent = comingRent(ledger);
+  const rent = findNextRent(ledger);
   return {
     id,
     ownerId,

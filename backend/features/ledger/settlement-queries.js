@@ -2,7 +2,7 @@ import { END_OF_TIME } from '@gablebook/rules/calendar.js';
 import { groupBy } from '@gablebook/rules/lists.js';
 import { sumCents } from '@gablebook/rules/money.js';
 import { sql } from '../../db/sql.js';
-import { depositHeldToday } from './held-deposits.js';
+import { getHeldDepositCents } from './held-deposits.js';
 
 /** Returns the deposit held by `lease`, and what is open on it and on the leases that it renewed. */
 export async function getSettlementPreview(ctx, lease) {
@@ -13,7 +13,7 @@ export async function getSettlementPreview(ctx, lease) {
     where l.tenancy_id = ${lease.tenancyId} and l.start_on <= ${lease.startOn} and c.status = 'open'
     order by c.seq`);
   return {
-    heldCents: await depositHeldToday(ctx, lease),
+    heldCents: await getHeldDepositCents(ctx, lease),
     pendingCents: sumCents(openCharges, 'pendingCents'),
     openItems: openCharges.filter(({ kind }) => kind !== 'deposit'),
   };

@@ -2,16 +2,22 @@ import { compareDates } from '@gablebook/rules/calendar.js';
 import { balanceOf } from '@gablebook/rules/ledger/allocation.js';
 import { isScheduledRent, unpaidCents } from '@gablebook/rules/ledger/charge.js';
 import { groupBy } from '@gablebook/rules/lists.js';
-import { depositHeldToday } from './held-deposits.js';
+import { getHeldDepositCents } from './held-deposits.js';
 import { owedBackCents } from './lease-end.js';
 import { loadLedgers } from './load.js';
-import { comingRent } from './rents.js';
-import { allocationRows, chargeRow, creditRows, depositEntryRows, paymentRow } from './rows.js';
+import { findNextRent } from './rents.js';
+import {
+  allocationRows,
+  buildPaymentRow,
+  chargeRow,
+  creditRows,
+  depositEntryRows,
+} from './rows.js';
 import { listSettlements } from './settlement-queries.js';
 
 /** Returns the `ledgerTotals` fields of `ledger`. */
 export function getLedgerTotals(ledger, depositHeldCents) {
-  const nextRent = ledger.lease.activatedOn ? comingRent(ledger) : null;
+  const nextRent = ledger.lease.activatedOn ? findNextRent(ledger) : null;
   const earlyRentCharge = ledger.charges.find(
     (charge) => isScheduledRent(charge) && charge.dueOn > ledger.today && unpaidCents(charge) > 0,
   );
@@ -31,12 +37,12 @@ export const listChargeRows = (ledger) =>
     .sort((a, b) => compareDates(a.dueOn, b.dueOn));
 
 /** Returns the ledger of `lease` as its parties read it, oldest first. */
-export async function statementOf(ctx, lease) {
+export async function getStatement(ctx, lease) {
   const [ledger] = await loadLedgers(ctx, [lease]);
   return {
-    ...getLedgerTotals(ledger, await depositHeldToday(ctx, lease)),
+    ...getLedgerTotals(ledger, await getHeldDepositCents(ctx, lease)),
     charges: listChargeRows(ledger),
-    payments: paymentsOf(ledger).sort((a, b) => compareDates(a.paidOn, b.paidOn)),
+    payments: listPaymentRows(ledger).sort((a, b) => compareDates(a.paidOn, b.paidOn)),
     credits: creditRows(ledger),
     allocations: allocationRows(ledger),
     settlements: await listSettlements(ctx, lease),
@@ -44,10 +50,10 @@ export async function statementOf(ctx, lease) {
   };
 }
 
-function paymentsOf(ledger) {
+function listPaymentRows(ledger) {
   const allocations = groupBy(allocationRows(ledger), (allocation) => allocation.paymentId);
   return ledger.payments.map((payment) => ({
-    ...paymentRow(ledger, payment),
+    ...buildPaymentRow(ledger, payment),
     chargeIds: [...new Set(allocations.get(payment.id).map(({ chargeId }) => chargeId))],
   }));
 }

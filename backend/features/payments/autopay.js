@@ -7,7 +7,7 @@ import { assertNoPendingDeletion } from '../accounts/users.js';
 import { leasesWithIds, lockLease } from '../leases/queries.js';
 import { catchUpLedgers, changeLedger } from '../ledger/change.js';
 import { findAutopay, getAutopayState } from './autopay-state.js';
-import { methodToPayWith } from './online.js';
+import { requirePaymentMethod } from './online.js';
 
 export async function setAutopay(ctx, leaseId, { active, paymentMethodRef }) {
   const lease = await lockLease(ctx, leaseId);
@@ -39,7 +39,7 @@ async function enableAutopay(ctx, lease, paymentMethodRef) {
     throw refused('lease_not_active', 'Autopay needs a lease that is signed and has not ended.');
   }
   await assertNoPendingDeletion(ctx);
-  const { method, label } = await methodToPayWith(ctx, lease, paymentMethodRef);
+  const { method, label } = await requirePaymentMethod(ctx, lease, paymentMethodRef);
   await saveAutopay(ctx, lease, {
     leaseId: lease.id,
     tenantId: ctx.user.id,

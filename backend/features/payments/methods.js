@@ -1,7 +1,7 @@
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
 import { matching, sql } from '../../db/sql.js';
 import { found, wrongRole } from '../../http/refusals.js';
-import { askProvider } from '../../providers/calls.js';
+import { callProviderForRequest } from '../../providers/calls.js';
 import { gatewayOf } from '../../providers/payment-gateway.js';
 
 const selectOwnMethods = ({ user }, filters) => sql`
@@ -27,7 +27,7 @@ export async function startMethodSetup(ctx, { method, returnTo }) {
   const returnUrl =
     returnTo === 'app' ? 'gablebook://gateway-return' : `${settings.publicUrl}/gateway-return`;
   const setup = { userId: user.id, email: user.email, method, returnUrl };
-  return askProvider(ctx, () => gateway.startMethodSetup(setup));
+  return callProviderForRequest(ctx, () => gateway.startMethodSetup(setup));
 }
 
 /** Stores what the gateway's page handed back. A new payout account replaces the old one. */
@@ -43,7 +43,7 @@ export async function saveMethod({ db, now }, { userId, method, ref, label }) {
   }
 }
 
-export const payoutAccountOf = ({ db }, ownerId) =>
+export const findPayoutAccount = ({ db }, ownerId) =>
   db.first(
     sql`select * from payment_methods where user_id = ${ownerId} and method = 'payout' order by seq desc limit 1`,
   );

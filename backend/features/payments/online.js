@@ -9,12 +9,12 @@ import { lockLease } from '../leases/queries.js';
 import { changeLedger } from '../ledger/change.js';
 import { applyGatewayReport, enterCheckedPayment } from '../ledger/payments.js';
 import { getPayment } from '../ledger/queries.js';
-import { payoutAccountOf } from './methods.js';
+import { findPayoutAccount } from './methods.js';
 
 /** The tenant's saved method, once it is clear that this lease can be paid online at all. */
-export async function methodToPayWith(ctx, lease, paymentMethodRef) {
+export async function requirePaymentMethod(ctx, lease, paymentMethodRef) {
   gatewayOf(ctx);
-  if (!(await payoutAccountOf(ctx, lease.ownerId))) {
+  if (!(await findPayoutAccount(ctx, lease.ownerId))) {
     throw refused(
       'no_payout_account',
       'Your landlord has not set up online payments yet. Pay them directly for now.',
@@ -30,7 +30,7 @@ export async function methodToPayWith(ctx, lease, paymentMethodRef) {
 /** Reserves the amount in the ledger. Saving it queues the call to the gateway. */
 export async function startOnlinePayment(ctx, { leaseId, amountCents, method, paymentMethodRef }) {
   const lease = await lockLease(ctx, leaseId);
-  const saved = await methodToPayWith(ctx, lease, paymentMethodRef);
+  const saved = await requirePaymentMethod(ctx, lease, paymentMethodRef);
   if (saved.method !== method)
     throw invalid({ method: `That payment method is of the kind "${saved.method}".` });
   const fields = {

@@ -1,6 +1,6 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
 import { latestToday, propertyToday, sql } from '../../db/sql.js';
-import { inLandlordBatches } from '../../jobs/batches.js';
+import { runInLandlordBatches } from '../../jobs/batches.js';
 import { leasesWithIds } from '../leases/queries.js';
 import { loadLedgers } from '../ledger/load.js';
 import { findNextReminderDate, listRemindersOn } from '../ledger/reminder-schedule.js';
@@ -20,7 +20,7 @@ export async function sendReminders(ctx) {
     from ledger_outlooks o join properties p on p.id = o.property_id
     where o.next_reminder_on <= ${latestToday(ctx.now)} and o.next_reminder_on <= ${today}
       and (o.next_work_on is null or o.next_work_on > ${today})`);
-  await inLandlordBatches(ctx, dueLeases, sendReminderBatch);
+  await runInLandlordBatches(ctx, dueLeases, sendReminderBatch);
 }
 
 async function sendReminderBatch(ctx, leaseIds) {

@@ -1,6 +1,6 @@
 import { isActiveStatus } from '@gablebook/rules/work-orders/order.js';
 import { latestToday, sql } from '../../db/sql.js';
-import { inLandlordBatches } from '../../jobs/batches.js';
+import { runInLandlordBatches } from '../../jobs/batches.js';
 import { notifyUpcomingVisits } from './notices.js';
 import { loadOrders } from './queries.js';
 
@@ -16,7 +16,7 @@ export async function sendVisitReminders(ctx) {
   const dueOrders = await ctx.db.all(sql`
     select w.id, w.owner_id from work_orders w join properties p on p.id = w.property_id
     where ${buildReminderDueCondition(ctx)}`);
-  await inLandlordBatches(ctx, dueOrders, sendReminderBatch);
+  await runInLandlordBatches(ctx, dueOrders, sendReminderBatch);
 }
 
 /** A reminder whose day has passed, or whose order is closed, is dropped. */

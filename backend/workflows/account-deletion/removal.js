@@ -3,7 +3,7 @@ import { sql } from '../../db/sql.js';
 import { anonymizeUser, selectUsersDueForDeletion } from '../../features/accounts/deletion.js';
 import { deleteUserApplications } from '../../features/applications/deletion.js';
 import { deleteUserMessages } from '../../features/messages/deletion.js';
-import { inLandlordBatches } from '../../jobs/batches.js';
+import { runInLandlordBatches } from '../../jobs/batches.js';
 import { closePortfolio } from './landlord.js';
 import { unlinkTenant } from './tenant.js';
 import { deleteWorkOrderContent } from './work-orders.js';
@@ -12,7 +12,7 @@ import { deleteWorkOrderContent } from './work-orders.js';
 export async function removeDueAccounts(ctx) {
   const users = await ctx.db.all(selectUsersDueForDeletion(ctx.now));
   const rows = users.map(({ id }) => ({ id, ownerId: id }));
-  await inLandlordBatches(ctx, rows, (tx, [userId]) => removeAccount(tx, userId));
+  await runInLandlordBatches(ctx, rows, (tx, [userId]) => removeAccount(tx, userId));
 }
 
 async function removeAccount(ctx, userId) {

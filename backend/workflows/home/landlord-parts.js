@@ -3,9 +3,9 @@ import * as z from 'zod';
 import { sql } from '../../db/sql.js';
 import { countApplicationsToReview } from '../../features/applications/queries.js';
 import { listExpiringLeases } from '../../features/leases/queries.js';
-import { rentSummary } from '../../features/ledger/rent-summary.js';
+import { getRentSummary } from '../../features/ledger/rent-summary.js';
 import { listUnsettledDeposits } from '../../features/ledger/settlement-queries.js';
-import { payoutAccountOf } from '../../features/payments/methods.js';
+import { findPayoutAccount } from '../../features/payments/methods.js';
 import { centsOut, dateOut, idOut } from '../../http/shapes.js';
 
 export const rentPart = {
@@ -18,7 +18,7 @@ export const rentPart = {
     totalOverdueCents: centsOut,
     overdueLeases: z.int(),
   },
-  load: rentSummary,
+  load: getRentSummary,
 };
 
 export const setUpPart = {
@@ -33,7 +33,7 @@ export const setUpPart = {
       select (select count(*) from properties where owner_id = ${ctx.user.id} and archived_on is null) as property_count,
         exists (select from units where owner_id = ${ctx.user.id} and archived_on is null) as has_units,
         exists (select from leases where owner_id = ${ctx.user.id}) as has_leases`)),
-    hasPayoutAccount: Boolean(await payoutAccountOf(ctx, ctx.user.id)),
+    hasPayoutAccount: Boolean(await findPayoutAccount(ctx, ctx.user.id)),
   }),
 };
 

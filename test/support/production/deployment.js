@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { openDatabase } from '../../../backend/db/database.js';
-import { freshDatabase } from '../databases.js';
+import { createMigratedDatabase } from '../databases.js';
 import { listJobs } from '../job-queue.js';
 import { startSmtpServer } from '../smtp-server.js';
 import { waitUntil } from '../wait-until.js';
@@ -21,7 +21,7 @@ const NODE_COMMAND = [process.execPath, 'backend/main.js'];
  */
 export async function openDeployment() {
   // The database comes first: if it fails, no listening socket keeps the test process alive.
-  const { url: databaseUrl, drop: dropDatabase } = await freshDatabase();
+  const { url: databaseUrl, drop: dropDatabase } = await createMigratedDatabase();
   const directory = await createReleaseDirectory();
   const smtp = await startSmtpServer();
   const gateway = await startGatewayServer();
