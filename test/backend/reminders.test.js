@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { plusDays } from '@gablebook/rules/calendar.js';
+import { listMailSubjects } from '../support/mail.js';
 import { createRental, enableAutopay, renewLease } from '../support/rent-options.js';
 import { DANA, RUTH, SAM } from '../support/rentals.js';
 import { runScheduleConcurrently } from '../support/scheduled-run.js';
@@ -9,14 +10,14 @@ const UPCOMING = 'Rent of $1,000.00 is due Mar 1';
 const DUE = 'Rent of $1,000.00 is due today';
 const OVERDUE = 'Rent of $1,000.00 is overdue';
 
-/** Returns the reminders mailed to `person`, oldest first. */
-async function listReminders(server, person = SAM) {
-  const mails = await server.mailTo(person.email);
+/** Returns the reminders mailed to `recipient`, oldest first. */
+async function listReminders(server, recipient = SAM) {
+  const mails = await server.mailTo(recipient.email);
   return mails.filter(({ subject }) => subject.startsWith('Rent of')).reverse();
 }
 
-const listSubjects = async (server, person) =>
-  (await listReminders(server, person)).map(({ subject }) => subject);
+const listSubjects = async (server, recipient) =>
+  (await listReminders(server, recipient)).map(({ subject }) => subject);
 
 const getLastText = async (server) => (await listReminders(server)).at(-1).text;
 
@@ -179,5 +180,18 @@ test('a reminder is recorded for the channels that the tenant has left on', asyn
   assert.deepEqual(
     items.map(({ kind, channel }) => `${kind} ${channel}`),
     ['due push', 'upcoming push', 'upcoming email'],
+  );
+});
+
+test("inherited autopay announces a renewal's rise in deposit when its rent is paid early", async (t) => {
+  const rental = await createRental(t, { endOn: '2027-03-31' });
+  const { server, landlord } = rental;
+  await enableAutopay(rental);
+  const renewal = await renewLease(rental, { depositCents: 10_000 });
+  await landlord.post(`/leases/${renewal.lease.id}/next-rent`);
+  await renewal.receive(110_000);
+  await server.travelTo('2027-03-29');
+  assert.ok(
+    (await listMailSubjects(server, SAM.email)).includes('Autopay will take $100.00 on Apr 1'),
   );
 });

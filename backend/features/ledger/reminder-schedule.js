@@ -9,9 +9,17 @@ const ADVANCE_NOTICE_DAYS = 3;
 
 /** Returns the reminders to send on `date`, each `{kind, sendOn, dueOn, amountCents, chargeId}`. */
 export const listRemindersOn = (ledger, date) =>
-  listRemindersFrom(ledger, date).filter(({ sendOn }) => sendOn === date);
+  listRemindersFrom(ledger, date)
+    .filter(({ sendOn }) => sendOn === date)
+    .map((reminder) => (reminder.kind === 'autopay' ? addDebitAmount(ledger, reminder) : reminder))
+    .filter(({ amountCents }) => amountCents > 0);
 
-/** Returns the first date on or after `fromOn` that has a reminder, or null. */
+const addDebitAmount = (ledger, reminder) => ({
+  ...reminder,
+  amountCents: forecastAutopayCents(ledger, reminder.dueOn),
+});
+
+/** Returns the first date on or after `fromOn` that may have a reminder, or null. */
 export function findNextReminderDate(ledger, fromOn) {
   const dates = listRemindersFrom(ledger, fromOn).map(({ sendOn }) => sendOn);
   return dates.length > 0 ? dates.reduce(earlierOf) : null;
@@ -28,9 +36,11 @@ function listRemindersFrom(ledger, fromOn) {
     .concat(listAutopayNoticesFrom(ledger, fromOn));
 }
 
-/** Rent paid early gets no reminder, but autopay still takes the other charges on its due date. */
+/**
+ * Rent paid early gets no reminder, but autopay still takes the other charges on its due date.
+ * Autopay is checked only on `sendOn`, because a renewal's may be inherited from another ledger.
+ */
 function listAutopayNoticesFrom(ledger, fromOn) {
-  if (!ledger.autopay?.active) return [];
   return listRentCharges(ledger)
     .filter((rent) => rent.dueOn >= plusDays(fromOn, ADVANCE_NOTICE_DAYS))
     .filter((rent) => unreservedCents(rent) < MIN_PAYMENT_CENTS)
@@ -38,10 +48,8 @@ function listAutopayNoticesFrom(ledger, fromOn) {
       kind: 'autopay',
       sendOn: plusDays(dueOn, -ADVANCE_NOTICE_DAYS),
       dueOn,
-      amountCents: forecastAutopayCents(ledger, dueOn),
       chargeId: id,
-    }))
-    .filter(({ amountCents }) => amountCents > 0);
+    }));
 }
 
 /**
