@@ -1,6 +1,6 @@
 // The server's data changes after a screen has loaded it, or after a draft was stored.
 import { createListedUnit } from '../support/listings.js';
-import { ALDER_COURT, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
+import { ALDER_COURT, addUnit, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
 import {
   fillFields,
   followLink,
@@ -82,6 +82,24 @@ test('a restored payment is not limited to a charge that has since been voided',
   await submitSheet(page, 'Save payment');
 
   expect((await ledger()).balanceCents).toBe(0);
+});
+
+test('a restored lease takes only its untyped amounts from the unit chosen next', async ({
+  page,
+  server,
+}) => {
+  const { landlord, property, unit } = await vacantUnit(server);
+  const otherUnit = await addUnit(landlord, property, { label: '3A', rentCents: 150_000 });
+  await openAs(page, server, landlord, '/leases/new');
+  await getField(page, 'Unit').selectOption(unit.id);
+  await fillFields(page, { Deposit: '500' });
+  await page.reload();
+  await expect(getField(page, 'Monthly rent')).toHaveValue('1,000.00');
+
+  await getField(page, 'Unit').selectOption(otherUnit.id);
+
+  await expect(getField(page, 'Monthly rent')).toHaveValue('1,500.00');
+  await expect(getField(page, 'Deposit')).toHaveValue('500.00');
 });
 
 test('saving a draft lease keeps a field that another device changed', async ({ page, server }) => {

@@ -12,7 +12,7 @@ const isEmpty = (changes) => Object.keys(changes).length === 0;
  */
 export function useDraft(
   draftKey,
-  { getValues, setValue, reset, subscribe },
+  { getFieldState, getValues, setValue, reset, subscribe },
   initialValues,
   runner,
 ) {
@@ -25,11 +25,12 @@ export function useDraft(
     // A submit can fail because the session has ended, after the stored data was cleared.
     if (!storageKey || getUserId(store) !== ownerId) return;
     const changes = getChangedFields(getValues(), initialValues);
+    const touchedNames = Object.keys(changes).filter((name) => getFieldState(name).isTouched);
     const keyState = runner.getKeyState();
     // Once submitted, even an unchanged form has an idempotency key that a retry must reuse.
     if (isEmpty(changes) && !keyState.isAttempted) await removeStoredValue(storageKey);
-    else await writeStoredValue(storageKey, { changes, keyState });
-  }, [storageKey, store, ownerId, getValues, initialValues, runner]);
+    else await writeStoredValue(storageKey, { changes, touchedNames, keyState });
+  }, [storageKey, store, ownerId, getFieldState, getValues, initialValues, runner]);
 
   useEffect(() => {
     if (!storageKey) return undefined;
@@ -37,7 +38,10 @@ export function useDraft(
       if (!draft) return;
       runner.restoreKeyState(draft.keyState);
       for (const [name, value] of Object.entries(draft.changes))
-        setValue(name, value, { shouldDirty: true, shouldTouch: true });
+        setValue(name, value, {
+          shouldDirty: true,
+          shouldTouch: draft.touchedNames.includes(name),
+        });
       setIsRestored(!isEmpty(draft.changes));
     });
     return subscribe({ formState: { values: true }, callback: save });

@@ -25,8 +25,9 @@ export default function ParsedField({
   const formattedText = isEmpty ? '' : (value.text ?? format(value));
 
   function setValue(nextValue) {
-    onChange(nextValue);
+    // Marked first, because `onChange` stores the draft with its touched fields.
     markTouched();
+    onChange(nextValue);
     if (nextValue !== null && !nextValue.parseError) onValueChange?.(nextValue);
   }
 
