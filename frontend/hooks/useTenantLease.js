@@ -7,6 +7,6 @@ export function useTenantLease() {
   const { leaseId } = useQueryParams();
   const query = useScreenQuery(getHome);
   const leases = query.data?.leases ?? [];
-  const lease = leaseId ? leases.find(({ id }) => id === leaseId) : leases[0];
+  const lease = leases.find(({ id }) => id === leaseId) ?? leases[0];
   return { query, leases, lease };
 }

@@ -1,4 +1,4 @@
-import { usualTerms, vacantUnit } from '../support/rentals.js';
+import { rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
 import { getField, getText, openAs } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -33,4 +33,15 @@ test('the renewal form of an unsigned lease redirects to that lease', async ({ p
   await openAs(page, server, landlord, `/leases/${draft.id}/renew`);
 
   await expect(page).toHaveURL(`/leases/${draft.id}`);
+});
+
+test("with an unknown lease id, a tenant's Home shows the current lease", async ({
+  page,
+  server,
+}) => {
+  const { tenant } = await rentedUnit(server);
+
+  await openAs(page, server, tenant, '/portal?leaseId=unknown');
+
+  await expect(getText(page, 'Balance due')).toBeVisible();
 });

@@ -12,7 +12,7 @@ const UNBOUNDED_PRESET = { allDates: () => ({ from: undefined, to: undefined }) 
 const dateSchema = date();
 
 /** Omits a malformed date from the URL. The screen's query shows the server's error for it. */
-const parseRange = ({ from, to }) => ({
+export const parseRange = ({ from, to }) => ({
   from: dateSchema.safeParse(from).data,
   to: dateSchema.safeParse(to).data,
 });

@@ -1,10 +1,9 @@
 import { toCalendarDate } from '@gablebook/rules/calendar.js';
 import { DATE_RANGE_PRESETS } from '@gablebook/rules/date-ranges.js';
-import { date } from '@gablebook/rules/inputs/fields.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import DateRangeChip from '@/components/common/filters/DateRangeChip';
+import DateRangeChip, { parseRange } from '@/components/common/filters/DateRangeChip';
 import PropertyChip from '@/components/common/filters/PropertyChip';
 import { Segments, useColumnStyle } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -17,11 +16,8 @@ const DEFAULT_RANGES = {
   delinquency: () => ({}),
 };
 
-const dateSchema = date();
-
-/** A malformed date in the URL is left out here, and the server's error is shown in the body. */
 function getDisplayedRange({ name, from, to }, today) {
-  const range = { from: dateSchema.safeParse(from).data, to: dateSchema.safeParse(to).data };
+  const range = parseRange({ from, to });
   return range.from || range.to ? range : DEFAULT_RANGES[name](today);
 }
 

@@ -59,7 +59,7 @@ function renderStatementTable(report, sections, columns) {
       <td>${formatLineTitle(report, line)}</td>
       ${columns.map(({ getCents }) => html`<td class="money">${formatMoney(getCents(line))}</td>`)}
     </tr>`;
-  const renderSection = ({ title, lines, total }) => [
+  const renderSectionRows = ({ title, lines, total }) => [
     lines.length > 0 &&
       html`<tr class="heading">
         <td colspan="${columns.length + 1}">${title}</td>
@@ -75,7 +75,7 @@ function renderStatementTable(report, sections, columns) {
       </tr>
     </thead>
     <tbody>
-      ${Object.values(sections).map(renderSection)}
+      ${Object.values(sections).map(renderSectionRows)}
     </tbody>
   </table>`;
 }
