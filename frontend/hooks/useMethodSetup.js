@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { GATEWAY_RETURN_TARGET, openGatewayPage } from '@/services/gateway-page';
-import { ALL_TAGS, api } from '@/store/api';
+import { invalidateAllQueries } from '@/store/api';
 import { startMethodSetup } from '@/store/endpoints/payments';
 import { useAction } from './useAction';
 
@@ -10,6 +10,6 @@ export function useMethodSetup() {
   return useAction(async (mutate, method) => {
     const { url } = await mutate(startMethodSetup, { method, returnTo: GATEWAY_RETURN_TARGET });
     await openGatewayPage(url);
-    dispatch(api.util.invalidateTags(ALL_TAGS));
+    dispatch(invalidateAllQueries());
   });
 }

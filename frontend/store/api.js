@@ -34,3 +34,5 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });
+
+export const invalidateAllQueries = () => api.util.invalidateTags(ALL_TAGS);

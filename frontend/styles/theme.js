@@ -32,6 +32,9 @@ export const tones = {
   neutral: { text: '#9CA3AF', fill: '#6B7280', tint: 'rgba(156, 163, 175, 0.12)' },
 };
 
+/** Returns the text color of `tone`, a key of `tones` or of `color`. */
+export const getToneColor = (tone) => tones[tone]?.text ?? color[tone];
+
 /** The fills of the aging buckets, from least to most overdue. */
 export const agingColors = ['#FDE68A', '#F59E0B', '#F87171', '#DC2626'];
 

@@ -10,6 +10,7 @@ import {
   openTab,
   pressButton,
   signInWithCode,
+  signOut,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -189,8 +190,7 @@ test('signing out deletes cached lists, drafts and their photos', async ({
   for (const text of storedTexts) await expect.poll(readStorage).toContain(text);
 
   await page.goto('/settings');
-  await pressButton(page, 'Sign out');
-  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await signOut(page);
   for (const text of storedTexts) await expect.poll(readStorage).not.toContain(text);
 });
 

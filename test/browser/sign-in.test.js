@@ -6,6 +6,7 @@ import {
   openAs,
   pressButton,
   signInWithCode,
+  signOut,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -60,8 +61,7 @@ test('after a session expires, sign-in continues on the same tab with its filter
 test('sign-out revokes the session and clears the stored data', async ({ page, server }) => {
   const { landlord } = await vacantUnit(server);
   await openAs(page, server, landlord, '/settings');
-  await pressButton(page, 'Sign out');
-  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await signOut(page);
 
   await expect(getField(page, 'E-mail')).toBeVisible();
   await expect.poll(async () => (await landlord.send('GET', '/me')).status).toBe(401);

@@ -1,11 +1,18 @@
-import { readFile } from 'node:fs/promises';
+import { DESKTOP_VIEWPORT } from '../../dev/chromium.js';
 import { uploadPhoto } from '../support/media.js';
 import { vacantUnit } from '../support/rentals.js';
 import { LEAK_TITLE, createOrder, createRentalWithTicket } from '../support/work-orders.js';
-import { fillFields, followLink, getText, openAs, pressButton } from './support/actions.js';
+import {
+  downloadFile,
+  fillFields,
+  followLink,
+  getPrintFrame,
+  getText,
+  openAs,
+  pressButton,
+  pressRow,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-
-const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
 test('a landlord raises an order from a vacant unit', async ({ page, server }) => {
   const { landlord, unit } = await vacantUnit(server);
@@ -47,9 +54,8 @@ test('the list and its CSV follow the search and the filters', async ({ page, se
   await page.getByRole('radio', { name: 'Normal' }).click();
   await expect(page.getByRole('article')).toHaveText([/Blocked gutter/]);
 
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Export CSV');
-  const csv = await readFile(await (await downloadPromise).path(), 'utf8');
+  const { text: csv } = await downloadFile(page, 'Export CSV');
+
   expect(csv).toMatch(/^\ufeffNumber,.*\r\n3,Blocked gutter,.*\r\n$/);
 });
 
@@ -88,7 +94,7 @@ test('an order and its expense link to each other', async ({ page, server }) => 
   const { landlord, path } = await createRentalWithTicket(server);
   await landlord.post(`${path}/completion`, { amountCents: 18_450 });
   await openAs(page, server, landlord, path);
-  await page.getByRole('button', { name: '$184.50' }).click();
+  await pressRow(page, '$184.50');
   await followLink(page, 'Open expense');
   await expect(page).toHaveURL(/\/accounting\//);
 
@@ -117,7 +123,7 @@ test('the job sheet has the address, entry note and shared photos, and nothing p
   await openAs(page, server, landlord, path);
   await pressButton(page, 'Job sheet');
 
-  const jobSheet = page.frameLocator('#print-frame').locator('body');
+  const jobSheet = getPrintFrame(page).locator('body');
   await expect(jobSheet).toContainText('412 Alder Court, Columbus, OH 43206');
   await expect(jobSheet).toContainText('Door code <b>4411</b>');
   await expect(jobSheet.locator('img')).toHaveJSProperty('naturalWidth', 800);

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { subscribeToPushes } from '@/services/push';
 import { createRandomId } from '@/services/random-id';
-import { ALL_TAGS, api } from '@/store/api';
+import { invalidateAllQueries } from '@/store/api';
 import { markNoticesRead } from '@/store/endpoints/notices';
 import { registerForPush } from '@/store/push';
 
@@ -21,7 +21,7 @@ export default function PushListener() {
   useEffect(
     () =>
       subscribeToPushes({
-        onReceive: () => dispatch(api.util.invalidateTags(ALL_TAGS)),
+        onReceive: () => dispatch(invalidateAllQueries()),
         onOpen({ link, noticeId }) {
           if (IN_APP_PATH_PATTERN.test(link)) router.navigate(link);
           if (noticeId)

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator } from 'react-native';
-import { color, gradient, tones } from '@/styles/theme';
+import { getToneColor, gradient } from '@/styles/theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -37,7 +37,7 @@ export default function Button({
       {variant === 'primary' && (
         <LinearGradient colors={gradient.accent} {...HORIZONTAL} style={styles.fill} />
       )}
-      {busy && <ActivityIndicator aria-hidden color={tones[tone]?.text ?? color[tone]} />}
+      {busy && <ActivityIndicator aria-hidden color={getToneColor(tone)} />}
       {icon && !busy && <Icon name={icon} tone={tone} size={18} />}
       <Text variant={compact ? 'strong' : 'button'} tone={tone} align="center">
         {label}

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { color, tones } from '@/styles/theme';
+import { getToneColor } from '@/styles/theme';
 
 /** Hidden from screen readers: the parent supplies the accessible label. */
 export default function Icon({ name, size = 20, tone = 'secondary' }) {
-  return <Ionicons aria-hidden name={name} size={size} color={tones[tone]?.text ?? color[tone]} />;
+  return <Ionicons aria-hidden name={name} size={size} color={getToneColor(tone)} />;
 }

@@ -1,10 +1,10 @@
 import { Text as NativeText } from 'react-native';
-import { color, tones, typeScale } from '@/styles/theme';
+import { getToneColor, typeScale } from '@/styles/theme';
 import styles from './styles';
 
 /** `variant` is a key of `typeScale`. `tone` is a key of `tones` or `color`. */
 export default function Text({ variant = 'body', tone, align, style, ...rest }) {
-  const tint = tone && { color: tones[tone]?.text ?? color[tone] };
+  const tint = tone && { color: getToneColor(tone) };
   // Display sizes would overflow the layout at the largest system font scale.
   const maxFontScale = typeScale[variant].fontSize > 20 ? 1.2 : 1.8;
   return (

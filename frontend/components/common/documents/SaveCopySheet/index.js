@@ -1,36 +1,31 @@
 import { buildFileName } from '@gablebook/rules/file-names.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Sheet } from '@/components/modals';
 import { Banner, Button, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useDownload } from '@/hooks/useDownload';
+import { useFileUriFetcher } from '@/hooks/useFile';
 import { exportPdf } from '@/services/file-export';
 import { PDF_MIME_TYPE } from '@/services/file-picker';
-import { getFile } from '@/store/endpoints/media';
 import { renderSignedCopy } from './signed-copy';
 
 /** Saves a signed document. An attached PDF is saved apart and unaltered, so its hash still matches. */
 export default function SaveCopySheet({ document, onClose }) {
   const { t } = useTranslation('documents');
-  const dispatch = useDispatch();
+  const fetchFileUri = useFileUriFetcher();
   const download = useDownload();
   const [error, setError] = useState(null);
   const { title, fileId, fileUrl, fileContentType, signatures } = document;
   const hasPdf = fileContentType === PDF_MIME_TYPE;
 
-  async function fetchImageUri(url) {
-    if (!url) return null;
-    const { uri } = await dispatch(getFile.initiate({ url }, { subscribe: false })).unwrap();
-    return uri;
-  }
-
   const saveRecord = useAction(
     async () => {
       setError(null);
       const imageUrls = [hasPdf ? null : fileUrl, ...signatures.map(({ imageUrl }) => imageUrl)];
-      const [photoUri, ...signatureUris] = await Promise.all(imageUrls.map(fetchImageUri));
+      const [photoUri, ...signatureUris] = await Promise.all(
+        imageUrls.map((url) => url && fetchFileUri(url)),
+      );
       await exportPdf({
         html: renderSignedCopy(document, { photoUri, signatureUris }),
         fileName: buildFileName([title, 'signed'], 'pdf'),

@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useScrollProps } from '@/components/ui';
-import { ALL_TAGS, api } from '@/store/api';
+import { api, invalidateAllQueries } from '@/store/api';
 
 // Index 0 is the list's header component.
 const FIRST_ITEM_INDICES = [1];
@@ -13,7 +13,7 @@ const FIRST_ITEM_INDICES = [1];
 export default function ReportList({ report, hasStickyFirstItem, ...listProps }) {
   const dispatch = useDispatch();
   async function refetch() {
-    dispatch(api.util.invalidateTags(ALL_TAGS));
+    dispatch(invalidateAllQueries());
     await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   }
   // New filters mount a new list, which starts at the top and renders only its first rows.
