@@ -8,5 +8,5 @@
  */
 import { required } from './calls.js';
 
-export const getCreditReporter = ({ providers }) =>
+export const requireCreditReporter = ({ providers }) =>
   required(providers.creditReporter, 'Credit reporting');

@@ -1,7 +1,7 @@
 import { monthStart } from '@gablebook/rules/calendar.js';
 import { matching, sql } from '../../db/sql.js';
 import { refused } from '../../http/refusals.js';
-import { getCreditReporter } from '../../providers/credit-reporter.js';
+import { requireCreditReporter } from '../../providers/credit-reporter.js';
 import { assertNoPendingDeletion } from '../accounts/users.js';
 import { lockLease } from '../leases/queries.js';
 import { getCreditReporting } from './queries.js';
@@ -14,7 +14,7 @@ export async function setCreditReporting(ctx, leaseId, { active }) {
 }
 
 async function enrollTenant(ctx, lease) {
-  getCreditReporter(ctx);
+  requireCreditReporter(ctx);
   if (lease.status !== 'active') {
     throw refused(
       'lease_not_active',

@@ -3,7 +3,7 @@ import { inTransaction } from '../../context.js';
 import { latestToday, propertyToday, sql } from '../../db/sql.js';
 import { queueJobs } from '../../jobs/queue.js';
 import { callProvider } from '../../providers/calls.js';
-import { getCreditReporter } from '../../providers/credit-reporter.js';
+import { requireCreditReporter } from '../../providers/credit-reporter.js';
 
 const BATCH_SIZE = 250;
 
@@ -87,6 +87,6 @@ export async function sendCreditReport(ctx, id) {
     join units u on u.id = l.unit_id
     where r.id = ${id} and r.sent_at is null`);
   if (!report) return;
-  await callProvider(ctx, () => getCreditReporter(ctx).report(report));
+  await callProvider(ctx, () => requireCreditReporter(ctx).report(report));
   await ctx.db.update('creditReports', id, { sentAt: ctx.now });
 }
