@@ -26,6 +26,10 @@
         outline: 2px solid #34d399;
         outline-offset: -2px;
       }
+      /* Scrolls a focused control clear of the floating tab bar. */
+      main div {
+        scroll-padding-bottom: 88px;
+      }
     </style>
   </head>
   <body>

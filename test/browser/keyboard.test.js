@@ -10,9 +10,11 @@ function describeFocusedElement() {
   const element = document.activeElement;
   if (element === document.body) return null;
   const { outlineStyle, outlineWidth } = getComputedStyle(element);
+  const { x, y, width, height } = element.getBoundingClientRect();
   return {
     name: element.ariaLabel ?? element.textContent,
     isHidden: element.closest('[aria-hidden="true"]') !== null,
+    isCovered: !element.contains(document.elementFromPoint(x + width / 2, y + height / 2)),
     hasFocusRing: element.matches('input, textarea')
       ? getComputedStyle(element.parentElement).boxShadow !== 'none'
       : outlineStyle !== 'none' && parseFloat(outlineWidth) >= 2,
@@ -52,6 +54,17 @@ test('the focus order skips a tab that was open earlier', async ({ page, server 
 
   expect(tabStops.map(({ name }) => name)).toContain('Add property');
   expect(tabStops.filter(({ isHidden }) => isHidden)).toEqual([]);
+});
+
+test('Tab scrolls a control out from under the tab bar', async ({ page, server }) => {
+  const { landlord } = await vacantUnit(server);
+  await page.setViewportSize({ width: 390, height: 360 });
+  await openAs(page, server, landlord, '/more');
+  await expect(getText(page, 'Accounting')).toBeVisible();
+  const tabStops = await listTabStops(page);
+
+  expect(tabStops.map(({ name }) => name)).toContainEqual(expect.stringContaining('Accounting'));
+  expect(tabStops.filter(({ isCovered }) => isCovered)).toEqual([]);
 });
 
 test('Enter follows a link', async ({ page, server }) => {

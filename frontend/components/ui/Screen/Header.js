@@ -4,6 +4,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { goBack } from '@/services/navigation';
 import Button from '../Button';
 import IconButton from '../IconButton';
+import Stack from '../Stack';
 import Text from '../Text';
 import styles from './styles';
 
@@ -15,6 +16,7 @@ export default function Header({ title, subtitle, eyebrow, back, actions = [], s
   const isWide = useIsWide();
   const lineCount = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 1 : 2;
   const titleSize = isWide ? 'figure' : back ? 'heading' : 'title';
+  const shownActions = actions.filter(Boolean);
   return (
     <View style={[style, styles.header, isWide && styles.wideHeader]}>
       {back && <IconButton icon="arrow-back" label={t('back')} onPress={() => goBack(back)} />}
@@ -33,25 +35,21 @@ export default function Header({ title, subtitle, eyebrow, back, actions = [], s
           </Text>
         )}
       </View>
-      {actions
-        .filter(Boolean)
-        .map(({ primary, iconOnly, ...action }) =>
-          isWide && !iconOnly ? (
-            <Button
-              key={action.icon}
-              compact
-              variant={primary ? 'primary' : 'secondary'}
-              {...action}
-            />
-          ) : (
-            <IconButton
-              key={action.icon}
-              variant={primary ? 'primary' : 'raised'}
-              disabled={action.busy}
-              {...action}
-            />
-          ),
-        )}
+      {shownActions.length > 0 && (
+        <Stack row gap={isWide ? 'ms' : 'sm'}>
+          {shownActions.map((action) => (
+            <HeaderAction key={action.icon} {...action} />
+          ))}
+        </Stack>
+      )}
     </View>
+  );
+}
+
+function HeaderAction({ primary, iconOnly, ...action }) {
+  return useIsWide() && !iconOnly ? (
+    <Button compact variant={primary ? 'primary' : 'secondary'} {...action} />
+  ) : (
+    <IconButton variant={primary ? 'primary' : 'raised'} disabled={action.busy} {...action} />
   );
 }

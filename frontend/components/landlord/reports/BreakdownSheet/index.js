@@ -15,7 +15,13 @@ export default function BreakdownSheet({ rows, formatValue, getPressProps, onClo
       onPress?.();
     };
     return (
-      <Row title={placeName(row)} detail={row.tenantNames} href={href} onPress={handlePress}>
+      <Row
+        lines={3}
+        title={placeName(row)}
+        detail={row.tenantNames}
+        href={href}
+        onPress={handlePress}
+      >
         <Text variant="strong">{formatValue(row)}</Text>
       </Row>
     );

@@ -33,7 +33,7 @@ const hideZero = (key) => ({
 
 const renderTenants = (row) => (
   <>
-    <Text variant="tag" tone="text">
+    <Text variant="tag" tone="text" numberOfLines={3}>
       {row.tenantNames}
     </Text>
     {row.isFormerTenant && (

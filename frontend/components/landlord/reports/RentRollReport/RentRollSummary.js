@@ -40,7 +40,7 @@ export default function RentRollSummary({ report, onOpenFigure }) {
   const rows = figures.filter(({ icon }) => !icon).map(renderRow);
   return (
     <>
-      <Grid minWidth={contentWidth / (tilesPerRow + 1)}>
+      <Grid gap="ms" minWidth={contentWidth / (tilesPerRow + 1)}>
         {figures.filter(({ icon }) => icon).map(renderTile)}
       </Grid>
       {tilesPerRow === 4 ? (

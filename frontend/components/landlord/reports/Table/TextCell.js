@@ -8,6 +8,7 @@ export default function TextCell({ column, isStrong, tone = 'text', ...rest }) {
     <Text
       variant="small"
       tone={tone}
+      numberOfLines={3}
       align={isNumericColumn(column) ? 'right' : undefined}
       style={[styles.cell, getCellStyle(column), isStrong && styles.strongText]}
       {...rest}

@@ -28,7 +28,7 @@ export default function SummaryView({ summary, asOf }) {
         <FigureTile
           icon="construct-outline"
           tone="info"
-          label={t('status.open')}
+          label={t('home.tile')}
           figure={summary.openCount}
           note={asOfNote}
         />
