@@ -2,11 +2,11 @@ import { fileURLToPath } from 'node:url';
 import { test as baseTest, expect } from '@playwright/test';
 import { openWorld } from '../../support/world.js';
 
-const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../../dist/web', import.meta.url));
+export const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../../dist/web', import.meta.url));
 // Chromium logs every 4xx response and every offline request, which tests cause on purpose.
 const IGNORED_CONSOLE_PATTERN = /^Failed to load resource/;
 
-function collectBrowserErrors(context, browserErrors) {
+export function collectBrowserErrors(context, browserErrors) {
   context.on('weberror', (webError) => browserErrors.push(webError.error().stack));
   context.on('console', (message) => {
     const isProblem = ['error', 'warning'].includes(message.type());
