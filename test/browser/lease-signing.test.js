@@ -24,7 +24,10 @@ test('the editor previews the first and last charge', async ({ page, server }) =
   await expect(getText(page, '$1,086.13, due Mar 1, 2028')).toBeVisible();
 });
 
-test('a lease with a PDF is drafted, sent and readable in the app', async ({ page, server }) => {
+test('a lease with a PDF is drafted, reviewed, sent and readable in the app', async ({
+  page,
+  server,
+}) => {
   const { landlord, unit } = await vacantUnit(server);
   await openAs(page, server, landlord, `/units/${unit.id}`);
   await followLink(page, 'New lease');
@@ -40,6 +43,7 @@ test('a lease with a PDF is drafted, sent and readable in the app', async ({ pag
   ]);
   await expect(page.getByRole('button', { name: 'Remove file 1' })).toBeEnabled();
   await pressButton(page, 'Save and review');
+  await expect(page.frameLocator('iframe').locator('canvas')).toContainText('No waterbeds');
   await pressButton(page, 'Send for signing');
   await followLink(page, 'Lease for Alder Court');
 

@@ -1,16 +1,15 @@
-import { moneyTerms } from '@gablebook/rules/lease-terms.js';
 import { placeName } from '@gablebook/rules/place.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import KeyTermsCard from '@/components/common/documents/KeyTermsCard';
 import LeaseDocuments from '@/components/common/documents/LeaseDocuments';
 import DraftActions from '@/components/landlord/leases/DraftActions';
 import LeaseOverview from '@/components/landlord/leases/LeaseOverview';
 import LeaseTenants from '@/components/landlord/leases/LeaseTenants';
+import LeaseTerms from '@/components/landlord/leases/LeaseTerms';
 import TenancyActions from '@/components/landlord/leases/TenancyActions';
 import { useLeaseDetails } from '@/components/landlord/leases/useLeaseDetails';
 import { ConfirmSheet } from '@/components/modals';
-import { Grid, Screen, Section, Stack } from '@/components/ui';
+import { Grid, Screen, Stack } from '@/components/ui';
 import { useSheet } from '@/hooks/useSheet';
 import { goBack } from '@/services/navigation';
 import { deleteLease } from '@/store/endpoints/leases';
@@ -56,9 +55,7 @@ export default function LeaseScreen() {
               <LeaseTenants lease={lease} />
             </Stack>
             <Stack gap="md">
-              <Section title={t('terms')}>
-                <KeyTermsCard terms={moneyTerms(lease, ledger.charges)} />
-              </Section>
+              <LeaseTerms lease={lease} ledger={ledger} />
               {!isDraft && <LeaseDocuments lease={lease} />}
             </Stack>
           </Grid>
