@@ -1,3 +1,4 @@
+import { laterOf } from '@gablebook/rules/calendar.js';
 import { formatDate, formatDay } from '@gablebook/rules/date-text.js';
 import { balanceOf } from '@gablebook/rules/ledger/allocation.js';
 import { isVoid } from '@gablebook/rules/ledger/charge.js';
@@ -44,7 +45,7 @@ function describeUpcoming(ledger, rent) {
     subject: `Rent of ${formatMoney(rent.amountCents)} is due ${formatDay(rent.dueOn)}`,
     sentences: [
       `${describeRent(ledger, rent)} is due on ${formatDate(rent.dueOn)}.`,
-      ledger.autopay?.active && describeAutopay(ledger, rent.dueOn),
+      ledger.autopay?.active ? describeAutopay(ledger, rent.dueOn) : describeTotalDue(ledger, rent),
     ],
   };
 }
@@ -90,7 +91,10 @@ function describeAutopay(ledger, dueOn) {
 }
 
 function describeTotalDue({ charges, today }, rent) {
-  const dueCharges = charges.filter(({ dueOn }) => dueOn <= today);
-  const { payableCents } = balanceOf(dueCharges, today);
-  return payableCents > rent.amountCents && `In all, ${formatMoney(payableCents)} is due.`;
+  const cutoffOn = laterOf(today, rent.dueOn);
+  const otherCharges = charges.filter(
+    ({ id, dueOn }) => dueOn <= cutoffOn && !rent.chargeIds.includes(id),
+  );
+  const { payableCents } = balanceOf(otherCharges, today);
+  return payableCents > 0 && `In all, ${formatMoney(rent.amountCents + payableCents)} is due.`;
 }

@@ -1,5 +1,7 @@
+import { formatMoney } from '@gablebook/rules/money.js';
 import { getDocument } from '../../features/documents/queries.js';
 import { addSignature } from '../../features/documents/signatures.js';
+import { getLease } from '../../features/leases/queries.js';
 import { notify } from '../../features/notices/notify.js';
 import { activateLease } from '../tenancy/activation.js';
 import { lockDocument } from './locks.js';
@@ -11,7 +13,15 @@ export async function signDocument(ctx, id, signature) {
   if (isLast) await applySignedDocument(ctx, document, lease);
 
   const signed = await getDocument(ctx, id);
-  await tellOtherParties(ctx, signed, signature.typedName);
+  const notice = isLast
+    ? await describeCompletion(ctx, signed)
+    : describeProgress(signed, signature.typedName);
+  await notify(ctx, {
+    ...notice,
+    userIds: notice.userIds.filter((userId) => userId !== ctx.user.id),
+    topic: 'leases',
+    link: `/documents/${signed.id}`,
+  });
   return signed.signatures.find(({ userId }) => userId === ctx.user.id);
 }
 
@@ -22,19 +32,23 @@ export async function applySignedDocument(ctx, { id, isLease }, lease) {
   else await ctx.db.update('leases', lease.id, { documentId: id });
 }
 
-/** Everyone hears when it is complete. Until then, only the landlord follows each signature. */
-function tellOtherParties(ctx, document, signerName) {
-  const waiting = document.signers.filter(({ signedAt }) => !signedAt).map(({ name }) => name);
-  const userIds =
-    waiting.length > 0 ? [document.ownerId] : document.signers.map(({ userId }) => userId);
-  return notify(ctx, {
-    userIds: userIds.filter((userId) => userId !== ctx.user.id),
-    topic: 'leases',
-    subject: `${waiting.length > 0 ? signerName : 'Everyone has'} signed: ${document.title}`,
-    text:
-      waiting.length > 0
-        ? `Still to sign: ${waiting.join(', ')}.`
-        : 'The signed copy is on file for each party.',
-    link: `/documents/${document.id}`,
-  });
+/** Only the landlord is notified of each signature before the last. */
+function describeProgress({ ownerId, title, signers }, signerName) {
+  const pendingNames = signers.filter(({ signedAt }) => !signedAt).map(({ name }) => name);
+  return {
+    userIds: [ownerId],
+    subject: `${signerName} signed: ${title}`,
+    text: `Still to sign: ${pendingNames.join(', ')}.`,
+  };
+}
+
+/** A lease signed after its start has charges due at once, for which no reminder was sent. */
+async function describeCompletion(ctx, { isLease, leaseId, title, signers }) {
+  const dueCents = isLease ? (await getLease(ctx, leaseId)).dueCents : 0;
+  const dueText = dueCents > 0 ? ` ${formatMoney(dueCents)} is now due on the lease.` : '';
+  return {
+    userIds: signers.map(({ userId }) => userId),
+    subject: `Everyone has signed: ${title}`,
+    text: `The signed copy is on file for each party.${dueText}`,
+  };
 }
