@@ -29,7 +29,7 @@ function depositText({ depositCents, depositHeld, previousLeaseId }) {
  * them, so they are the document's own text and are not translated. A rent among `charges` keeps
  * its charged amount, which ending the lease early does not prorate.
  */
-export function moneyTerms(lease, charges = []) {
+export function describeMoneyTerms(lease, charges = []) {
   const outline = getRentOutline(lease);
   const [first, last] = [outline.first, outline.last].map(
     (rent) => rent && (charges.find(({ periodStart }) => periodStart === rent.periodStart) ?? rent),

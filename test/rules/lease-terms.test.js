@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { moneyTerms } from '@gablebook/rules/lease-terms.js';
+import { describeMoneyTerms } from '@gablebook/rules/lease-terms.js';
 
 const ENDED_EARLY = {
   startOn: '2027-03-01',
@@ -14,7 +14,7 @@ const ENDED_EARLY = {
 };
 
 const getLastChargeText = (charges) =>
-  moneyTerms(ENDED_EARLY, charges).find(({ label }) => label === 'Last charge').value;
+  describeMoneyTerms(ENDED_EARLY, charges).find(({ label }) => label === 'Last charge').value;
 
 test('a last rent that is not charged yet is shown prorated', () => {
   assert.equal(getLastChargeText([]), '$600.00, due Apr 1, 2027');

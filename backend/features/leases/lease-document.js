@@ -1,4 +1,4 @@
-import { moneyTerms } from '@gablebook/rules/lease-terms.js';
+import { describeMoneyTerms } from '@gablebook/rules/lease-terms.js';
 import { addressLine, placeName } from '@gablebook/rules/place.js';
 import { draftDocument, openForSigning } from '../documents/documents.js';
 import { landlordNameOf, partiesOf } from './tenants.js';
@@ -7,7 +7,7 @@ export const keyTermsOf = (lease) => [
   { label: 'Home', value: `${placeName(lease)}, ${addressLine(lease)}` },
   { label: 'Landlord', value: landlordNameOf(lease) },
   { label: lease.tenants.length === 1 ? 'Tenant' : 'Tenants', value: lease.tenantNames },
-  ...moneyTerms(lease),
+  ...describeMoneyTerms(lease),
 ];
 
 /** Freezes the lease as it stands into the document that its parties sign. Answers its id. */

@@ -1,5 +1,5 @@
 import { leaseInput } from '@gablebook/rules/inputs/leases.js';
-import { moneyTerms } from '@gablebook/rules/lease-terms.js';
+import { describeMoneyTerms } from '@gablebook/rules/lease-terms.js';
 import { presetBillFrom } from '@gablebook/rules/rent-schedule.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export default function TermsPreview({ form, today }) {
   return (
     <Section title={t('editor.preview')}>
       <KeyTermsCard
-        terms={moneyTerms({ ...lease, billFrom, lateFeeValue: lease.lateFeeValue ?? 0 })}
+        terms={describeMoneyTerms({ ...lease, billFrom, lateFeeValue: lease.lateFeeValue ?? 0 })}
       />
     </Section>
   );

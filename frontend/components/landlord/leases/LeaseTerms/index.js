@@ -1,4 +1,4 @@
-import { moneyTerms } from '@gablebook/rules/lease-terms.js';
+import { describeMoneyTerms } from '@gablebook/rules/lease-terms.js';
 import { useTranslation } from 'react-i18next';
 import DocumentBody from '@/components/common/documents/DocumentBody';
 import KeyTermsCard from '@/components/common/documents/KeyTermsCard';
@@ -8,7 +8,7 @@ import { Section } from '@/components/ui';
 export default function LeaseTerms({ lease, ledger }) {
   const { t } = useTranslation('leases');
   const { status, terms, fileUrl } = lease;
-  const keyTerms = moneyTerms(lease, ledger.charges);
+  const keyTerms = describeMoneyTerms(lease, ledger.charges);
   if (status === 'draft')
     return <DocumentBody document={{ title: t('lease'), keyTerms, terms, fileUrl }} />;
   return (
