@@ -60,6 +60,7 @@ export const defineFullListQuery = (pathTemplate) =>
       async queryFn(input, queryApi, extraOptions, baseQuery) {
         const items = [];
         let cursor;
+        let cachedAt;
         do {
           const request = buildGetRequest(
             pathTemplate,
@@ -70,8 +71,9 @@ export const defineFullListQuery = (pathTemplate) =>
           if (error) return { error };
           items.push(...data.items);
           cursor = data.nextCursor;
+          cachedAt ??= data.cachedAt;
         } while (cursor);
-        return { data: { items } };
+        return { data: { items, cachedAt } };
       },
       providesTags: ALL_TAGS,
     }),

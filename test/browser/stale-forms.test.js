@@ -142,3 +142,20 @@ test("a new entry is preset to today in its property's time zone", async ({ page
 
   await expect(getField(page, 'Date')).toHaveValue('03/31/2027');
 });
+
+test("a new entry is not preset to the date of an earlier day's cached response", async ({
+  page,
+  server,
+}) => {
+  const { landlord } = await vacantUnit(server);
+  await page.clock.setSystemTime('2027-03-01T16:00:00Z');
+  await openAs(page, server, landlord, '/accounting');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Alder Court'));
+  await page.clock.setSystemTime('2027-03-04T16:00:00Z');
+  await page.route('**/api/**', (route) => route.abort());
+
+  await page.reload();
+  await pressButton(page, 'Add expense');
+
+  await expect(getField(page, 'Date')).toHaveValue('');
+});

@@ -9,6 +9,7 @@ export function usePortfolio() {
   return {
     properties,
     today: properties[0]?.today ?? toCalendarDate(new Date()),
+    cachedAt: data?.cachedAt,
     isLoading: !data && !error,
   };
 }

@@ -7,6 +7,7 @@ import { DateField, MoneyField, SegmentsField, SelectField, TextField } from '@/
 import { FormSheet } from '@/components/modals';
 import { Grid } from '@/components/ui';
 import { useToast } from '@/contexts/toasts';
+import { getPresetDate } from '@/hooks/form/preset-date';
 import { useInputForm } from '@/hooks/useInputForm';
 import { toFormFile } from '@/services/file-picker';
 import { createEntry, updateEntry } from '@/store/endpoints/accounting';
@@ -18,22 +19,22 @@ const LEDGER_CATEGORIES = ['rent', 'late_fee', 'security_deposit'];
 
 /** Edits `entry`, or without it creates one that is preset from the list's `filters`. */
 export default function EntrySheet({ entry, filters, onClose }) {
-  const { properties, today, isLoading } = usePortfolio();
-  if (isLoading) return null;
+  const portfolio = usePortfolio();
+  if (portfolio.isLoading) return null;
   const defaultValues = entry
     ? { ...entry, receiptId: toFormFile(entry.receiptUrl) }
-    : getNewEntryValues(filters, properties, today);
+    : getNewEntryValues(filters, portfolio);
   return (
     <EntryForm
       entryId={entry?.id}
       defaultValues={defaultValues}
-      properties={properties}
+      properties={portfolio.properties}
       onClose={onClose}
     />
   );
 }
 
-function getNewEntryValues(filters, properties, today) {
+function getNewEntryValues(filters, { properties, today, cachedAt }) {
   const property =
     properties.length === 1
       ? properties[0]
@@ -41,7 +42,7 @@ function getNewEntryValues(filters, properties, today) {
   return {
     type: filters.type === 'income' ? 'income' : 'expense',
     amountCents: null,
-    date: property?.today ?? today,
+    date: getPresetDate({ today: property?.today ?? today, cachedAt }),
     category: null,
     propertyId: property?.id ?? null,
     note: '',

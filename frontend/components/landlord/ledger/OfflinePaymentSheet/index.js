@@ -8,6 +8,7 @@ import {
 import { DateField, MoneyField, TextField } from '@/components/fields';
 import { FormSheet } from '@/components/modals';
 import { Grid } from '@/components/ui';
+import { getPresetDate } from '@/hooks/form/preset-date';
 import { useInputForm } from '@/hooks/useInputForm';
 import { createPayment } from '@/store/endpoints/payments';
 import ChargeIdsField, { filterChargeIds } from './ChargeIdsField';
@@ -30,7 +31,7 @@ export default function OfflinePaymentSheet({ lease, ledger, onClose }) {
       leaseId: lease.id,
       method: 'offline',
       amountCents: getDefaultCents(isPrepayment),
-      paidOn: today,
+      paidOn: getPresetDate(ledger),
       withNextRent: isPrepayment,
       chargeIds: null,
       note: '',

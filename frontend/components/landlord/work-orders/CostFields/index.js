@@ -4,10 +4,11 @@ import FileField from '@/components/common/FileField';
 import { DateField, MoneyField, SelectField } from '@/components/fields';
 import { getCategoryOptions } from '@/components/landlord/accounting/category-text';
 import { Grid } from '@/components/ui';
+import { getPresetDate } from '@/hooks/form/preset-date';
 
-export const getNewCostValues = ({ today }) => ({
+export const getNewCostValues = (order) => ({
   amountCents: null,
-  paidOn: today,
+  paidOn: getPresetDate(order),
   category: DEFAULT_COST_CATEGORY,
   receiptId: null,
 });
