@@ -1,6 +1,6 @@
 import { enableAutopay } from '../support/rent-options.js';
 import { rentedUnit } from '../support/rentals.js';
-import { followLink, getText, openAs, openTab, pressButton } from './support/actions.js';
+import { followLink, getText, openAs, openTab, pressButton, pressRow } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a tenant adds a card in Settings', async ({ page, server }) => {
@@ -19,7 +19,7 @@ test('removing the method that autopay uses warns first and turns autopay off', 
   const rental = await rentedUnit(server);
   await enableAutopay(rental);
   await openAs(page, server, rental.tenant, '/account');
-  await page.getByRole('button', { name: /Remove Checking/ }).click();
+  await pressRow(page, /Remove Checking/);
   await expect(page.getByRole('dialog')).toContainText('autopay will be turned off');
   await pressButton(page, 'Remove');
 
@@ -58,7 +58,7 @@ test('"Delete my data" says what stays and why, and then shows the date', async 
 }) => {
   const { tenant } = await rentedUnit(server);
   await openAs(page, server, tenant, '/account');
-  await page.getByRole('button', { name: 'Delete my data' }).click();
+  await pressRow(page, 'Delete my data');
   const dialog = page.getByRole('dialog');
   await expect(dialog).toContainText(
     /The law requires.*charges, payments and signed documents stay/,

@@ -1,4 +1,3 @@
-import { pdfWith } from '../../dev/acting/files.js';
 import { acceptInvite, enterPaperLease, inviteCodeFor } from '../../dev/acting/steps.js';
 import {
   RUTH,
@@ -10,30 +9,22 @@ import {
   vacantUnit,
 } from '../support/rentals.js';
 import {
-  attachFiles,
+  attachPdf,
   fillFields,
   followLink,
   getField,
   getText,
   openAs,
   pressButton,
+  pressRow,
+  submitSheet,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-
-const pressRow = (page, name) => page.getByRole('button', { name }).click();
 
 async function attachSignedCopy(page) {
   await pressButton(page, 'Save and review');
   await pressButton(page, 'Already signed on paper');
-  await attachFiles(page, 'Choose a PDF', [
-    { name: 'lease.pdf', mimeType: 'application/pdf', buffer: pdfWith(['Signed']) },
-  ]);
-  await expect(page.getByRole('button', { name: 'Remove file 1' })).toBeEnabled();
-}
-
-async function submitSheet(page, buttonName) {
-  await pressButton(page.getByRole('dialog'), buttonName);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await attachPdf(page, 'Signed');
 }
 
 test('a unit goes through paper lease, renewal with a rent rise, move-out and settlement', async ({
