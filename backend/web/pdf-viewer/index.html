@@ -22,10 +22,16 @@
       p {
         margin: 24px;
       }
+      progress {
+        display: block;
+        margin: 48px auto;
+        accent-color: #10b981;
+        color-scheme: dark;
+      }
     </style>
     <script type="module" src="viewer.js"></script>
   </head>
   <body>
-    <main></main>
+    <main><progress aria-label="Loading"></progress></main>
   </body>
 </html>

@@ -9,6 +9,9 @@ const readAsDataUri = (blob) =>
     reader.readAsDataURL(blob);
   });
 
+/** On Android a response's Blob has no `type`. */
+const applyContentType = (blob, headers) => blob.slice(0, blob.size, headers['content-type']);
+
 /**
  * Fetches the private file `{url, size?}` as `{uri, isPdf}`. `uri` is a data URI, because neither
  * an image element nor a printed page can send the bearer token.
@@ -19,6 +22,7 @@ export const getFile = defineEndpoint('GET /media/:id', (builder) =>
       url: url.replace('/api', ''),
       params: { size },
       responseType: 'blob',
+      transformResponse: applyContentType,
       timeout: 0,
     }),
     transformResponse: async (blob) => ({

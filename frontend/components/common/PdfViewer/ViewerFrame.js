@@ -13,6 +13,7 @@ export default function ViewerFrame({ url, title, message }) {
       nestedScrollEnabled
       style={styles.webView}
       onMessage={() => webViewRef.current.postMessage(message)}
+      onContentProcessDidTerminate={() => webViewRef.current.reload()}
     />
   );
 }
