@@ -9,6 +9,11 @@ export async function saveDraftFile(key, sourceUri) {
   new File(sourceUri).move(getFile(key));
 }
 
+/** Deletes a picker's temporary copy. A `uri` outside the cache directory is not the app's to delete. */
+export function deletePickerCopy(uri) {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}
+
 export const getDraftFileUri = async (key) => getFile(key).uri;
 
 /** Returns the `FormData` part for the file, or null if it no longer exists. */

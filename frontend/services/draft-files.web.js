@@ -17,6 +17,7 @@ export async function getDraftFileUri(key) {
   return blob && URL.createObjectURL(blob);
 }
 
+export const deletePickerCopy = (uri) => URL.revokeObjectURL(uri);
 export const deleteDraftFile = (key) => del(key);
 
 export const deleteAllDraftFiles = () => clear();

@@ -3,7 +3,7 @@ import { LIMITS, PHOTO_SIDE_PIXELS } from '@gablebook/rules/limits.js';
 import * as DocumentPicker from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { saveDraftFile } from './draft-files';
+import { deletePickerCopy, saveDraftFile } from './draft-files';
 import { createRandomId } from './random-id';
 
 export const PDF_MIME_TYPE = 'application/pdf';
@@ -30,41 +30,55 @@ export function toFormFile(url) {
   return { isFile: true, key: id, id, url };
 }
 
+/** Returns the URI of the encoded image. The native bitmaps would otherwise wait for a garbage collection. */
+async function renderToFile(context, saveOptions) {
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync(saveOptions);
+  context.release();
+  image.release();
+  return uri;
+}
+
 /** Re-encoding also converts HEIC to JPEG and strips the EXIF location before the upload. */
 async function resizePhoto({ uri, width, height }) {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > PHOTO_SIDE_PIXELS) {
     context.resize(width >= height ? { width: PHOTO_SIDE_PIXELS } : { height: PHOTO_SIDE_PIXELS });
   }
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return createFormFile(result.uri, 'photo.jpg', 'image/jpeg');
+  const jpegUri = await renderToFile(context, { format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return createFormFile(jpegUri, 'photo.jpg', 'image/jpeg');
 }
 
-async function resizePhotos({ assets }) {
-  const files = [];
-  // Sequential, because each decoded photo takes tens of megabytes.
-  for (const asset of assets ?? []) files.push(await resizePhoto(asset));
-  return files;
+/** Awaits an image picker's `resultPromise`. A permission error is thrown with `deniedReason`. */
+async function importPhotos(resultPromise, deniedReason) {
+  const result = await resultPromise.catch((error) => {
+    const isPermissionError = /permission/i.test(`${error.code} ${error.message}`);
+    throw isPermissionError ? new FilePickerError(deniedReason) : error;
+  });
+  const assets = result.assets ?? [];
+  try {
+    const files = [];
+    // Sequential, because each decoded photo takes tens of megabytes.
+    for (const asset of assets) files.push(await resizePhoto(asset));
+    return files;
+  } finally {
+    for (const { uri } of assets) deletePickerCopy(uri);
+  }
 }
 
 export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new FilePickerError('cameraDenied');
-  return resizePhotos(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+  return importPhotos(ImagePicker.launchCameraAsync({ mediaTypes: 'images' }), 'cameraDenied');
 }
 
-export async function pickPhotos(maxCount) {
+export function pickPhotos(maxCount) {
   const options = {
     mediaTypes: 'images',
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,
   };
-  const result = await ImagePicker.launchImageLibraryAsync(options).catch((error) => {
-    const isPermissionError = /permission/i.test(`${error.code} ${error.message}`);
-    throw isPermissionError ? new FilePickerError('photosDenied') : error;
-  });
-  return resizePhotos(result);
+  return importPhotos(ImagePicker.launchImageLibraryAsync(options), 'photosDenied');
 }
 
 export async function pickPdf() {
@@ -76,7 +90,7 @@ export async function pickPdf() {
 }
 
 export async function createPngFormFile(base64) {
-  const image = await ImageManipulator.manipulate(`data:image/png;base64,${base64}`).renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.PNG });
-  return createFormFile(result.uri, 'drawing.png', 'image/png');
+  const context = ImageManipulator.manipulate(`data:image/png;base64,${base64}`);
+  const pngUri = await renderToFile(context, { format: SaveFormat.PNG });
+  return createFormFile(pngUri, 'drawing.png', 'image/png');
 }
