@@ -8,6 +8,10 @@ const LETTER_SIZE_POINTS = {
 };
 // iOS ignores the stylesheet's `@page` margins.
 const IOS_MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+// On iOS `shareAsync` never settles if the user picks a target, such as Mail, and cancels there.
+// A failure to open the share sheet is reported well within this time.
+const SHARE_TIMEOUT_MS = 1000;
+
 const IOS_TYPE_IDENTIFIERS = {
   'text/csv': 'public.comma-separated-values-text',
   'application/pdf': 'com.adobe.pdf',
@@ -16,7 +20,10 @@ const IOS_TYPE_IDENTIFIERS = {
 const getExportDirectory = () => new Directory(Paths.cache, 'exports');
 
 const shareFile = ({ uri }, mimeType) =>
-  shareAsync(uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
+  Promise.race([
+    shareAsync(uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] }),
+    new Promise((resolve) => setTimeout(resolve, SHARE_TIMEOUT_MS)),
+  ]);
 
 export async function deleteExportedFiles() {
   if (getExportDirectory().exists) getExportDirectory().delete();
