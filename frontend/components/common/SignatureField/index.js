@@ -1,14 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { FieldLayout, useField } from '@/components/fields';
 import { Button, Stack } from '@/components/ui';
-import { deleteDraftFile } from '@/services/draft-files';
-import { createPngFormFile } from '@/services/file-picker';
 import { color } from '@/styles/theme';
 import styles from './styles';
+import { useSignatureExport } from './useSignatureExport';
 
 const PAD_HEIGHT = 150;
 const MAX_FONT_SIZE = 40;
@@ -22,10 +21,10 @@ const formatPoint = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
  */
 export default function SignatureField({ name, label, typedName }) {
   const { t } = useTranslation('documents');
-  const { onChange, error } = useField(name);
+  const field = useField(name);
   const [width, setWidth] = useState(0);
   const [signature, setSignature] = useState(EMPTY_SIGNATURE);
-  const svgRef = useSignatureExport(signature, onChange);
+  const svgRef = useSignatureExport(signature, field);
 
   const panGesture = Gesture.Pan()
     .runOnJS(true)
@@ -44,9 +43,10 @@ export default function SignatureField({ name, label, typedName }) {
 
   const fontSize = Math.min(MAX_FONT_SIZE, (1.7 * width) / signature.text.length);
   return (
-    <FieldLayout label={label} error={error}>
+    <FieldLayout label={label} error={field.error}>
       <GestureDetector gesture={panGesture}>
         <View
+          accessible
           role="img"
           aria-label={label}
           collapsable={false}
@@ -95,23 +95,4 @@ export default function SignatureField({ name, label, typedName }) {
       </Stack>
     </FieldLayout>
   );
-}
-
-/** Rasterizes the SVG after each stroke and passes the file to `onChange`. Returns the SVG's ref. */
-function useSignatureExport(signature, onChange) {
-  const svgRef = useRef(null);
-  useEffect(() => {
-    if (signature.isDrawing || (!signature.path && !signature.text)) return undefined;
-    let isCurrent = true;
-    const filePromise = new Promise((resolve) => svgRef.current.toDataURL(resolve)).then(
-      createPngFormFile,
-    );
-    filePromise.then((file) => isCurrent && onChange(file));
-    return () => {
-      isCurrent = false;
-      onChange(null);
-      filePromise.then(({ key }) => deleteDraftFile(key));
-    };
-  }, [signature, onChange]);
-  return svgRef;
 }
