@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useId, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from '@/components/ui/Toast';
 
@@ -7,12 +7,14 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
 const ToastContext = createContext(null);
+const OutletContext = createContext(null);
 
 /** Returns `showToast(text, {tone, action: {label, onPress}})`. */
 export const useToast = () => useContext(ToastContext);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [outletIds, setOutletIds] = useState([]);
   const showToast = useCallback((text, options) => {
     setToast({ text, ...options });
     AccessibilityInfo.announceForAccessibility(text);
@@ -25,10 +27,25 @@ export function ToastProvider({ children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const toastElement = toast && <Toast {...toast} onDismiss={() => setToast(null)} />;
+
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <OutletContext value={{ toastElement, outletIds, setOutletIds }}>{children}</OutletContext>
+      {outletIds.length === 0 && toastElement}
     </ToastContext>
   );
+}
+
+/** Renders the toast inside a modal, which would otherwise cover it. The last mounted outlet wins. */
+export function ToastOutlet() {
+  const { toastElement, outletIds, setOutletIds } = useContext(OutletContext);
+  const id = useId();
+
+  useEffect(() => {
+    setOutletIds((ids) => [...ids, id]);
+    return () => setOutletIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [id, setOutletIds]);
+
+  return outletIds.at(-1) === id && toastElement;
 }

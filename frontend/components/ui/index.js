@@ -7,6 +7,7 @@ export { default as Chip } from './Chip';
 export { default as ChipRow } from './ChipRow';
 export { default as ChoiceRow } from './ChoiceRow';
 export { default as EmptyState } from './EmptyState';
+export { default as KeyboardAvoider } from './KeyboardAvoider';
 export { default as KeyValue } from './KeyValue';
 export { default as FigureTile } from './FigureTile';
 export { default as Grid } from './Grid';

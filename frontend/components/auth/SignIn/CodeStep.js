@@ -1,10 +1,12 @@
 import { signInInput } from '@gablebook/rules/inputs/accounts.js';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { CodeField, Form, FormButtons } from '@/components/fields';
 import { Button, Stack } from '@/components/ui';
 import { useToast } from '@/contexts/toasts';
 import { useAction } from '@/hooks/useAction';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useInputForm } from '@/hooks/useInputForm';
 import { requestSignInCode } from '@/store/endpoints/accounts';
 import { signIn } from '@/store/session';
@@ -24,6 +26,13 @@ export default function CodeStep({ email, onChangeEmail }) {
     form.reset();
     showToast(t('code.resent'));
   });
+  useAndroidBack(
+    useCallback(() => {
+      onChangeEmail();
+      return true;
+    }, [onChangeEmail]),
+  );
+
   return (
     <AuthScreen title={t('code.title')} text={t('code.text', { email })}>
       <Form form={form}>

@@ -2,7 +2,7 @@ import { toCalendarDate, toLocalNoon } from '@gablebook/rules/calendar.js';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import Sheet from '@/components/modals/Sheet';
 import { Button, IconButton } from '@/components/ui';
 import { useSheet } from '@/hooks/useSheet';
@@ -14,6 +14,7 @@ export default function CalendarButton({ value, onChange, title, label }) {
   const onPick = (day) => onChange(toCalendarDate(day));
 
   function openCalendar() {
+    Keyboard.dismiss();
     const initialDay = value ? toLocalNoon(value) : new Date();
     if (Platform.OS !== 'android') return sheet.open(CalendarSheet, { title, initialDay, onPick });
     return DateTimePickerAndroid.open({

@@ -1,5 +1,6 @@
 import { readDate, slashedDate } from '@gablebook/rules/date-text.js';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 import ParsedField from '../ParsedField';
 import CalendarButton from './CalendarButton';
@@ -26,7 +27,7 @@ export default function DateField(props) {
       mask={getDateMask}
       parse={parseDate}
       format={slashedDate}
-      keyboardType="numbers-and-punctuation"
+      keyboardType={Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' })}
       placeholder={t('datePattern')}
       style={styles.input}
       renderAfter={(date) => (

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, IconSquare, Text } from '@/components/ui';
+import { IconButton, IconSquare, KeyboardAvoider, Text } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/styles/theme';
+import ModalLayer from '../ModalLayer';
 import styles from './styles';
 import { useSlide } from './useSlide';
 
@@ -28,60 +29,52 @@ export default function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   const slide = useSlide({ enabled: !isWide, onClose });
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <View
-          style={styles.scrim}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, isWide && styles.centered, { paddingTop: top + space.lg }]}
+    <ModalLayer label={title} onShow={slide.start} onClose={onClose}>
+      <View
+        style={styles.scrim}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoider
+        bottomInset={bottom}
+        style={[styles.container, isWide && styles.centered, { paddingTop: top + space.lg }]}
+      >
+        <Animated.View
+          style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom }, slide.style]}
         >
-          <Animated.View
-            style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom }, slide.style]}
-          >
-            <GestureDetector gesture={slide.drag}>
-              <View collapsable={false} style={styles.header}>
-                {!isWide && <View style={styles.dragHandle} />}
-                {icon && <IconSquare icon={icon} tone={tone} />}
-                <View style={styles.fill}>
-                  <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
-                    {title}
+          <GestureDetector gesture={slide.drag}>
+            <View collapsable={false} style={styles.header}>
+              {!isWide && <View style={styles.dragHandle} />}
+              {icon && <IconSquare icon={icon} tone={tone} />}
+              <View style={styles.fill}>
+                <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && (
+                  <Text variant="caption" numberOfLines={2}>
+                    {subtitle}
                   </Text>
-                  {Boolean(subtitle) && (
-                    <Text variant="caption" numberOfLines={2}>
-                      {subtitle}
-                    </Text>
-                  )}
-                </View>
-                <IconButton
-                  variant="bare"
-                  icon="close"
-                  tone="secondary"
-                  label={t('close')}
-                  onPress={onClose}
-                />
+                )}
               </View>
-            </GestureDetector>
-            {scrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+              <IconButton
+                variant="bare"
+                icon="close"
+                tone="secondary"
+                label={t('close')}
+                onPress={onClose}
+              />
+            </View>
+          </GestureDetector>
+          {scrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoider>
+    </ModalLayer>
   );
 }

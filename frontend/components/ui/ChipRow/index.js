@@ -7,6 +7,7 @@ export default function ChipRow({ label, options, value, onChange }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}

@@ -1,8 +1,10 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import KeyboardAvoider from '../KeyboardAvoider';
 import Header from './Header';
 import styles from './styles';
 import { useColumnStyle, useBottomInset } from './useScrollProps';
@@ -13,14 +15,10 @@ export default function Frame({ narrow, footer, hideHeader, pageTitle, children,
   const column = useColumnStyle(narrow);
   const bottomInset = useBottomInset();
   usePageTitle(pageTitle ?? header.title);
-  // An open keyboard covers the bottom inset, so the footer sits directly on the keyboard.
-  const keyboardOffset = footer ? -bottomInset : 0;
+  useBackFallback(header.back);
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={keyboardOffset}
-      style={styles.frame}
-    >
+    <KeyboardAvoider bottomInset={footer ? bottomInset : 0} style={styles.frame}>
       <View
         role="main"
         style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
@@ -33,7 +31,18 @@ export default function Frame({ narrow, footer, hideHeader, pageTitle, children,
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
+  );
+}
+
+/** A screen opened by a link has no history, so Android's back button would exit the app. */
+function useBackFallback(fallbackHref) {
+  useAndroidBack(
+    useCallback(() => {
+      if (!fallbackHref || router.canGoBack()) return false;
+      router.replace(fallbackHref);
+      return true;
+    }, [fallbackHref]),
   );
 }
 

@@ -29,6 +29,9 @@ export default function TextBox({
         placeholderTextColor={color.muted}
         selectionColor={color.accent}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={1.8}
+        // iOS keeps the caret of a multiline input above the keyboard only if the input does not scroll.
+        scrollEnabled={false}
         style={[
           styles.input,
           before && styles.withPrefixInput,

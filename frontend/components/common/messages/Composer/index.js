@@ -61,6 +61,7 @@ export default function Composer({ leaseId }) {
         <Stack grow>
           <TextField
             multiline
+            scrollEnabled
             name="body"
             aria-label={t('composer.label')}
             placeholder={t('composer.label')}
