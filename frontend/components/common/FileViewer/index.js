@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ModalLayer from '@/components/modals/ModalLayer';
 import { IconButton, Stack, Text } from '@/components/ui';
 import FileContent from '../FileContent';
 import styles from './styles';
@@ -12,13 +13,7 @@ export default function FileViewer({ urls, initialIndex = 0, title, onClose }) {
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer animationType="fade" label={title} onClose={onClose}>
       <View style={[styles.container, { paddingTop: top, paddingBottom: bottom }]}>
         <Stack row spread style={styles.toolbar}>
           <Text variant="heading" numberOfLines={1}>
@@ -27,7 +22,13 @@ export default function FileViewer({ urls, initialIndex = 0, title, onClose }) {
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </Stack>
         <View style={styles.content}>
-          <FileContent url={urls[index]} title={title} style={styles.content} />
+          <FileContent
+            key={index}
+            zoomable
+            url={urls[index]}
+            title={title}
+            style={styles.content}
+          />
         </View>
         {urls.length > 1 && (
           <Stack row spread style={styles.toolbar}>
@@ -47,6 +48,6 @@ export default function FileViewer({ urls, initialIndex = 0, title, onClose }) {
           </Stack>
         )}
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
