@@ -2,21 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { createEmail, createVacantUnit } from './support/accounts';
+import {
+  createEmail,
+  createVacantUnit,
+  publishListing,
+  submitApplication,
+} from './support/accounts';
 import { fillField, followLink, launchApp, launchSignedIn, pressButton } from './support/app';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 async function createListedUnit() {
   const { landlord, unit } = await createVacantUnit();
-  const draft = await landlord.api.post('/listings', {
-    unitId: unit.id,
-    title: 'Sunny one-bedroom',
-    description: 'Top floor.',
-    rentCents: 115_000,
-    availableOn: '2027-04-01',
-  });
-  return { landlord, listing: await landlord.api.post(`/listings/${draft.id}/publish`) };
+  return { landlord, listing: await publishListing({ landlord, unit }) };
 }
 
 const readDeviceStorage = async () =>
@@ -56,15 +52,7 @@ test('a signed-out visitor applies from the listing page', async () => {
 
 test('the offline cache holds the applicant list, but no birth date or screening result', async () => {
   const { landlord, listing } = await createListedUnit();
-  await landlord.api.post(`/public/listings/${listing.publicSlug}/applications`, {
-    applicantEmail: createEmail(),
-    fullName: 'Nadia Brooks',
-    dob: '1991-04-23',
-    monthlyIncomeCents: 460_000,
-    employer: '',
-    priorAddress: '9 Elm Street',
-    consent: true,
-  });
+  await submitApplication(listing);
   await launchSignedIn(landlord, '/applications');
   await followLink(/Nadia Brooks/);
   await pressButton('Request screening');

@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { createRental } from './support/accounts';
 import { fillField, followLink, launchSignedIn, pressButton } from './support/app';
 
 const SCREEN_HEIGHT = 800;
 const KEYBOARD_HEIGHT = 300;
+const SYSTEM_BARS_HEIGHT = 100;
+const TAB_BAR_INSET = 80;
 
 const getAncestors = (element) =>
   element.parent ? [element.parent, ...getAncestors(element.parent)] : [];
@@ -34,7 +36,8 @@ test('a landlord reads an unread message and replies', async () => {
   );
 });
 
-test('the message field sits directly on the open keyboard', async () => {
+/** Opens a thread and its keyboard. Returns the message field. */
+async function openKeyboard() {
   const { tenant } = await createRental();
   await launchSignedIn(tenant, '/chat');
   const field = await screen.findByLabelText('Message');
@@ -47,5 +50,23 @@ test('the message field sits directly on the open keyboard', async () => {
     endCoordinates: { screenY: SCREEN_HEIGHT - KEYBOARD_HEIGHT, height: KEYBOARD_HEIGHT },
   });
 
+  return field;
+}
+
+test('the message field sits directly on the open keyboard', async () => {
+  const field = await openKeyboard();
+
   await waitFor(() => expect(sumBottomPadding(field)).toBe(KEYBOARD_HEIGHT));
+});
+
+test('the closed keyboard leaves no gap above the tab bar', async () => {
+  const field = await openKeyboard();
+  await waitFor(() => expect(sumBottomPadding(field)).toBe(KEYBOARD_HEIGHT));
+  await act(async () =>
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide', {
+      endCoordinates: { screenY: SCREEN_HEIGHT - SYSTEM_BARS_HEIGHT, height: 0 },
+    }),
+  );
+
+  expect(sumBottomPadding(field)).toBe(TAB_BAR_INSET);
 });

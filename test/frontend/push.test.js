@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { createRental } from './support/accounts';
-import { launchApp, launchSignedIn } from './support/app';
+import { launchAndSignIn, launchApp, launchSignedIn } from './support/app';
 import { notificationState, tapNotification } from './support/notifications';
 
 const addCharge = ({ landlord, lease }) =>
@@ -87,7 +87,7 @@ test('no permission is requested when the server has no push', async () => {
     if (response.data.user) response.data.user.services.push = false;
     return response;
   });
-  await launchAsTenant();
+  await launchAndSignIn((await createRental()).tenant);
 
   await screen.findByText('Autopay');
   expect(notificationState.promptCount).toBe(0);

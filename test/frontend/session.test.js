@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { createLandlord } from './support/accounts';
-import { launchApp, launchSignedIn } from './support/app';
+import { createLandlord, createVacantUnit } from './support/accounts';
+import { launchAndSignIn, launchApp } from './support/app';
 import { keychain } from './support/device';
 
 test('signing in stores the device credential in the keychain only', async () => {
-  await launchSignedIn(await createLandlord());
+  await launchAndSignIn(await createLandlord());
   await screen.findByText('Add your first property');
 
   const credential = keychain.get('deviceCredential');
@@ -15,10 +15,17 @@ test('signing in stores the device credential in the keychain only', async () =>
 });
 
 test('a restart needs no new code', async () => {
-  await launchSignedIn(await createLandlord());
+  await launchAndSignIn(await createLandlord());
   await screen.findByText('Add your first property');
   screen.unmount();
 
   launchApp();
   expect(await screen.findByText('Add your first property')).toBeOnTheScreen();
+});
+
+test('a link continues to its screen after the sign-in', async () => {
+  const { landlord, unit } = await createVacantUnit();
+  await launchAndSignIn(landlord, `/units/${unit.id}`);
+
+  expect(await screen.findByText('Market rent')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { fillField, followLink, launchApp, launchSignedIn, pressButton } from '.
 import { setConnected } from './support/device';
 import { purgeCacheDirectory } from './support/file-system';
 import { imagePickerMock, resizeImageMock } from './support/pickers';
-import { waitForSharedFile } from './support/sharing';
+import { sharingMock, waitForSharedFile } from './support/sharing';
 
 const DESCRIPTION = 'The kitchen faucet drips';
 
@@ -63,6 +63,30 @@ test('a denied camera permission points to Settings and leaves the form usable',
   await sendAndExpectTicket(landlord, { photoCount: 0 });
 });
 
+test('a denied photo library permission points to Settings', async () => {
+  imagePickerMock.launchImageLibraryAsync.mockRejectedValueOnce({
+    code: 'ERR_USER_REJECTED_PERMISSIONS',
+  });
+  await startTicket();
+  await pressButton('Choose photos');
+  await pressButton('Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("a photo shows its upload's progress", async () => {
+  await startTicket();
+  const interceptorId = http.interceptors.request.use(async (config) => {
+    if (config.url !== '/media') return config;
+    http.interceptors.request.eject(interceptorId);
+    config.onUploadProgress({ progress: 0.4 });
+    return new Promise(() => {});
+  });
+  await pressButton('Open camera');
+
+  expect(await screen.findByText('40%')).toBeOnTheScreen();
+});
+
 test('a draft written offline keeps its text and photo across a restart', async () => {
   const { landlord } = await startTicket();
   setConnected(false);
@@ -109,4 +133,13 @@ test('the job sheet opens the share sheet as a PDF', async () => {
     mimeType: 'application/pdf',
     text: expect.stringContaining('412 Alder Court, Columbus, OH 43206'),
   });
+});
+
+test('the job sheet button is usable again when the share sheet never reports back', async () => {
+  sharingMock.shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  await openAssignedOrder();
+  await pressButton('Job sheet');
+  await waitForSharedFile();
+
+  await waitFor(() => expect(screen.getByLabelText('Job sheet')).toBeEnabled());
 });

@@ -13,6 +13,8 @@ export async function findInMail(email, pattern) {
   return data.items.map(({ text }) => pattern.exec(text)?.[1]).find(Boolean);
 }
 
+export const findSignInCode = (email) => findInMail(email, /code is (\d{6})/);
+
 /** Returns `{email, api}`, where `api` is a signed-in axios instance that resolves to the body. */
 async function createAccount(email = createEmail()) {
   const { data } = await server.post('/dev/tokens', { email });
@@ -24,10 +26,20 @@ async function createAccount(email = createEmail()) {
   return { email, api };
 }
 
+/** Signs in as a phone does. Returns `{user, deviceCredential}`. */
+export async function createDeviceSession({ email }) {
+  await server.post('/api/auth/request', { email });
+  const code = await findSignInCode(email);
+  return (await server.post('/api/auth/verify', { email, code, keepIn: 'app' })).data;
+}
+
+export const addPaymentMethod = ({ email }, method) =>
+  server.post('/dev/payment-methods', { email, method });
+
 export async function createLandlord() {
   const landlord = await createAccount();
   await landlord.api.patch('/me', { name: 'Dana Whitfield', role: 'landlord' });
-  await server.post('/dev/payment-methods', { email: landlord.email, method: 'payout' });
+  await addPaymentMethod(landlord, 'payout');
   return landlord;
 }
 
@@ -78,6 +90,32 @@ export async function createRental() {
   await tenant.api.post('/invites/redeem', {
     code: await findInMail(tenant.email, /\/invite\/(\w{8})/),
   });
-  await server.post('/dev/payment-methods', { email: tenant.email, method: 'ach' });
+  await addPaymentMethod(tenant, 'ach');
   return { landlord, tenant, property, unit, lease };
+}
+
+export async function publishListing({ landlord, unit }) {
+  const draft = await landlord.api.post('/listings', {
+    unitId: unit.id,
+    title: 'Sunny one-bedroom',
+    description: 'Top floor.',
+    rentCents: 115_000,
+    availableOn: '2028-03-01',
+  });
+  return landlord.api.post(`/listings/${draft.id}/publish`);
+}
+
+/** Applies to `listing` as Nadia Brooks, with consent to screening. Returns her e-mail address. */
+export async function submitApplication(listing) {
+  const applicantEmail = createEmail();
+  await server.post(`/api/public/listings/${listing.publicSlug}/applications`, {
+    applicantEmail,
+    fullName: 'Nadia Brooks',
+    dob: '1991-04-23',
+    monthlyIncomeCents: 460_000,
+    employer: '',
+    priorAddress: '9 Elm Street',
+    consent: true,
+  });
+  return applicantEmail;
 }

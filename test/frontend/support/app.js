@@ -1,15 +1,17 @@
 import { globalAgent } from 'node:http';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { saveCredential } from '@/services/device-credential';
+import { writeStoredValue } from '@/services/device-storage';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
-import { findInMail } from './accounts';
+import { createDeviceSession, findSignInCode } from './accounts';
+import { createRouterContext } from './routes';
 
 // Compiling the app blocks the event loop for so long that the server may close an idle socket.
 globalAgent.keepAlive = false;
 
 /** Renders the whole app at `path`. `renderRouter` is not used, because its fake timers stall real requests. */
 export const launchApp = (path = '/') =>
-  render(<ExpoRoot context={getMockContext('frontend/app')} location={path} />);
+  render(<ExpoRoot context={createRouterContext()} location={path} />);
 
 export const pressButton = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -17,14 +19,30 @@ export const pressButton = async (name) =>
 export const followLink = async (name) =>
   fireEvent.press(await screen.findByRole('link', { name }));
 
+export const waitUntilLoaded = () =>
+  waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+
 export const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Launches the app at `path`, and signs in as `email` with the e-mailed code. */
-export async function launchSignedIn({ email }, path) {
+export async function launchAndSignIn({ email }, path) {
   launchApp(path);
   await fillField('E-mail', email);
   await pressButton('Send me a code');
   await screen.findByLabelText('Sign-in code');
-  await fillField('Sign-in code', await findInMail(email, /code is (\d{6})/));
+  await fillField('Sign-in code', await findSignInCode(email));
+}
+
+const sessionsByEmail = new Map();
+
+/** Launches the app at `path`, on a phone where `account` has signed in before. */
+export async function launchSignedIn(account, path) {
+  // Reused, because the server limits the sign-in codes per address.
+  if (!sessionsByEmail.has(account.email))
+    sessionsByEmail.set(account.email, await createDeviceSession(account));
+  const { user, deviceCredential } = sessionsByEmail.get(account.email);
+  await saveCredential(deviceCredential);
+  await writeStoredValue('account', { user, isSignedIn: true });
+  launchApp(path);
 }

@@ -1,5 +1,6 @@
-// The simulated phone's keychain, storage and connection state.
+// The simulated phone's keychain, storage, connection state, links and back button.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DeviceEventEmitter } from 'react-native';
 
 export const keychain = new Map();
 const connectionListeners = new Set();
@@ -17,6 +18,10 @@ export const netInfoMock = {
 
 export const setConnected = (isConnected) =>
   connectionListeners.forEach((listener) => listener({ isConnected }));
+
+export const openDeepLink = (url) => DeviceEventEmitter.emit('url', { url });
+
+export const pressBackButton = () => DeviceEventEmitter.emit('hardwareBackPress');
 
 export async function resetDevice() {
   keychain.clear();

@@ -2,7 +2,6 @@
 import { http } from '@/services/http';
 import { deviceFiles } from './file-system';
 import { DataUrlFileReader, NativeFormData, emulateBlobResponse } from './file-transfer';
-import { sharingMock } from './sharing';
 
 jest.mock('expo-file-system', () => jest.requireActual('./file-system').fileSystemMock);
 jest.mock('expo-image-picker', () => jest.requireActual('./pickers').imagePickerMock);
@@ -15,7 +14,4 @@ globalThis.FormData = NativeFormData;
 globalThis.FileReader = DataUrlFileReader;
 http.interceptors.request.use(emulateBlobResponse);
 
-beforeEach(() => {
-  deviceFiles.clear();
-  sharingMock.shareAsync.mockClear();
-});
+beforeEach(() => deviceFiles.clear());

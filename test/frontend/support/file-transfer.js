@@ -1,5 +1,6 @@
 // Requests go through Node's HTTP client, which lacks React Native's handling of files.
 import { Blob } from 'node:buffer';
+import { Platform } from 'react-native';
 import { deviceFiles } from './file-system';
 
 /** Accepts React Native's `{uri, name, type}` parts, and reads them from the simulated phone. */
@@ -13,8 +14,14 @@ export class NativeFormData extends FormData {
 /** An axios request interceptor that implements `responseType: 'blob'`. */
 export function emulateBlobResponse(config) {
   if (config.responseType !== 'blob') return config;
-  const toBlob = (bytes, headers) => new Blob([bytes], { type: headers['content-type'] });
-  return { ...config, responseType: 'arraybuffer', transformResponse: [toBlob] };
+  // Android's BlobModule reports no content type.
+  const toBlob = (bytes, headers) =>
+    new Blob([bytes], { type: Platform.OS === 'ios' ? headers['content-type'] : '' });
+  return {
+    ...config,
+    responseType: 'arraybuffer',
+    transformResponse: [toBlob, config.transformResponse].flat(),
+  };
 }
 
 export class DataUrlFileReader {

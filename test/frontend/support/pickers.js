@@ -1,7 +1,7 @@
 // Each picker returns one small valid file by default. Override a call with `mockResolvedValueOnce`.
 import { createCacheFile } from './file-system';
 
-const ONE_PIXEL_PNG = Buffer.from(
+export const ONE_PIXEL_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
 );
@@ -30,7 +30,9 @@ export const imageManipulatorMock = {
   ImageManipulator: {
     manipulate: () => ({
       resize: resizeImageMock,
+      release() {},
       renderAsync: async () => ({
+        release() {},
         saveAsync: async () => ({ uri: createCacheFile(ONE_PIXEL_PNG) }),
       }),
     }),

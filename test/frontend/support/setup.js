@@ -1,6 +1,7 @@
-// Mocks for the native modules that jest-expo does not implement.
+// Mocks the native modules that jest-expo does not implement, and resets the phone for each test.
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, NativeModules } from 'react-native';
 import { resetDevice } from './device';
 import { resetNotifications } from './notifications';
 
@@ -16,8 +17,26 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-webview', () => jest.requireActual('./web-view'));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimated').reanimatedMock);
+
+NativeModules.RNSVGSvgViewModule = { toDataURL: jest.fn() };
+Linking.addEventListener = (eventName, listener) =>
+  DeviceEventEmitter.addListener(eventName, listener);
+
+// Node has these, and Hermes does not.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+])
+  delete Intl[name];
+delete Array.prototype.toSorted;
 
 configure({ asyncUtilTimeout: 20_000 });
 
