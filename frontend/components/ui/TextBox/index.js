@@ -21,6 +21,7 @@ export default function TextBox({
         before && styles.withPrefix,
         focused && styles.focused,
         invalid && styles.invalid,
+        focused && invalid && styles.focusedInvalid,
       ]}
     >
       {before}

@@ -13,6 +13,7 @@ export default StyleSheet.create({
   withPrefix: { paddingLeft: space.ms + 2 },
   focused: { borderColor: tones.good.text, boxShadow: `0 0 0 3px ${tones.good.tint}` },
   invalid: { borderColor: tones.danger.text },
+  focusedInvalid: { boxShadow: `0 0 0 2px ${tones.danger.text}` },
   // At less than 16, Safari on a phone zooms in on focus.
   input: {
     flex: 1,
