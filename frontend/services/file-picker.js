@@ -10,7 +10,7 @@ export const PDF_MIME_TYPE = 'application/pdf';
 const JPEG_QUALITY = 0.8;
 
 /** `reason` is `cameraDenied`, `photosDenied` or `tooLarge`. */
-export class FilePickerError extends Error {
+class FilePickerError extends Error {
   constructor(reason) {
     super(`File picker failed: reason=${reason}`);
     this.reason = reason;

@@ -20,7 +20,7 @@ export async function requestPushPermission() {
 }
 
 /** Returns the device's own APNs or FCM token, as the body of `PUT /me/push-token`. */
-export async function getPushToken() {
+export async function getDeviceTokenInput() {
   await createAndroidChannel();
   const { type, data } = await loadNotifications().getDevicePushTokenAsync();
   return { platform: type, token: data };

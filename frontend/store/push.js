@@ -1,5 +1,5 @@
 import { readStoredValue, writeStoredValue } from '@/services/device-storage';
-import { getPushPermission, getPushToken, requestPushPermission } from '@/services/push';
+import { getPushPermission, getDeviceTokenInput, requestPushPermission } from '@/services/push';
 import { sendAuthenticatedRequest } from './session';
 
 const PROMPT_SHOWN_KEY = 'push-prompt-shown';
@@ -8,7 +8,7 @@ const PROMPT_SHOWN_KEY = 'push-prompt-shown';
 export const registerForPush = () => async (dispatch) => {
   const { granted } = await requestPermissionOnce();
   if (!granted) return;
-  const data = await getPushToken();
+  const data = await getDeviceTokenInput();
   await dispatch(sendAuthenticatedRequest({ method: 'PUT', url: '/me/push-token', data }));
 };
 

@@ -35,7 +35,7 @@ export default function Composer({ leaseId }) {
   const canSend = Boolean(body.trim() || photo) && !form.isPending;
 
   /** In a desktop browser Enter sends and Shift+Enter adds a line. A native event has no `key`. */
-  function handleKeyPress(event) {
+  function sendOnEnter(event) {
     if (!isWide || event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
     event.preventDefault();
     if (canSend) form.submit();
@@ -67,7 +67,7 @@ export default function Composer({ leaseId }) {
             placeholder={t('composer.label')}
             after={photoButton}
             style={styles.input}
-            onKeyPress={handleKeyPress}
+            onKeyPress={sendOnEnter}
           />
         </Stack>
         <Stack style={styles.sendButton}>
