@@ -46,8 +46,11 @@ export async function controlRoutes(server, { site }) {
   });
 
   server.post('/dev/tokens', async ({ body }) => {
-    const { token, user } = await signInAs(site, read({ email: email() }, body).email);
-    return { token, user };
+    const { token, user, deviceCredential } = await signInAs(
+      site,
+      read({ email: email() }, body).email,
+    );
+    return { token, user, deviceCredential };
   });
 
   server.post('/dev/payment-methods', async ({ body }) => {

@@ -2,7 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 
+/** An axios error has circular references, which crash the Jest worker that reports it. */
+function throwPlainError({ config, message, response }) {
+  throw new Error(`${config.method} ${config.url}: ${message} ${JSON.stringify(response?.data)}`);
+}
+
 const server = axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL });
+server.interceptors.response.use(null, throwPlainError);
+
 const MINIMAL_PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
 
 export const createEmail = () => `${randomUUID()}@example.com`;
@@ -15,22 +22,15 @@ export async function findInMail(email, pattern) {
 
 export const findSignInCode = (email) => findInMail(email, /code is (\d{6})/);
 
-/** Returns `{email, api}`, where `api` is a signed-in axios instance that resolves to the body. */
+/** Returns `{email, api, deviceCredential}`. `api` is a signed-in axios instance that resolves to the body. */
 async function createAccount(email = createEmail()) {
   const { data } = await server.post('/dev/tokens', { email });
   const api = axios.create({
     baseURL: `${server.defaults.baseURL}/api`,
     headers: { Authorization: `Bearer ${data.token}` },
   });
-  api.interceptors.response.use((response) => response.data);
-  return { email, api };
-}
-
-/** Signs in as a phone does. Returns `{user, deviceCredential}`. */
-export async function createDeviceSession({ email }) {
-  await server.post('/api/auth/request', { email });
-  const code = await findSignInCode(email);
-  return (await server.post('/api/auth/verify', { email, code, keepIn: 'app' })).data;
+  api.interceptors.response.use((response) => response.data, throwPlainError);
+  return { email, api, deviceCredential: data.deviceCredential };
 }
 
 export const addPaymentMethod = ({ email }, method) =>

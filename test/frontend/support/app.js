@@ -3,7 +3,7 @@ import { saveCredential } from '@/services/device-credential';
 import { writeStoredValue } from '@/services/device-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { createDeviceSession, findSignInCode } from './accounts';
+import { findSignInCode } from './accounts';
 import { createRouterContext } from './routes';
 
 // Compiling the app blocks the event loop for so long that the server may close an idle socket.
@@ -34,15 +34,9 @@ export async function launchAndSignIn({ email }, path) {
   await fillField('Sign-in code', await findSignInCode(email));
 }
 
-const sessionsByEmail = new Map();
-
-/** Launches the app at `path`, on a phone where `account` has signed in before. */
-export async function launchSignedIn(account, path) {
-  // Reused, because the server limits the sign-in codes per address.
-  if (!sessionsByEmail.has(account.email))
-    sessionsByEmail.set(account.email, await createDeviceSession(account));
-  const { user, deviceCredential } = sessionsByEmail.get(account.email);
+/** Launches the app at `path`, on a phone where the account has signed in before. */
+export async function launchSignedIn({ api, deviceCredential }, path) {
   await saveCredential(deviceCredential);
-  await writeStoredValue('account', { user, isSignedIn: true });
+  await writeStoredValue('account', { user: await api.get('/me'), isSignedIn: true });
   launchApp(path);
 }
