@@ -12,4 +12,10 @@ export const writeStoredValue = (key, value) =>
 
 export const removeStoredValue = (key) => AsyncStorage.removeItem(key).catch(ignoreError);
 
+/** Removes the drafts and cached responses of `userId`, whose keys contain that id. */
+export const removeUserValues = (userId) =>
+  AsyncStorage.getAllKeys()
+    .then((keys) => AsyncStorage.multiRemove(keys.filter((key) => key.includes(userId))))
+    .catch(ignoreError);
+
 export const clearStoredValues = () => AsyncStorage.clear().catch(ignoreError);

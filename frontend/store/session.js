@@ -6,7 +6,12 @@ import {
   readCredential,
   saveCredential,
 } from '@/services/device-credential';
-import { clearStoredValues, readStoredValue, writeStoredValue } from '@/services/device-storage';
+import {
+  clearStoredValues,
+  readStoredValue,
+  removeUserValues,
+  writeStoredValue,
+} from '@/services/device-storage';
 import { deleteAllDraftFiles } from '@/services/draft-files';
 import { deleteExportedFiles } from '@/services/file-export';
 import { sendRequest } from '@/services/http';
@@ -117,10 +122,11 @@ const fetchToken = () => async (dispatch, getState) => {
   }
 };
 
-/** Unlike `signOut`, it retains the drafts, in case `user` signs in again. */
+/** Retains the drafts in case `user` signs in again, unless another browser tab signed them out. */
 const expireSession = (user) => async (dispatch) => {
   if (await isStoredUser(user))
     await writeStoredValue(STORED_ACCOUNT_KEY, { user, isSignedIn: false });
+  else await removeUserValues(user.id);
   dispatch(sessionClosed());
 };
 
