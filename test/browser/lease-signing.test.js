@@ -1,8 +1,7 @@
-import { pdfWith } from '../../dev/acting/files.js';
 import { acceptInvite, inviteCodeFor, sign } from '../../dev/acting/steps.js';
 import { RUTH, SAM, usualTerms, vacantUnit } from '../support/rentals.js';
 import {
-  attachFiles,
+  attachPdf,
   fillFields,
   followLink,
   getField,
@@ -38,10 +37,7 @@ test('a lease with a PDF is drafted, reviewed, sent and readable in the app', as
   });
   await page.getByRole('radio', { name: 'Percent' }).click();
   await fillFields(page, { 'Percent of rent': '5%' });
-  await attachFiles(page, 'Choose a PDF', [
-    { name: 'lease.pdf', mimeType: 'application/pdf', buffer: pdfWith(['No waterbeds']) },
-  ]);
-  await expect(page.getByRole('button', { name: 'Remove file 1' })).toBeEnabled();
+  await attachPdf(page, 'No waterbeds');
   await pressButton(page, 'Save and review');
   await expect(page.frameLocator('iframe').locator('canvas')).toContainText('No waterbeds');
   await pressButton(page, 'Send for signing');
