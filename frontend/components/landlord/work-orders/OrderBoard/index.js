@@ -25,14 +25,14 @@ const INITIAL_CARD_COUNT = 5;
 export default function OrderBoard({ filters, overviewQuery, children, ...screenProps }) {
   const overview = overviewQuery.data;
   const isEmpty = overview && Object.values(overview.counts).every((count) => count === 0);
+  const hasFailed = !overview && Boolean(overviewQuery.error);
   return (
     <ScreenFrame {...screenProps}>
       <Stack grow gap="md" style={[useColumnStyle(), styles.content]}>
         {children}
-        {overview && <QueryBoundary query={overviewQuery} />}
-        {isEmpty ? (
-          <EmptyState {...getEmptyStateProps(filters)} />
-        ) : (
+        {(overview || hasFailed) && <QueryBoundary query={overviewQuery} />}
+        {isEmpty && <EmptyState {...getEmptyStateProps(filters)} />}
+        {!isEmpty && !hasFailed && (
           <ScrollView horizontal contentContainerStyle={styles.columns}>
             {WORK_ORDER_STATUSES.map((status) => (
               <BoardColumn key={status} status={status} filters={filters} overview={overview} />
