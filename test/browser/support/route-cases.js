@@ -5,8 +5,9 @@ const TENANT_NAMES = TENANTS.map(({ name }) => name).join(', ');
 
 const getLeaseParams = ({ lease }) => ({ id: lease.id });
 
-// Each entry is `[pattern, title, getParams]`. `getParams(data)` returns the values of the route's
-// dynamic segments and of its query string, from the result of `createOversizedData`.
+// Each entry is `[pattern, title, getParams, variant]`. `getParams(data)` returns the values of the
+// route's dynamic segments and of its query string, from the result of `createOversizedData`.
+// `variant` names a second case of the same pattern.
 const ROUTES_BY_ROLE = {
   landlord: [
     ['/documents/[id]', `Lease for ${UNIT_NAME}`, ({ lease }) => ({ id: lease.documentId })],
@@ -26,6 +27,7 @@ const ROUTES_BY_ROLE = {
     ['/leases', 'Leases'],
     ['/leases/new', 'New lease', ({ listing }) => ({ unitId: listing.unitId })],
     ['/leases/[id]', 'Lease', getLeaseParams],
+    ['/leases/[id]', 'Lease', ({ draftLease }) => ({ id: draftLease.id }), 'draft'],
     ['/leases/[id]/edit', 'Edit lease', ({ draftLease }) => ({ id: draftLease.id })],
     ['/leases/[id]/renew', 'Renew lease', getLeaseParams],
     ['/work-orders', 'Work orders'],
@@ -77,9 +79,9 @@ function buildPath(pattern, params) {
 }
 
 export const ROUTE_CASES = Object.entries(ROUTES_BY_ROLE).flatMap(([role, routes]) =>
-  routes.map(([pattern, title, getParams]) => ({
+  routes.map(([pattern, title, getParams, variant]) => ({
     role,
-    name: pattern,
+    name: variant ? `${pattern} (${variant})` : pattern,
     route: pattern.split('?')[0],
     title,
     getPath: (data) => buildPath(pattern, getParams?.(data)),

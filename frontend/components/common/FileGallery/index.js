@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Stack, Touchable } from '@/components/ui';
+import { Stack } from '@/components/ui';
 import { useSheet } from '@/hooks/useSheet';
 import FileViewer from '../FileViewer';
-import Thumbnail from '../Thumbnail';
+import ThumbnailButton from '../ThumbnailButton';
 
 /** Thumbnails of the uploaded files at `urls`. Pressing one opens it full screen. */
 export default function FileGallery({ urls, title }) {
@@ -12,13 +12,12 @@ export default function FileGallery({ urls, title }) {
   return (
     <Stack row wrap gap="sm">
       {urls.map((url, index) => (
-        <Touchable
+        <ThumbnailButton
           key={url}
-          aria-label={t('open', { title, number: index + 1 })}
+          url={url}
+          label={t('open', { title, number: index + 1 })}
           onPress={() => viewer.open(FileViewer, { urls, title, initialIndex: index })}
-        >
-          <Thumbnail file={{ url }} />
-        </Touchable>
+        />
       ))}
       {viewer.element}
     </Stack>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text, Touchable } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useSheet } from '@/hooks/useSheet';
 import { formatTimestamp, getFirstName, joinParts } from '@/services/formatting';
 import FileViewer from '../../FileViewer';
-import Thumbnail from '../../Thumbnail';
+import ThumbnailButton from '../../ThumbnailButton';
 import styles from './styles';
 
 function MessageBubble({ message, isOwn, showReadMark }) {
@@ -44,9 +44,12 @@ function MessagePhoto({ url, title }) {
   const viewer = useSheet();
   return (
     <>
-      <Touchable aria-label={title} onPress={() => viewer.open(FileViewer, { urls: [url], title })}>
-        <Thumbnail file={{ url }} style={styles.photo} />
-      </Touchable>
+      <ThumbnailButton
+        url={url}
+        label={title}
+        style={styles.photo}
+        onPress={() => viewer.open(FileViewer, { urls: [url], title })}
+      />
       {viewer.element}
     </>
   );
