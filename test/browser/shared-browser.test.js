@@ -43,11 +43,14 @@ test("a form left open in another tab is not saved to the next user's account", 
   expect((await nextLandlord.get('/transactions')).items).toEqual([]);
 });
 
-test('another tab does not store the profile again after sign-out', async ({ page, server }) => {
+test('another tab stores neither the profile nor a draft after sign-out', async ({
+  page,
+  server,
+}) => {
   await signOutInSecondTab(page, server);
 
   await pressButton(page, 'Save expense');
 
   await expect(getField(page, 'E-mail')).toBeVisible();
-  expect(await listStorageKeys(page)).not.toContain('account');
+  expect(await listStorageKeys(page)).toEqual([]);
 });
