@@ -21,7 +21,7 @@ export default function CodeStep({ email, onChangeEmail }) {
     defaultValues: { email, code: '' },
     onSubmit: (input) => dispatch(signIn(input)),
   });
-  const resendCode = useAction(async (mutate) => {
+  const requestNewCode = useAction(async (mutate) => {
     await mutate(requestSignInCode, { email });
     form.reset();
     showToast(t('code.resent'));
@@ -43,8 +43,8 @@ export default function CodeStep({ email, onChangeEmail }) {
             compact
             variant="quiet"
             label={t('code.resend')}
-            busy={resendCode.isPending}
-            onPress={resendCode.run}
+            busy={requestNewCode.isPending}
+            onPress={requestNewCode.run}
           />
           <Button compact variant="quiet" label={t('code.changeEmail')} onPress={onChangeEmail} />
         </Stack>
