@@ -1,9 +1,10 @@
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import QueryBoundary from '../QueryBoundary';
 import Frame from '../Screen/Frame';
 import { useScrollProps } from '../Screen/useScrollProps';
 import Spinner from '../Spinner';
 import Stack from '../Stack';
+import VirtualList from '../VirtualList';
 import styles from './styles';
 
 /**
@@ -13,7 +14,7 @@ import styles from './styles';
 export default function ListScreen({ query, empty, renderItem, children, ...frame }) {
   return (
     <Frame {...frame}>
-      <FlatList
+      <VirtualList
         {...useScrollProps({ ...frame, query })}
         data={query.data}
         keyExtractor={({ id }) => id}
