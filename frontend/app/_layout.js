@@ -1,9 +1,9 @@
 import '@/locales';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import AppNavigator from '@/components/navigation/AppNavigator';
+import { GestureRoot } from '@/components/ui';
 import { ToastProvider } from '@/contexts/toasts';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { createStore } from '@/store';
@@ -14,12 +14,12 @@ export default function App() {
   const [store] = useState(createStore);
   return (
     <Provider store={store}>
-      <GestureHandlerRootView>
+      <GestureRoot>
         <StatusBar style="light" />
         <ToastProvider>
           <AppContent />
         </ToastProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Provider>
   );
 }

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { FieldLayout, useField } from '@/components/fields';
-import { Button, Stack } from '@/components/ui';
+import { Button, DragArea, Stack } from '@/components/ui';
 import { color } from '@/styles/theme';
 import styles from './styles';
 import { useSignatureExport } from './useSignatureExport';
@@ -26,58 +24,53 @@ export default function SignatureField({ name, label, typedName }) {
   const [signature, setSignature] = useState(EMPTY_SIGNATURE);
   const svgRef = useSignatureExport(signature, field);
 
-  const panGesture = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin((point) =>
-      setSignature(({ path }) => ({
-        path: `${path}M${formatPoint(point)}l0 0`,
-        text: '',
-        isDrawing: true,
-      })),
-    )
-    .onUpdate((point) =>
-      setSignature((current) => ({ ...current, path: `${current.path}L${formatPoint(point)}` })),
-    )
-    .onFinalize(() => setSignature((current) => ({ ...current, isDrawing: false })));
+  const beginStroke = (point) =>
+    setSignature(({ path }) => ({
+      path: `${path}M${formatPoint(point)}l0 0`,
+      text: '',
+      isDrawing: true,
+    }));
+  const extendStroke = (point) =>
+    setSignature((current) => ({ ...current, path: `${current.path}L${formatPoint(point)}` }));
+  const endStroke = () => setSignature((current) => ({ ...current, isDrawing: false }));
 
   const fontSize = Math.min(MAX_FONT_SIZE, (1.7 * width) / signature.text.length);
   return (
     <FieldLayout label={label} error={field.error}>
-      <GestureDetector gesture={panGesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={label}
-          collapsable={false}
-          style={styles.pad}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-          <Svg ref={svgRef} width={width} height={PAD_HEIGHT}>
-            <Path
-              d={signature.path}
-              fill="none"
-              stroke={color.ink}
-              strokeWidth={2.5}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-            {signature.text !== '' && (
-              <SvgText
-                x="50%"
-                y="58%"
-                textAnchor="middle"
-                fill={color.ink}
-                fontFamily="Georgia, serif"
-                fontStyle="italic"
-                fontSize={fontSize}
-              >
-                {signature.text}
-              </SvgText>
-            )}
-          </Svg>
-        </View>
-      </GestureDetector>
+      <DragArea
+        accessible
+        role="img"
+        aria-label={label}
+        style={styles.pad}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onBegin={beginStroke}
+        onMove={extendStroke}
+        onEnd={endStroke}
+      >
+        <Svg ref={svgRef} width={width} height={PAD_HEIGHT}>
+          <Path
+            d={signature.path}
+            fill="none"
+            stroke={color.ink}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+          {signature.text !== '' && (
+            <SvgText
+              x="50%"
+              y="58%"
+              textAnchor="middle"
+              fill={color.ink}
+              fontFamily="Georgia, serif"
+              fontStyle="italic"
+              fontSize={fontSize}
+            >
+              {signature.text}
+            </SvgText>
+          )}
+        </Svg>
+      </DragArea>
       <Stack row spread wrap>
         <Button
           compact

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '@/components/ui';
 import { ToastOutlet } from '@/contexts/toasts';
 
 // iOS can drop a presentation that is requested while another modal is still being dismissed, as
@@ -32,10 +32,10 @@ export default function ModalLayer({ label, onClose, children, ...modalProps }) 
       onRequestClose={onClose}
       {...modalProps}
     >
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+      <GestureRoot onAccessibilityEscape={onClose}>
         {children}
         <ToastOutlet />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

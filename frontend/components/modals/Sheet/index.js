@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, IconSquare, KeyboardAvoider, Text } from '@/components/ui';
+import { DragArea, IconButton, IconSquare, KeyboardAvoider, Text } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/styles/theme';
 import ModalLayer from '../ModalLayer';
+import { AnimatedView } from './animated-offset';
 import styles from './styles';
 import { useSlide } from './useSlide';
 
@@ -39,32 +38,30 @@ export default function Sheet({
         bottomInset={bottom}
         style={[styles.container, isWide && styles.centered, { paddingTop: top + space.lg }]}
       >
-        <Animated.View
+        <AnimatedView
           style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom }, slide.style]}
         >
-          <GestureDetector gesture={slide.drag}>
-            <View collapsable={false} style={styles.header}>
-              {!isWide && <View style={styles.dragHandle} />}
-              {icon && <IconSquare icon={icon} tone={tone} />}
-              <View style={styles.fill}>
-                <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
-                  {title}
+          <DragArea {...slide.dragProps} style={styles.header}>
+            {!isWide && <View style={styles.dragHandle} />}
+            {icon && <IconSquare icon={icon} tone={tone} />}
+            <View style={styles.fill}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="caption" numberOfLines={2}>
+                  {subtitle}
                 </Text>
-                {Boolean(subtitle) && (
-                  <Text variant="caption" numberOfLines={2}>
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-              <IconButton
-                variant="bare"
-                icon="close"
-                tone="secondary"
-                label={t('close')}
-                onPress={onClose}
-              />
+              )}
             </View>
-          </GestureDetector>
+            <IconButton
+              variant="bare"
+              icon="close"
+              tone="secondary"
+              label={t('close')}
+              onPress={onClose}
+            />
+          </DragArea>
           {scrollable ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
@@ -73,7 +70,7 @@ export default function Sheet({
             children
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
+        </AnimatedView>
       </KeyboardAvoider>
     </ModalLayer>
   );

@@ -1,7 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { Banner, Button, QueryBoundary, ScreenFrame, Stack, useColumnStyle } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  QueryBoundary,
+  ScreenFrame,
+  Stack,
+  useColumnStyle,
+  VirtualList,
+} from '@/components/ui';
 import { usePagedQuery } from '@/hooks/useScreenQuery';
 import { useUser } from '@/hooks/useUser';
 import { listMessages } from '@/store/endpoints/messages';
@@ -41,7 +48,7 @@ export default function ThreadView({ thread, back }) {
       subtitle={getThreadSubtitle(thread)}
       footer={<Composer key={composerKey} leaseId={leaseId} />}
     >
-      <FlatList
+      <VirtualList
         inverted
         tabIndex={0}
         aria-label={t('navigation:messages')}

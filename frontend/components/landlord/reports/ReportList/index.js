@@ -1,6 +1,5 @@
-import { FlatList } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useScrollProps } from '@/components/ui';
+import { useScrollProps, VirtualList } from '@/components/ui';
 import { api, invalidateAllQueries } from '@/store/api';
 
 // Index 0 is the list's header component.
@@ -19,7 +18,7 @@ export default function ReportList({ report, hasStickyFirstItem, ...listProps })
   // New filters mount a new list, which starts at the top and renders only its first rows.
   const filterKey = [report.from, report.to, report.propertyId].join();
   return (
-    <FlatList
+    <VirtualList
       key={filterKey}
       {...useScrollProps({ query: { refetch } })}
       windowSize={5}
