@@ -1,7 +1,7 @@
-import { State } from 'react-native-gesture-handler';
 import ZoomableView from '@/components/common/ZoomableView';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { createRental } from './support/accounts';
 import { launchSignedIn, pressButton } from './support/app';
 import { fireGesture } from './support/gestures';
