@@ -49,6 +49,8 @@ create table payments (
   -- For autopay, the due date that it ran for. It counts as on time even if we ran late.
   autopay_due_on date,
   from_deposit boolean not null,
+  -- True if the landlord limited the payment to some charges, so it was not split in the usual order.
+  has_selected_charges boolean not null default false,
   payment_method_ref text,
   method_label text,
   processor_ref text,
