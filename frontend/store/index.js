@@ -26,6 +26,8 @@ export const createStore = () =>
         api.middleware,
         resetCacheOnUserChange,
       ),
+    // By default a response is not rendered until the next animation frame.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
 /** RTK Query listens only to `window` by default. Returns the unsubscribe function. */
