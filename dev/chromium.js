@@ -4,11 +4,18 @@ import path from 'node:path';
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell has no browser UI, so it opens pages faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
-  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
   if (!executablePath)
