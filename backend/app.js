@@ -2,7 +2,7 @@ import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@gablebook/rules/limits.js';
 import Fastify from 'fastify';
-import { userOfToken } from './features/accounts/sessions.js';
+import { findUserByToken } from './features/accounts/sessions.js';
 import { readBodies } from './http/bodies.js';
 import { compressResponses } from './http/compression.js';
 import { sendErrorResponse } from './http/errors.js';
@@ -34,7 +34,8 @@ export async function buildApp(services) {
     await addSecurityHeaders(site, settings);
     await site.register(serveApi, { prefix: '/api', services });
     await site.register(servePdfViewer);
-    if (settings.webFolder) await site.register(serveWebApp, { directory: settings.webFolder });
+    if (settings.webDirectory)
+      await site.register(serveWebApp, { directory: settings.webDirectory });
   });
   return server;
 }
@@ -47,7 +48,7 @@ async function serveApi(api, { services }) {
   await api.register(cookie);
   await api.register(multipart, { limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 5 } });
   await describeRoutes(api);
-  addRoutes(api, routeTable, { services, identify: userOfToken });
+  addRoutes(api, routeTable, { services, identify: findUserByToken });
   api.all('/*', { schema: { hide: true } }, () => {
     throw notFound('address');
   });

@@ -71,6 +71,6 @@ export function readSettings(variables) {
     trustProxy: data.TRUST_PROXY ?? false,
     logLevel: data.LOG_LEVEL,
     shutdownTimeoutMs: data.SHUTDOWN_TIMEOUT_SECONDS * 1000,
-    webFolder: fileURLToPath(new URL('../dist/web', import.meta.url)),
+    webDirectory: fileURLToPath(new URL('../dist/web', import.meta.url)),
   };
 }

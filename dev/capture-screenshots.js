@@ -9,7 +9,7 @@ import { DESKTOP_VIEWPORT, PHONE_VIEWPORT, getLaunchOptions } from './chromium.j
 import { signInAs } from './controls.js';
 import { createIfMissing, dropDatabase, siblingUrl } from './databases.js';
 import { loadSampleOnce } from './sample/load.js';
-import { openSite } from './site.js';
+import { startDevServer } from './site.js';
 
 const DATABASE_NAME = 'gablebook_screenshots';
 const WEB_BUILD_DIRECTORY = path.resolve('dist/web');
@@ -61,7 +61,7 @@ async function captureImages(environment) {
 const databaseUrl = siblingUrl(DATABASE_NAME);
 await createIfMissing(databaseUrl);
 await migrate(databaseUrl);
-const site = await openSite({ databaseUrl, settings: { webFolder: WEB_BUILD_DIRECTORY } });
+const site = await startDevServer({ databaseUrl, settings: { webDirectory: WEB_BUILD_DIRECTORY } });
 const browser = await chromium.launch(getLaunchOptions());
 try {
   await loadSampleOnce(site, { wanted: true });

@@ -3,7 +3,7 @@ import { migrate } from '../backend/db/migrate.js';
 import { createIfMissing, databaseUrl, withConnection } from './databases.js';
 import { metroPort, proxyMetro, startMetro } from './metro.js';
 import { SAMPLE_LOGINS, hasSampleData, loadSampleOnce } from './sample/load.js';
-import { openSite } from './site.js';
+import { startDevServer } from './site.js';
 
 const { PORT = 3000, PUBLIC_URL, SAMPLE_DATA } = process.env;
 
@@ -26,7 +26,7 @@ const openInTurn = (webPort) =>
   withConnection(databaseUrl, async (turn) => {
     await turn.query("select pg_advisory_lock(hashtext('gablebook sample'))");
     const settings = PUBLIC_URL ? { publicUrl: PUBLIC_URL } : {};
-    const site = await openSite({ databaseUrl, settings, onMail: printSignInCode });
+    const site = await startDevServer({ databaseUrl, settings, onMail: printSignInCode });
     if (webPort) await proxyMetro(site.server, webPort);
     await loadSampleOnce(site, { wanted: SAMPLE_DATA !== '0' });
     return site;

@@ -16,7 +16,7 @@ const TICK_MS = 200;
  * The real server and its jobs on a migrated database, with the stand-ins handed in.
  * `providers` and `settings` replace single ones, and `worker` goes to `startWorker`.
  */
-export async function openSite({
+export async function startDevServer({
   databaseUrl,
   log = createDevelopmentLog('warn'),
   onMail,

@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { queriesOn } from './queries.js';
+import { createQueries } from './queries.js';
 
 const { builtins, getTypeParser } = pg.types;
 const parseInstant = getTypeParser(builtins.TIMESTAMPTZ);
@@ -48,7 +48,7 @@ export function openDatabase(url, { connections = 10 } = {}) {
   return {
     url,
     pool,
-    ...queriesOn(pool),
+    ...createQueries(pool),
     transaction: (work) => inTransaction(pool, 'begin', work),
     /** Several reads that must agree with each other. */
     snapshot: (work) =>
@@ -62,7 +62,7 @@ async function inTransaction(pool, begin, work) {
   let broken;
   try {
     await client.query(begin);
-    const result = await work(queriesOn(client));
+    const result = await work(createQueries(client));
     const { command } = await client.query('commit');
     // If `work` caught a failed statement's error, COMMIT rolls back without raising one.
     if (command !== 'COMMIT') throw new Error('The transaction was aborted before COMMIT');

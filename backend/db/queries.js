@@ -28,7 +28,7 @@ function asColumnJson(rows, fields) {
 const givenEntries = (row) => Object.entries(row).filter(([, value]) => value !== undefined);
 
 /** Returns the `ctx.db` methods for `connection`, a pool or a client. Rows have camelCase keys. */
-export function queriesOn(connection) {
+export function createQueries(connection) {
   const send = ({ name, text, values }) =>
     connection.query({ name, text, values, rowMode: 'array' });
   const all = async (query) => toObjects(await send(query));

@@ -23,7 +23,7 @@ export function renderSignatureImage(name) {
     .toBuffer();
 }
 
-export const captionedPicture = (caption, color = '#475569') =>
+export const renderCaptionedImage = (caption, color = '#475569') =>
   renderSvg(
     800,
     600,

@@ -1,4 +1,4 @@
-import { captionedPicture } from '../acting/files.js';
+import { renderCaptionedImage } from '../acting/files.js';
 import { leaseOn } from './leasing.js';
 
 // Each line is `[daysAgo, sender, body, photoCaption]`. A sender reads the thread before writing.
@@ -39,7 +39,7 @@ export function planMessages(story) {
 
 async function sendMessage(client, lease, { body, photoCaption }) {
   const path = `/leases/${lease.id}/messages`;
-  const photo = photoCaption && (await client.upload(await captionedPicture(photoCaption)));
+  const photo = photoCaption && (await client.upload(await renderCaptionedImage(photoCaption)));
   await client.post(`${path}/read`);
   await client.post(path, { body, photoId: photo?.id });
 }

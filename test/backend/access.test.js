@@ -7,7 +7,7 @@ import { PORTFOLIO_TODAY, createPortfolio } from '../support/routes/portfolio.js
 import { listReferences, replaceField, replaceWithUnknown } from '../support/routes/references.js';
 import { trackRowChanges } from '../support/routes/row-changes.js';
 import { createSandbox } from '../support/routes/sandbox.js';
-import { openWorld } from '../support/world.js';
+import { startTestServer } from '../support/test-server.js';
 
 const EXAMPLES_DIRECTORY = 'test/support/routes/examples/';
 
@@ -23,7 +23,7 @@ let server, sandbox, listChangedRows;
 let owner, ownerExamples, other, otherExamples, otherReadsBeforeOwner, callers;
 
 before(async () => {
-  server = await openWorld({ now: PORTFOLIO_TODAY });
+  server = await startTestServer({ now: PORTFOLIO_TODAY });
   sandbox = await createSandbox(server);
   other = await createPortfolio(server, 'other');
   otherExamples = await listExamples(server, other);

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { captionedPicture, pdfWith } from '../../dev/acting/files.js';
+import { renderCaptionedImage, pdfWith } from '../../dev/acting/files.js';
 import { RUTH, rentedUnit, vacantUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 const EXPENSE = { type: 'expense', category: 'repairs', amountCents: 30_000, date: '2027-03-10' };
 
 /** Books $1,000 of rent, a $500 deposit, a $300 repair, $84.50 of supplies and $140 of principal. */
 async function createBooks(t) {
-  const server = await worldFor(t, { now: '2027-03-01' });
+  const server = await getTestServer(t, { now: '2027-03-01' });
   const { landlord, property, receive } = await rentedUnit(server, { depositCents: 50_000 });
   await receive(150_000);
   const addExpense = (changes) =>
@@ -145,9 +145,9 @@ test('an entry that a payment booked cannot be edited or deleted', async (t) => 
 });
 
 test('a receipt can be a photo or a PDF', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
+  const { landlord } = await vacantUnit(await getTestServer(t));
   const receipts = {
-    'image/jpeg': await captionedPicture('Receipt'),
+    'image/jpeg': await renderCaptionedImage('Receipt'),
     'application/pdf': pdfWith(['Receipt']),
   };
   for (const [contentType, bytes] of Object.entries(receipts)) {

@@ -9,11 +9,11 @@ import { promisify } from 'node:util';
 import { migrate } from '../../backend/db/migrate.js';
 import { sql } from '../../backend/db/sql.js';
 import { clientOf } from '../../dev/acting/client.js';
-import { captionedPicture, pdfWith } from '../../dev/acting/files.js';
+import { renderCaptionedImage, pdfWith } from '../../dev/acting/files.js';
 import { createEmptyDatabase } from '../support/databases.js';
 import { enableAutopay } from '../support/rent-options.js';
 import { rentedUnit } from '../support/rentals.js';
-import { openWorld, worldFor } from '../support/world.js';
+import { startTestServer, getTestServer } from '../support/test-server.js';
 
 const runCommand = promisify(execFile);
 
@@ -42,7 +42,10 @@ async function restoreBackup(t, server) {
     dumpPath,
   ]);
   await migrate(url);
-  restoredServer = await openWorld({ databaseUrl: url, now: server.clock.now().toISOString() });
+  restoredServer = await startTestServer({
+    databaseUrl: url,
+    now: server.clock.now().toISOString(),
+  });
   return restoredServer;
 }
 
@@ -52,7 +55,7 @@ async function createHistory(server) {
   const { landlord, property } = rental;
   await server.travelTo('2027-04-10');
   await rental.receive(130_000);
-  for (const receipt of [await captionedPicture('Faucet'), pdfWith(['Invoice 17'])]) {
+  for (const receipt of [await renderCaptionedImage('Faucet'), pdfWith(['Invoice 17'])]) {
     await landlord.post('/transactions', {
       type: 'expense',
       category: 'repairs',
@@ -73,7 +76,7 @@ async function downloadBytes(server, session, url) {
 }
 
 test('a restored backup gives the same reports and files, byte for byte', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord } = await createHistory(server);
   const files = await server.database.all(sql`select id from media`);
   const filePaths = files.flatMap(({ id }) => [`/media/${id}`, `/media/${id}?size=thumbnail`]);
@@ -87,7 +90,7 @@ test('a restored backup gives the same reports and files, byte for byte', async 
 });
 
 test("a restored backup's reports follow new writes", async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, lease } = await createHistory(server);
   const client = clientOf(await restoreBackup(t, server), landlord);
   const { balanceCents } = await client.get(`/leases/${lease.id}/ledger`);
@@ -102,7 +105,7 @@ test("a restored backup's reports follow new writes", async (t) => {
 });
 
 test('autopay that ran after the backup runs again with the same paymentId', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   await enableAutopay(await rentedUnit(server));
   await server.finishWork();
   const restoredServer = await restoreBackup(t, server);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DANA, SAM, booked, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
 import { runScheduleConcurrently } from '../support/scheduled-run.js';
 import { createTenancy, listCharges } from '../support/tenancy.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 test('concurrent scheduled runs create each charge once', async (t) => {
   const { server, lease } = await createTenancy(t, { today: '2027-02-28' });
@@ -18,7 +18,7 @@ test('concurrent scheduled runs create each charge once', async (t) => {
 });
 
 test('billFrom defaults to the start, unless that is over a month ago', async (t) => {
-  const server = await worldFor(t, { now: '2027-06-05' });
+  const server = await getTestServer(t, { now: '2027-06-05' });
   const { landlord, unit } = await vacantUnit(server);
   const getBillFrom = async (startOn) =>
     (await landlord.post('/leases', usualTerms(unit, { startOn }))).billFrom;
@@ -91,7 +91,7 @@ for (const [callbacks, expectedStatus] of [
 }
 
 test('a callback that arrives before createPayment returns is kept', async (t) => {
-  const server = await worldFor(t, { now: '2027-03-01' });
+  const server = await getTestServer(t, { now: '2027-03-01' });
   const { pay, ledger } = await rentedUnit(server);
   server.providers.paymentGateway.createPayment = async ({ paymentId }) => {
     await server.callbacks.send('payments', { type: 'payment', paymentId, status: 'succeeded' });

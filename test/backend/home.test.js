@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { enableAutopay, setCreditReporting } from '../support/rent-options.js';
 import { addUnit, leaseOut, rentedUnit } from '../support/rentals.js';
 import { createOrder } from '../support/work-orders.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 test("Home counts the month's rent on its last evening, when UTC is in the next month", async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord } = await rentedUnit(server);
   await server.travelTo('2027-04-01T02:00:00Z');
 
@@ -15,7 +15,7 @@ test("Home counts the month's rent on its last evening, when UTC is in the next 
 });
 
 test("each lease on a tenant's Home has its own deposit, options and tickets", async (t) => {
-  const server = await worldFor(t, { now: '2027-03-01' });
+  const server = await getTestServer(t, { now: '2027-03-01' });
   const rental = await rentedUnit(server, { depositCents: 50_000, depositHeld: true });
   const { landlord, property, tenant } = rental;
   const otherUnit = await addUnit(landlord, property, { label: '3A' });

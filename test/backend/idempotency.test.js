@@ -5,7 +5,7 @@ import { clientOf } from '../../dev/acting/client.js';
 import { joinAsLandlord } from '../../dev/acting/steps.js';
 import { waitForLockWaiters, withLandlordLocked } from '../support/database-faults.js';
 import { ALDER_COURT, DANA, RUTH, rentedUnit } from '../support/rentals.js';
-import { createServerPair, worldFor } from '../support/world.js';
+import { createServerPair, getTestServer } from '../support/test-server.js';
 
 const KEY_HEADER = { 'idempotency-key': 'key' };
 
@@ -21,7 +21,7 @@ const summarizeResponse = ({ status, headers }) => [status, headers['idempotent-
 
 /** Sends payments of `amounts` in order under one key. Returns each `[status, replay header]`. */
 async function sendPaymentSequence(t, amounts) {
-  const { landlord, lease } = await rentedUnit(await worldFor(t, { now: '2027-03-01' }));
+  const { landlord, lease } = await rentedUnit(await getTestServer(t, { now: '2027-03-01' }));
   const responses = [];
   for (const amountCents of amounts)
     responses.push(await sendPayment(landlord, lease, amountCents));
@@ -71,7 +71,7 @@ test('a request that is rejected before its key is checked has no replay header'
 });
 
 test("a key does not replay another user's response", async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const createProperty = async (owner) =>
     (await joinAsLandlord(server, owner)).post('/properties', ALDER_COURT, KEY_HEADER);
 

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createRental } from '../support/rent-options.js';
 import { rentedUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 async function leased(t, { now, terms, property } = {}) {
-  const world = await worldFor(t, { now });
+  const world = await getTestServer(t, { now });
   await world.setProviders({ payments: 'hold' });
   return { world, ...(await rentedUnit(world, terms, { property })) };
 }

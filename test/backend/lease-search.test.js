@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addUnit, usualTerms, vacantUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 test('the lease list matches every search term against tenant, property and unit', async (t) => {
-  const { landlord, property, unit } = await vacantUnit(await worldFor(t));
+  const { landlord, property, unit } = await vacantUnit(await getTestServer(t));
   const otherUnit = await addUnit(landlord, property, { label: '3A' });
   await landlord.post('/leases', usualTerms(unit));
   await landlord.post('/leases', usualTerms(otherUnit, { tenants: [{ name: "Pat O'Neil" }] }));

@@ -12,12 +12,12 @@ import { createDraftListing } from '../support/listings.js';
 import { usualTerms, vacantUnit } from '../support/rentals.js';
 import { addExpense, fetchReport } from '../support/reports.js';
 import { createOrder } from '../support/work-orders.js';
-import { openWorld } from '../support/world.js';
+import { startTestServer } from '../support/test-server.js';
 
 let server, landlord, unit;
 
 before(async () => {
-  server = await openWorld();
+  server = await startTestServer();
   ({ landlord, unit } = await vacantUnit(server));
 });
 

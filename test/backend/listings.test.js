@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { contextOf, inTransaction } from '../../backend/context.js';
 import { retireLandlordListings } from '../../backend/features/listings/listings.js';
-import { captionedPicture, pdfWith } from '../../dev/acting/files.js';
+import { renderCaptionedImage, pdfWith } from '../../dev/acting/files.js';
 import { enterPaperLease } from '../../dev/acting/steps.js';
 import {
   createApplication,
@@ -14,7 +14,7 @@ import {
 } from '../support/listings.js';
 import { getStatusCode, uploadPhoto } from '../support/media.js';
 import { RUTH, leaseOut, rentedUnit, usualTerms, vacantUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 const getPublicListing = (server, listing) =>
   server.visitor.get(`/public/listings/${listing.publicSlug}`);
@@ -22,12 +22,12 @@ const getUnitStatus = async ({ landlord, unit }) =>
   (await landlord.get(`/units/${unit.id}`)).status;
 
 test('publishing makes the unit listed', async (t) => {
-  const rental = await createListedUnit(await worldFor(t));
+  const rental = await createListedUnit(await getTestServer(t));
   assert.equal(await getUnitStatus(rental), 'listed');
 });
 
 test('a visitor reads a published listing without its private fields', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { listing } = await createListedUnit(server);
   const { title, street, applicationCount, ownerId } = await getPublicListing(server, listing);
   assert.deepEqual([title, street], ['Sunny one-bedroom', '412 Alder Court']);
@@ -35,14 +35,14 @@ test('a visitor reads a published listing without its private fields', async (t)
 });
 
 test('a draft is not public', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const draft = await createDraftListing(await vacantUnit(server));
   assert.equal(draft.publicUrl, null);
   await assert.rejects(getPublicListing(server, draft), { status: 404 });
 });
 
 test('unpublishing takes the unit off the market', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const rental = await createListedUnit(server);
   await rental.landlord.post(`/listings/${rental.listing.id}/unpublish`);
   await assert.rejects(getPublicListing(server, rental.listing), { status: 404 });
@@ -51,19 +51,19 @@ test('unpublishing takes the unit off the market', async (t) => {
 });
 
 test('publishing again restores the same link', async (t) => {
-  const { landlord, listing } = await createListedUnit(await worldFor(t));
+  const { landlord, listing } = await createListedUnit(await getTestServer(t));
   await landlord.post(`/listings/${listing.id}/unpublish`);
   const republished = await landlord.post(`/listings/${listing.id}/publish`);
   assert.equal(republished.publicUrl, `http://localhost/listing/${listing.publicSlug}`);
 });
 
 test('a unit has at most one published listing', async (t) => {
-  const rental = await createListedUnit(await worldFor(t));
+  const rental = await createListedUnit(await getTestServer(t));
   await assert.rejects(createPublishedListing(rental), { code: 'already_listed' });
 });
 
 test('photos are public only while the listing is published', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const rental = await vacantUnit(server);
   const photo = await uploadPhoto(rental.landlord, 'Kitchen');
   const { id } = await createDraftListing(rental, { photoIds: [photo.id] });
@@ -75,7 +75,7 @@ test('photos are public only while the listing is published', async (t) => {
 });
 
 test('replacing a photo of a published listing moves public access to the new photo', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const rental = await vacantUnit(server);
   const oldPhoto = await uploadPhoto(rental.landlord, 'Kitchen');
   const newPhoto = await uploadPhoto(rental.landlord, 'Porch');
@@ -86,7 +86,7 @@ test('replacing a photo of a published listing moves public access to the new ph
 });
 
 test('an update without photoIds keeps the photos', async (t) => {
-  const rental = await vacantUnit(await worldFor(t));
+  const rental = await vacantUnit(await getTestServer(t));
   const photo = await uploadPhoto(rental.landlord, 'Kitchen');
   const { id } = await createDraftListing(rental, { photoIds: [photo.id] });
   const updated = await rental.landlord.patch(`/listings/${id}`, { rentCents: 120_000 });
@@ -94,10 +94,10 @@ test('an update without photoIds keeps the photos', async (t) => {
 });
 
 test('a listing keeps 20 photos in their order', async (t) => {
-  const rental = await vacantUnit(await worldFor(t));
+  const rental = await vacantUnit(await getTestServer(t));
   const photos = await Promise.all(
     Array.from({ length: 20 }, async (_, index) =>
-      rental.landlord.upload(await captionedPicture('', `rgb(${index * 10},0,0)`)),
+      rental.landlord.upload(await renderCaptionedImage('', `rgb(${index * 10},0,0)`)),
     ),
   );
   const listing = await createDraftListing(rental, { photoIds: photos.map(({ id }) => id) });
@@ -108,7 +108,7 @@ test('a listing keeps 20 photos in their order', async (t) => {
 });
 
 test('21 photos are rejected', async (t) => {
-  const rental = await vacantUnit(await worldFor(t));
+  const rental = await vacantUnit(await getTestServer(t));
   const photoIds = Array.from({ length: 21 }, () => randomUUID());
   await assert.rejects(createDraftListing(rental, { photoIds }), {
     fields: { photoIds: 'Add at most 20 photos.' },
@@ -116,19 +116,19 @@ test('21 photos are rejected', async (t) => {
 });
 
 test('a PDF is rejected as a photo', async (t) => {
-  const rental = await vacantUnit(await worldFor(t));
+  const rental = await vacantUnit(await getTestServer(t));
   const pdf = await rental.landlord.upload(pdfWith(['Lease']));
   await assert.rejects(createDraftListing(rental, { photoIds: [pdf.id] }), { status: 415 });
 });
 
 test('an advertised occupied unit stays occupied', async (t) => {
-  const rental = await rentedUnit(await worldFor(t, { now: '2027-03-01' }));
+  const rental = await rentedUnit(await getTestServer(t, { now: '2027-03-01' }));
   await createPublishedListing(rental);
   assert.equal(await getUnitStatus(rental), 'occupied');
 });
 
 test('activating a lease closes the listing', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const rental = await createListedUnit(server);
   await leaseOut(server, rental);
   assert.equal((await rental.landlord.get(`/listings/${rental.listing.id}`)).status, 'closed');
@@ -136,14 +136,14 @@ test('activating a lease closes the listing', async (t) => {
 });
 
 test('entering a lease that has already ended leaves the listing published', async (t) => {
-  const rental = await createListedUnit(await worldFor(t));
+  const rental = await createListedUnit(await getTestServer(t));
   const terms = usualTerms(rental.unit, { startOn: '2026-01-01', endOn: '2026-12-31' });
   await enterPaperLease(rental.landlord, terms);
   assert.equal(await getUnitStatus(rental), 'listed');
 });
 
 test('deleting a property removes its listing and photos from public access', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const rental = await vacantUnit(server);
   const photo = await uploadPhoto(rental.landlord, 'Kitchen');
   const listing = await createPublishedListing(rental, { photoIds: [photo.id] });
@@ -153,7 +153,7 @@ test('deleting a property removes its listing and photos from public access', as
 });
 
 test('the listing of an archived unit cannot be read or published', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, unit, listing } = await createApplication(server);
   await landlord.delete(`/units/${unit.id}`);
   await assert.rejects(getPublicListing(server, listing), { status: 404 });
@@ -161,19 +161,19 @@ test('the listing of an archived unit cannot be read or published', async (t) =>
 });
 
 test('deleting a published listing makes the unit vacant', async (t) => {
-  const rental = await createListedUnit(await worldFor(t));
+  const rental = await createListedUnit(await getTestServer(t));
   await rental.landlord.delete(`/listings/${rental.listing.id}`);
   assert.equal(await getUnitStatus(rental), 'vacant');
 });
 
 test('a listing with applications cannot be deleted, and stays published', async (t) => {
-  const { landlord, listing } = await createApplication(await worldFor(t));
+  const { landlord, listing } = await createApplication(await getTestServer(t));
   await assert.rejects(landlord.delete(`/listings/${listing.id}`), { code: 'has_applications' });
   assert.equal((await landlord.get(`/listings/${listing.id}`)).status, 'published');
 });
 
 test('another landlord has no access to a listing', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { unit, listing } = await createListedUnit(server);
   const { landlord: otherLandlord } = await vacantUnit(server, { owner: RUTH });
   const path = `/listings/${listing.id}`;
@@ -186,7 +186,7 @@ test('another landlord has no access to a listing', async (t) => {
 });
 
 test("retireLandlordListings closes only that landlord's listings", async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, listing } = await createListedUnit(server);
   const otherListing = await createPublishedListing(await vacantUnit(server, { owner: RUTH }));
   await inTransaction(contextOf(server), (ctx) => retireLandlordListings(ctx, landlord.user.id));

@@ -3,15 +3,15 @@ import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { LIMITS } from '@gablebook/rules/limits.js';
 import sharp from 'sharp';
-import { captionedPicture, pdfWith } from '../../dev/acting/files.js';
+import { renderCaptionedImage, pdfWith } from '../../dev/acting/files.js';
 import { RUTH, leaseOut, vacantUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 const EXPENSE = { type: 'expense', category: 'repairs', amountCents: 30_000, date: '2027-02-10' };
 
 test('a photo is turned upright and loses its location', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
-  const photo = await sharp(await captionedPicture('Sink'))
+  const { landlord } = await vacantUnit(await getTestServer(t));
+  const photo = await sharp(await renderCaptionedImage('Sink'))
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '39/1 57/1 0/1' } })
     .toBuffer();
@@ -21,9 +21,9 @@ test('a photo is turned upright and loses its location', async (t) => {
 });
 
 test('a file is judged by its content and size, not by its name', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
+  const { landlord } = await vacantUnit(await getTestServer(t));
   await assert.rejects(landlord.upload(Buffer.from('<html></html>'), 'photo.jpg'), { status: 415 });
-  await assert.rejects(landlord.upload((await captionedPicture('Cut')).subarray(0, 200)), {
+  await assert.rejects(landlord.upload((await renderCaptionedImage('Cut')).subarray(0, 200)), {
     status: 415,
   });
   await assert.rejects(landlord.upload(Buffer.alloc(LIMITS.fileBytes + 1)), { status: 413 });
@@ -34,8 +34,8 @@ test('a file is judged by its content and size, not by its name', async (t) => {
 });
 
 test('photos from cameras, scanners and editors are accepted', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
-  const jpeg = await sharp(await captionedPicture('Sink'))
+  const { landlord } = await vacantUnit(await getTestServer(t));
+  const jpeg = await sharp(await renderCaptionedImage('Sink'))
     .resize(80)
     .toBuffer();
   const photos = {
@@ -52,14 +52,14 @@ test('photos from cameras, scanners and editors are accepted', async (t) => {
 });
 
 test('a PDF with blank lines before its header is stored unchanged', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
+  const { landlord } = await vacantUnit(await getTestServer(t));
   const pdf = Buffer.concat([Buffer.from('\r\n\r\n'), pdfWith(['Invoice'])]);
   const { headers, bytes } = await landlord.send('GET', (await landlord.upload(pdf)).url);
   assert.deepEqual([headers['content-type'], bytes], ['application/pdf', pdf]);
 });
 
 test('a file of several chunks downloads byte for byte', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
+  const { landlord } = await vacantUnit(await getTestServer(t));
   const pdf = pdfWith([randomBytes(400_000).toString('hex')]);
   const { url } = await landlord.upload(pdf);
   const { headers, bytes } = await landlord.send('GET', url, undefined, {
@@ -70,9 +70,9 @@ test('a file of several chunks downloads byte for byte', async (t) => {
 });
 
 test("a PNG's thumbnail is a small JPEG", async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
+  const { landlord } = await vacantUnit(await getTestServer(t));
   const { url } = await landlord.upload(
-    await sharp(await captionedPicture('Sink'))
+    await sharp(await renderCaptionedImage('Sink'))
       .png()
       .toBuffer(),
   );
@@ -82,13 +82,13 @@ test("a PNG's thumbnail is a small JPEG", async (t) => {
 });
 
 test('a partly downloaded file is rejected with its cause', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
+  const { landlord } = await vacantUnit(await getTestServer(t));
   await assert.rejects(landlord.upload(pdfWith(['Lease']).subarray(0, 200)), /PDF is incomplete/);
   await assert.rejects(landlord.upload(Buffer.alloc(0)), /file is empty/);
 });
 
 test("a lease's file is for its parties, and a receipt for the landlord alone", async (t) => {
-  const world = await worldFor(t);
+  const world = await getTestServer(t);
   const rental = await vacantUnit(world);
   const { landlord } = rental;
   const [lease, receipt] = [
@@ -113,7 +113,7 @@ test("a lease's file is for its parties, and a receipt for the landlord alone", 
 });
 
 test('uploads that nothing holds are swept, and attached ones stay', async (t) => {
-  const world = await worldFor(t);
+  const world = await getTestServer(t);
   const { landlord } = await vacantUnit(world);
   const [loose, kept] = [
     await landlord.upload(pdfWith(['Loose'])),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { contextOf, inTransaction } from '../../backend/context.js';
 import { deleteUserMessages } from '../../backend/features/messages/deletion.js';
-import { captionedPicture, pdfWith } from '../../dev/acting/files.js';
+import { renderCaptionedImage, pdfWith } from '../../dev/acting/files.js';
 import { acceptInvite } from '../../dev/acting/steps.js';
 import {
   RUTH,
@@ -13,7 +13,7 @@ import {
   usualTerms,
   vacantUnit,
 } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 const OTTO = { name: 'Otto Lind', email: 'otto@example.com' };
 
@@ -24,7 +24,7 @@ const listMessageMail = async (server, { email }) =>
 
 /** Returns an active lease of the roommates Sam and Ruth, with the `path` of its messages. */
 async function createThread(t) {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const rental = await rentedUnit(server, { tenants: [SAM, RUTH] });
   const [sam, ruth] = rental.tenants;
   return { ...rental, server, sam, ruth, path: `/leases/${rental.lease.id}/messages` };
@@ -87,7 +87,7 @@ test('a message needs text or a photo', async (t) => {
 
 test('only the parties of a lease can use its thread and see its photos', async (t) => {
   const { server, landlord, property, sam, ruth, lease, path } = await createThread(t);
-  const photo = await sam.upload(await captionedPicture('Gate'));
+  const photo = await sam.upload(await renderCaptionedImage('Gate'));
   const { photoUrl } = await sam.post(path, { photoId: photo.id });
   const unit = await addUnit(landlord, property, { label: '3A' });
   const { tenant: neighbor } = await leaseOut(server, { landlord, unit }, { tenants: [OTTO] });
@@ -101,7 +101,7 @@ test('only the parties of a lease can use its thread and see its photos', async 
 });
 
 test('a message sent before a tenant joins is unread when they join, and is not mailed', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, unit } = await vacantUnit(server);
   const lease = await landlord.post('/leases', usualTerms(unit));
   await landlord.post(`/leases/${lease.id}/send`);
@@ -115,7 +115,7 @@ for (const [tenant, expectedBodies] of [
   [OTTO, []],
 ]) {
   test(`a voided lease sent again to ${tenant.name} shows only what was written to them`, async (t) => {
-    const server = await worldFor(t);
+    const server = await getTestServer(t);
     const { landlord, unit } = await vacantUnit(server);
     const path = `/leases/${(await landlord.post('/leases', usualTerms(unit))).id}`;
     const { documentId } = await landlord.post(`${path}/send`);
@@ -133,7 +133,7 @@ for (const [tenant, expectedBodies] of [
 }
 
 test('a draft lease accepts no message', async (t) => {
-  const { landlord, unit } = await vacantUnit(await worldFor(t));
+  const { landlord, unit } = await vacantUnit(await getTestServer(t));
   const lease = await landlord.post('/leases', usualTerms(unit));
   await assert.rejects(landlord.post(`/leases/${lease.id}/messages`, { body: 'Hello' }), {
     code: 'not_sent',
@@ -204,7 +204,7 @@ test('threads are searched by tenant, property and unit', async (t) => {
 
 test("deleteUserMessages removes the user's text and photos, and leaves other senders'", async (t) => {
   const { server, landlord, sam, path } = await createThread(t);
-  const photo = await sam.upload(await captionedPicture('Gate'));
+  const photo = await sam.upload(await renderCaptionedImage('Gate'));
   await sam.post(path, { body: 'My gate code is 4417.', photoId: photo.id });
   await landlord.post(path, { body: 'Thanks.' });
   await inTransaction(contextOf(server), (ctx) => deleteUserMessages(ctx, sam.user.id));
@@ -228,7 +228,7 @@ test('a thread shows its previous message once its last one is deleted', async (
 });
 
 test('a message is rejected when every other party has deleted their account', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, tenant, lease } = await rentedUnit(server);
   await landlord.post('/me/deletion');
   await server.travelTo('2027-03-23');

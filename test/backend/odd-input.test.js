@@ -12,7 +12,7 @@ import {
 import { describeRequest, getRouteName, listExamples } from '../support/routes/examples.js';
 import { PORTFOLIO_TODAY, createPortfolio } from '../support/routes/portfolio.js';
 import { createSandbox } from '../support/routes/sandbox.js';
-import { openWorld } from '../support/world.js';
+import { startTestServer } from '../support/test-server.js';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 /** The number of requests per input field of a route, and of write sequences. */
@@ -22,7 +22,7 @@ const WRITES_PER_SEQUENCE = 15;
 let server, sandbox, portfolio, examples, pools;
 
 before(async () => {
-  server = await openWorld({ now: PORTFOLIO_TODAY });
+  server = await startTestServer({ now: PORTFOLIO_TODAY });
   portfolio = await createPortfolio(server, 'owner');
   examples = await listExamples(server, portfolio);
   sandbox = await createSandbox(server);

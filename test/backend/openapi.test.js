@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { routeTable } from '../../backend/route-table.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 test('the OpenAPI document describes every route', async (t) => {
-  const { paths } = await (await worldFor(t)).visitor.get('/openapi.json');
+  const { paths } = await (await getTestServer(t)).visitor.get('/openapi.json');
   for (const { method, url, summary } of routeTable) {
     assert.equal(
       paths[`/api${url.replace(/:(\w+)/g, '{$1}')}`]?.[method.toLowerCase()].summary,

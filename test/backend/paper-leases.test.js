@@ -5,11 +5,11 @@ import { acceptInvite, enterPaperLease, inviteCodeFor } from '../../dev/acting/s
 import { listMailSubjects } from '../support/mail.js';
 import { DANA, RUTH, SAM, booked, usualTerms, vacantUnit } from '../support/rentals.js';
 import { listCharges } from '../support/tenancy.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 /** On June 5, drafts a lease that began on January 1. */
 async function draftRunningLease(t, terms) {
-  const server = await worldFor(t, { now: '2027-06-05' });
+  const server = await getTestServer(t, { now: '2027-06-05' });
   const { landlord, unit } = await vacantUnit(server);
   const draft = await landlord.post(
     '/leases',

@@ -11,10 +11,10 @@ import {
   leaseOut,
   rentedUnit,
 } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 async function inMarch(t, terms, options) {
-  const world = await worldFor(t, options);
+  const world = await getTestServer(t, options);
   const rental = await rentedUnit(world, terms);
   await world.setProviders({ payments: 'hold' });
   await world.travelTo('2027-03-01');
@@ -150,7 +150,7 @@ test('a callback that the gateway did not sign is not believed', async (t) => {
 });
 
 test("paying online needs the landlord's payout account", async (t) => {
-  const world = await worldFor(t, { now: '2027-03-01' });
+  const world = await getTestServer(t, { now: '2027-03-01' });
   const landlord = await joinAsLandlord(world, DANA);
   const unit = await addUnit(landlord, await landlord.post('/properties', ALDER_COURT));
   const { pay } = await leaseOut(world, { landlord, unit });

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ALDER_COURT, addUnit, booked, rentedUnit, vacantUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 test("a property is tidied as typed, and takes its state's time zone", async (t) => {
   const place = { name: '  Alder   Court ', state: 'california', zip: '94110 1234' };
-  const { property } = await vacantUnit(await worldFor(t), { property: place });
+  const { property } = await vacantUnit(await getTestServer(t), { property: place });
   assert.deepEqual(
     [property.name, property.state, property.zip, property.timeZone],
     ['Alder Court', 'CA', '94110-1234', 'America/Los_Angeles'],
@@ -13,7 +13,7 @@ test("a property is tidied as typed, and takes its state's time zone", async (t)
 });
 
 test('each bad field is named', async (t) => {
-  const { landlord } = await vacantUnit(await worldFor(t));
+  const { landlord } = await vacantUnit(await getTestServer(t));
   await assert.rejects(landlord.post('/properties', { ...ALDER_COURT, name: ' ', zip: '12' }), {
     status: 400,
     fields: {
@@ -24,7 +24,7 @@ test('each bad field is named', async (t) => {
 });
 
 test('units are listed in natural order, page by page, and labels are not shared', async (t) => {
-  const { landlord, property } = await vacantUnit(await worldFor(t));
+  const { landlord, property } = await vacantUnit(await getTestServer(t));
   for (const label of ['10', '1', '9']) await addUnit(landlord, property, { label });
   await assert.rejects(addUnit(landlord, property, { label: '2b' }), { code: 'label_taken' });
   const first = await landlord.get('/units?limit=3');
@@ -37,13 +37,13 @@ test('units are listed in natural order, page by page, and labels are not shared
 });
 
 test('a property without history is deleted', async (t) => {
-  const { landlord, property } = await vacantUnit(await worldFor(t));
+  const { landlord, property } = await vacantUnit(await getTestServer(t));
   await landlord.delete(`/properties/${property.id}`);
   assert.deepEqual((await landlord.get('/properties?includeArchived=true')).items, []);
 });
 
 test('an active lease blocks deleting, and afterwards its money stays in the books', async (t) => {
-  const world = await worldFor(t, { now: '2027-03-01' });
+  const world = await getTestServer(t, { now: '2027-03-01' });
   const { landlord, property, unit, receive } = await rentedUnit(world, { endOn: '2027-03-31' });
   await receive(100_000);
   await assert.rejects(landlord.delete(`/properties/${property.id}`), { code: 'active_lease' });

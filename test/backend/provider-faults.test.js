@@ -5,7 +5,7 @@ import { listJobs, waitForEmptyQueue } from '../support/job-queue.js';
 import { RUTH, SAM, booked, rentedUnit } from '../support/rentals.js';
 import { startSmtpServer } from '../support/smtp-server.js';
 import { waitUntil } from '../support/wait-until.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 const SHORT_TIMEOUT_MS = 50;
 // More than one runner executes at a time.
@@ -14,7 +14,7 @@ const BLOCKING_JOB_COUNT = 12;
 const neverResolve = () => new Promise(() => {});
 
 async function createRentDue(t) {
-  const server = await worldFor(t, { now: '2027-03-01', isolated: true });
+  const server = await getTestServer(t, { now: '2027-03-01', isolated: true });
   const rental = await rentedUnit(server);
   await server.finishWork();
   return { server, ...rental };
@@ -67,7 +67,7 @@ test('mail that SMTP rejects is delivered once after it recovers', async (t) => 
 });
 
 test("a failed job's stored error omits the address that SMTP quoted", async (t) => {
-  const server = await worldFor(t, { isolated: true });
+  const server = await getTestServer(t, { isolated: true });
   const smtp = await connectSmtpServer(t, server);
   smtp.mode = 'reject';
   await server.visitor.post('/auth/request', { email: SAM.email });
@@ -145,7 +145,7 @@ test('adding a payment method while the gateway hangs returns 503', async (t) =>
 });
 
 test('a callback whose verification times out gets 503, so that the provider resends it', async (t) => {
-  const server = await worldFor(t, { settings: { providerTimeoutMs: SHORT_TIMEOUT_MS } });
+  const server = await getTestServer(t, { settings: { providerTimeoutMs: SHORT_TIMEOUT_MS } });
   t.mock.method(server.providers.paymentGateway, 'confirm', neverResolve);
 
   await assert.rejects(server.visitor.post('/callbacks/payments', {}), { status: 503 });

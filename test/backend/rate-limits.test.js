@@ -5,7 +5,7 @@ import { getCallerAddress } from '../../backend/http/rate-limits.js';
 import { clientOf } from '../../dev/acting/client.js';
 import { APPLICATION_INPUT, createListedUnit } from '../support/listings.js';
 import { SAM } from '../support/rentals.js';
-import { createServerPair } from '../support/world.js';
+import { createServerPair } from '../support/test-server.js';
 
 const MAX_REQUEST_COUNT = 250;
 const TRUSTED_PROXY = { settings: { trustProxy: '127.0.0.1' } };

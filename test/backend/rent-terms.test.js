@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { usualTerms, vacantUnit } from '../support/rentals.js';
 import { createTenancy } from '../support/tenancy.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 /** Returns the field errors of a draft lease with `terms`. */
 async function getFieldErrors(t, terms) {
-  const { landlord, unit } = await vacantUnit(await worldFor(t));
+  const { landlord, unit } = await vacantUnit(await getTestServer(t));
   const { body } = await landlord.send('POST', '/leases', usualTerms(unit, terms));
   return body.error.fields;
 }

@@ -4,7 +4,7 @@ import { after, before, describe, test } from 'node:test';
 import { assertFields } from '../support/assert-fields.js';
 import { APPLICATION_INPUT, submitApplication } from '../support/listings.js';
 import { PORTFOLIO_TODAY, createPortfolio } from '../support/routes/portfolio.js';
-import { openWorld } from '../support/world.js';
+import { startTestServer } from '../support/test-server.js';
 
 /** For each resource: the fields that its list can filter by, and its other fields. */
 const RESOURCES = {
@@ -56,7 +56,7 @@ const RESOURCES = {
 let server, users, values;
 
 before(async () => {
-  server = await openWorld({ now: PORTFOLIO_TODAY });
+  server = await startTestServer({ now: PORTFOLIO_TODAY });
   ({ users, values } = await createPortfolio(server, 'owner'));
   // The due date adds an autopay payment, and the charge that the reminder was for.
   await server.travelTo('2027-04-01');

@@ -6,7 +6,7 @@ import { runSchedule } from '../../backend/workflows/scheduled-run.js';
 import { waitForLockWaiters, withLandlordLocked } from '../support/database-faults.js';
 import { enableAutopay } from '../support/rent-options.js';
 import { RUTH, SAM, addUnit, leaseOut, rentedUnit } from '../support/rentals.js';
-import { createServerPair, worldFor } from '../support/world.js';
+import { createServerPair, getTestServer } from '../support/test-server.js';
 
 /** Runs the schedule for `date` on both `servers`, after both have selected the same due work. */
 async function raceScheduledRuns(servers, landlord, date) {
@@ -79,7 +79,7 @@ test('a schedule run by two servers sends one reminder', async (t) => {
 });
 
 test("one lease's error does not hold up the others' rent", async (t) => {
-  const server = await worldFor(t, { isolated: true });
+  const server = await getTestServer(t, { isolated: true });
   const leases = await createLeasesWithOneBroken(server);
   await server.travelTo('2027-03-01');
 
@@ -90,7 +90,7 @@ test("one lease's error does not hold up the others' rent", async (t) => {
 });
 
 test('a lease that failed is charged by the first run after its error is fixed', async (t) => {
-  const server = await worldFor(t, { isolated: true });
+  const server = await getTestServer(t, { isolated: true });
   const [brokenLease] = await createLeasesWithOneBroken(server);
   await server.travelTo('2027-03-01');
   server.loggedErrors.length = 0;

@@ -8,7 +8,7 @@ import {
   findApplicationKey,
 } from '../support/listings.js';
 import { RUTH, SAM, rentedUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 const getScreening = async ({ landlord, path }) => (await landlord.get(path)).screening;
 const giveConsent = (server, key, body) =>
@@ -23,7 +23,7 @@ async function createPendingScreening(server) {
 
 /** Starts a server whose screening provider has the given `request` and trusts every callback. */
 const startWithProvider = (t, request) =>
-  worldFor(t, {
+  getTestServer(t, {
     providers: { screeningProvider: { request, confirm: ({ body }) => JSON.parse(body) } },
   });
 
@@ -36,7 +36,7 @@ async function createTenantApplication(server) {
 }
 
 test('screening without consent orders no report', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const fixture = await createApplication(server, { consent: false });
   await assert.rejects(fixture.landlord.post(`${fixture.path}/screening`), {
     status: 409,
@@ -48,7 +48,7 @@ test('screening without consent orders no report', async (t) => {
 });
 
 test('screening without consent mails a link through which the applicant consents', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, path } = await createApplication(server, { consent: false });
   await landlord.send('POST', `${path}/screening`, {}, { 'idempotency-key': 'first' });
   const [mail] = await server.mailTo(APPLICATION_INPUT.applicantEmail);
@@ -59,7 +59,7 @@ test('screening without consent mails a link through which the applicant consent
 });
 
 test("the receipt's link still works after a consent request", async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, path, key } = await createApplication(server, { consent: false });
   await landlord.send('POST', `${path}/screening`);
   await server.finishWork();
@@ -67,13 +67,13 @@ test("the receipt's link still works after a consent request", async (t) => {
 });
 
 test('consent: false is not recorded as consent', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { key } = await createApplication(server, { consent: false });
   await assert.rejects(giveConsent(server, key, { consent: false }), { status: 400 });
 });
 
 test('a report is pending until the callback delivers its results', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const fixture = await createPendingScreening(server);
   assert.equal((await getScreening(fixture)).status, 'pending');
 
@@ -86,7 +86,7 @@ test('a report is pending until the callback delivers its results', async (t) =>
 });
 
 test('a failed screening can be retried', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   await server.setProviders({ screening: 'fail' });
   const fixture = await createScreenedApplication(server);
   assert.equal((await getScreening(fixture)).status, 'failed');
@@ -98,12 +98,12 @@ test('a failed screening can be retried', async (t) => {
 });
 
 test('a complete screening cannot be requested again', async (t) => {
-  const { landlord, path } = await createScreenedApplication(await worldFor(t));
+  const { landlord, path } = await createScreenedApplication(await getTestServer(t));
   await assert.rejects(landlord.post(`${path}/screening`), { code: 'already_screened' });
 });
 
 test('concurrent requests order one report', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, path } = await createApplication(server);
   const sendRequest = () => landlord.send('POST', `${path}/screening`);
   const responses = await Promise.all([sendRequest(), sendRequest()]);
@@ -113,7 +113,7 @@ test('concurrent requests order one report', async (t) => {
 });
 
 test('a repeated callback notifies the landlord once', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, reportId } = await createPendingScreening(server);
   await Promise.all([sendCallback(server, reportId), sendCallback(server, reportId)]);
   const { items } = await landlord.get('/notices');
@@ -124,7 +124,7 @@ test('a repeated callback notifies the landlord once', async (t) => {
 });
 
 test('a late failure callback does not replace a complete report', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const fixture = await createScreenedApplication(server);
   await sendCallback(server, fixture.reportId, { status: 'failed' });
   assert.equal((await getScreening(fixture)).status, 'complete');
@@ -140,7 +140,7 @@ test('a callback that arrives before request() returns is kept', async (t) => {
 });
 
 test('an unsigned callback is rejected', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const fixture = await createPendingScreening(server);
   const event = { reportId: fixture.reportId, ...FAKE_SCREENING_RESULT };
   await assert.rejects(server.visitor.post('/callbacks/screening', event), { code: 'unverified' });
@@ -148,14 +148,14 @@ test('an unsigned callback is rejected', async (t) => {
 });
 
 test('a reportUrl must be HTTPS', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { reportId } = await createPendingScreening(server);
   const response = await sendCallback(server, reportId, { reportUrl: 'javascript:void(0)' });
   assert.equal(response.statusCode, 400);
 });
 
 test('a report that arrives after the decline is acknowledged and not stored', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const fixture = await createPendingScreening(server);
   await fixture.landlord.post(`${fixture.path}/decline`);
   assert.equal((await sendCallback(server, fixture.reportId)).statusCode, 200);
@@ -181,7 +181,7 @@ test('after a provider error the request is repeated with the same reportId', as
 });
 
 test('a report that is pending for over 14 days fails', async (t) => {
-  const server = await worldFor(t, { now: '2027-03-01' });
+  const server = await getTestServer(t, { now: '2027-03-01' });
   const fixture = await createPendingScreening(server);
   await server.travelTo('2027-03-14');
   assert.equal((await getScreening(fixture)).status, 'pending');
@@ -190,13 +190,13 @@ test('a report that is pending for over 14 days fails', async (t) => {
 });
 
 test('without a provider, screening is reported as not set up', async (t) => {
-  const server = await worldFor(t, { providers: { screeningProvider: undefined } });
+  const server = await getTestServer(t, { providers: { screeningProvider: undefined } });
   const { landlord, path } = await createApplication(server);
   await assert.rejects(landlord.post(`${path}/screening`), { status: 503, code: 'not_set_up' });
 });
 
 test('a current tenant is screened after giving details and consent', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, path, key } = await createTenantApplication(server);
   await assert.rejects(landlord.post(`${path}/screening`), { code: 'consent_required' });
 
@@ -208,18 +208,18 @@ test('a current tenant is screened after giving details and consent', async (t) 
 });
 
 test('a current tenant cannot consent without their details', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { key } = await createTenantApplication(server);
   await assert.rejects(giveConsent(server, key), ({ fields }) => fields.dob === 'Enter a date.');
 });
 
 test('asking a current tenant again reuses the undecided application', async (t) => {
-  const { landlord, input, id } = await createTenantApplication(await worldFor(t));
+  const { landlord, input, id } = await createTenantApplication(await getTestServer(t));
   assert.equal((await landlord.post('/applications', input)).id, id);
 });
 
 test('a user who is not on the lease cannot be asked for consent', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, lease } = await rentedUnit(server);
   const { user } = await server.signIn(RUTH.email);
   await assert.rejects(landlord.post('/applications', { leaseId: lease.id, tenantId: user.id }), {

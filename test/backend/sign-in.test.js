@@ -3,14 +3,14 @@ import { test } from 'node:test';
 import { sql } from '../../backend/db/sql.js';
 import { clientOf } from '../../dev/acting/client.js';
 import { requestSignInCode } from '../support/mail.js';
-import { createServerPair, worldFor } from '../support/world.js';
+import { createServerPair, getTestServer } from '../support/test-server.js';
 
 const email = 'dana@example.com';
 
 const getWrongCode = (code) => (code === '000000' ? '111111' : '000000');
 
 async function codeMailed(t) {
-  const world = await worldFor(t);
+  const world = await getTestServer(t);
   await world.visitor.post('/auth/request', { email: ' Dana@Example.com ' });
   const [{ text }] = await world.mailTo(email);
   const verify = (code, more) => world.visitor.post('/auth/verify', { email, code, ...more });
@@ -97,7 +97,7 @@ test('sign-out on one server ends the token on another', async (t) => {
 });
 
 test('a new code differs from the previous one, and replaces it', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const earlierCodes = [
     await requestSignInCode(server, email),
     await requestSignInCode(server, email),
@@ -111,7 +111,7 @@ test('a new code differs from the previous one, and replaces it', async (t) => {
 });
 
 test('responses are the same whether or not the account exists', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   await server.signIn(email);
   async function collectResponses(address) {
     const send = (path, code) => server.visitor.send('POST', path, { email: address, code });
@@ -127,7 +127,7 @@ test('responses are the same whether or not the account exists', async (t) => {
 });
 
 test('the database holds no code, token or device credential in plain text', async (t) => {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const code = await requestSignInCode(server, email);
   const session = await server.visitor.post('/auth/verify', { email, code, keepIn: 'app' });
   const { storedText } = await server.database.first(sql`

@@ -8,14 +8,14 @@ import {
   SPECIAL_NAME,
   createRentalWithSpecialText,
 } from '../support/special-text.js';
-import { openWorld } from '../support/world.js';
+import { startTestServer } from '../support/test-server.js';
 
 let smtp, server, landlord;
 
 before(async () => {
   smtp = await startSmtpServer();
   const sendBySmtp = createSmtpSender({ smtpUrl: smtp.url, mailFrom: 'rent@example.com' });
-  server = await openWorld();
+  server = await startTestServer();
   ({ landlord } = await createRentalWithSpecialText(server));
   await Promise.all((await server.mailTo()).map(sendBySmtp));
 });

@@ -8,7 +8,7 @@ import { createStatementCounter } from '../../dev/statement-counter.js';
 import { createPublishedListing, submitApplication } from '../support/listings.js';
 import { ALDER_COURT, addUnit, leaseOut, vacantUnit } from '../support/rentals.js';
 import { createOrder } from '../support/work-orders.js';
-import { openWorld } from '../support/world.js';
+import { startTestServer } from '../support/test-server.js';
 
 const LIST_ROUTES = routeTable.filter(({ method, url }) => method === 'GET' && !url.includes(':'));
 
@@ -24,7 +24,7 @@ async function addRental(server, landlord) {
 }
 
 test('no list makes more SQL statements when it has more rows', async (t) => {
-  const server = await openWorld({ now: '2027-03-10' });
+  const server = await startTestServer({ now: '2027-03-10' });
   // A second app has its own pool, so that the statements of background jobs are not counted.
   const database = openDatabase(server.database.url);
   const getStatementCount = createStatementCounter(database.pool);

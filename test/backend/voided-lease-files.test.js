@@ -4,11 +4,11 @@ import { pdfWith } from '../../dev/acting/files.js';
 import { acceptInvite } from '../../dev/acting/steps.js';
 import { getStatusCode, uploadPhoto } from '../support/media.js';
 import { RUTH, SAM, usualTerms, vacantUnit } from '../support/rentals.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 /** Sends Sam a lease PDF and a photo, then voids the lease and sends it to Sam and Ruth. */
 async function createResentLease(t) {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   const { landlord, unit } = await vacantUnit(server);
   const pdf = await landlord.upload(pdfWith(['Lease for Sam']));
   const photo = await uploadPhoto(landlord, 'Pay stub');

@@ -6,14 +6,14 @@ import { createOrder as createOrderInTransaction } from '../../backend/features/
 import { waitForLockWaiters } from '../support/database-faults.js';
 import { ALDER_COURT, vacantUnit } from '../support/rentals.js';
 import { createOrder, listOrderNumbers, setUpTicket } from '../support/work-orders.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 /**
  * Creates five orders on March 1 and moves to March 10. Order 1 is low, 2 is overdue, 3 is urgent
  * and in progress, and 4 and 5 were completed after 2 and 3 days.
  */
 async function setUpOrders(t) {
-  const server = await worldFor(t, { now: '2027-03-01' });
+  const server = await getTestServer(t, { now: '2027-03-01' });
   const { landlord, property, unit } = await vacantUnit(server);
   const harbor = await landlord.post('/properties', { ...ALDER_COURT, name: 'Harbor Row' });
   const createAtPath = async (...args) =>
@@ -105,7 +105,7 @@ test('search follows a renamed unit and property', async (t) => {
 });
 
 test("an order becomes overdue at midnight in its property's time zone", async (t) => {
-  const server = await worldFor(t, { now: '2027-03-01' });
+  const server = await getTestServer(t, { now: '2027-03-01' });
   const { landlord, unit } = await vacantUnit(server, { property: { state: 'CA' } });
   await createOrder(landlord, unit, { priority: 'urgent' });
   await server.travelTo('2027-03-02T23:50:00-08:00');

@@ -9,7 +9,7 @@ import {
   listOrderNumbers,
   setUpTicket,
 } from '../support/work-orders.js';
-import { worldFor } from '../support/world.js';
+import { getTestServer } from '../support/test-server.js';
 
 test("a tenant's ticket is open, numbered, titled and on their lease", async (t) => {
   const { landlord, lease, path } = await setUpTicket(t);
@@ -37,7 +37,7 @@ test('a repeated idempotency key creates one ticket', async (t) => {
 });
 
 test('a landlord raises an order for a vacant unit or a whole property', async (t) => {
-  const { landlord, property, unit } = await vacantUnit(await worldFor(t));
+  const { landlord, property, unit } = await vacantUnit(await getTestServer(t));
   assert.equal((await createOrder(landlord, unit)).unitLabel, '2B');
   assert.equal((await createOrder(landlord, null, { propertyId: property.id })).unitId, null);
 });
@@ -184,7 +184,7 @@ test('the timeline records who changed what, and skips unchanged fields', async 
 });
 
 test('deleting a unit with a work order keeps the order', async (t) => {
-  const { landlord, unit } = await vacantUnit(await worldFor(t));
+  const { landlord, unit } = await vacantUnit(await getTestServer(t));
   const { id } = await createOrder(landlord, unit);
   await landlord.delete(`/units/${unit.id}`);
   assert.equal((await landlord.get(`/work-orders/${id}`)).unitLabel, '2B');

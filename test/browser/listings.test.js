@@ -1,4 +1,4 @@
-import { captionedPicture } from '../../dev/acting/files.js';
+import { renderCaptionedImage } from '../../dev/acting/files.js';
 import { createListedUnit, createPublishedListing } from '../support/listings.js';
 import { vacantUnit } from '../support/rentals.js';
 import {
@@ -16,7 +16,7 @@ async function createListingWithPhotos(server) {
   const rental = await vacantUnit(server);
   const photos = [];
   for (const caption of ['Kitchen', 'Porch'])
-    photos.push(await rental.landlord.upload(await captionedPicture(caption)));
+    photos.push(await rental.landlord.upload(await renderCaptionedImage(caption)));
   const listing = await createPublishedListing(rental, { photoIds: photos.map(({ id }) => id) });
   return { ...rental, listing };
 }

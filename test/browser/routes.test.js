@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
 import { installSession } from '../../dev/browser-session.js';
 import { DESKTOP_VIEWPORT } from '../../dev/chromium.js';
-import { openWorld } from '../support/world.js';
+import { startTestServer } from '../support/test-server.js';
 import { WEB_BUILD_DIRECTORY, collectBrowserErrors } from './support/fixtures.js';
 import { createOversizedData } from './support/oversized-data.js';
 import { auditPage } from './support/page-audit.js';
@@ -16,7 +16,7 @@ const SMALL_PHONE_VIEWPORT = { width: 360, height: 740 };
 const test = baseTest.extend({
   shared: [
     async ({ browser }, provide) => {
-      const server = await openWorld({ settings: { webFolder: WEB_BUILD_DIRECTORY } });
+      const server = await startTestServer({ settings: { webDirectory: WEB_BUILD_DIRECTORY } });
       const baseURL = await server.listen();
       const data = await createOversizedData(server);
       const browserErrors = [];

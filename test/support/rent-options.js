@@ -1,6 +1,6 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
 import { leaseOut, rentedUnit } from './rentals.js';
-import { worldFor } from './world.js';
+import { getTestServer } from './test-server.js';
 
 export const enableAutopay = ({ tenant, lease }) =>
   tenant.put(`/leases/${lease.id}/autopay`, { active: true, paymentMethodRef: tenant.bankRef });
@@ -19,6 +19,6 @@ export const setCreditReporting = ({ tenant, lease }, active) =>
 
 /** Returns `rentedUnit`'s result plus its `server`, which closes when the test `t` ends. */
 export async function createRental(t, terms, { property, ...serverOptions } = {}) {
-  const server = await worldFor(t, serverOptions);
+  const server = await getTestServer(t, serverOptions);
   return { server, ...(await rentedUnit(server, terms, { property })) };
 }

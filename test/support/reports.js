@@ -1,9 +1,9 @@
 import { addUnit, leaseOut, rentedUnit, RUTH } from './rentals.js';
-import { worldFor } from './world.js';
+import { getTestServer } from './test-server.js';
 
 /** Starts a server with one lease: $1,000 a month from March 2027, with no late fee by default. */
 export async function startWithLease(t, terms, options) {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   await server.setProviders({ payments: 'hold' });
   return { server, ...(await rentedUnit(server, { lateFeeValue: 0, ...terms }, options)) };
 }

@@ -2,11 +2,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { openWorld } from './world.js';
+import { startTestServer } from './test-server.js';
 
 const jestPath = createRequire(import.meta.url).resolve('jest/bin/jest');
 const args = process.argv.length > 2 ? process.argv.slice(2) : ['--testMatch', '**/all-tests.js'];
-const server = await openWorld({ now: '2027-03-01' });
+const server = await startTestServer({ now: '2027-03-01' });
 const jestProcess = spawn(process.execPath, [jestPath, ...args], {
   stdio: 'inherit',
   env: { ...process.env, EXPO_PUBLIC_API_URL: await server.listen() },

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { enterPaperLease } from '../../dev/acting/steps.js';
 import { rentedUnit, usualTerms } from './rentals.js';
-import { worldFor } from './world.js';
+import { getTestServer } from './test-server.js';
 
 /**
  * Returns `rentedUnit`'s result with its `server` and shortcuts for the tenancy routes. The lease
  * is signed on `signedOn`, the clock then moves to `today`, and online payments stay pending.
  */
 export async function createTenancy(t, { signedOn, today = '2027-03-01', ...terms } = {}) {
-  const server = await worldFor(t, { now: signedOn });
+  const server = await getTestServer(t, { now: signedOn });
   await server.setProviders({ payments: 'hold' });
   const rental = await rentedUnit(server, terms);
   await server.travelTo(today);

@@ -1,5 +1,5 @@
 import { rentedUnit } from './rentals.js';
-import { worldFor } from './world.js';
+import { getTestServer } from './test-server.js';
 
 export const LEAK_DESCRIPTION = 'Water is pooling under the kitchen sink. I closed the valve.';
 export const LEAK_TITLE = 'Water is pooling under the kitchen sink';
@@ -23,7 +23,7 @@ export async function createRentalWithTicket(server, leaseTerms) {
 
 /** Like `createRentalWithTicket`, on a new `server` for the `node:test` test `t`. */
 export async function setUpTicket(t, leaseTerms) {
-  const server = await worldFor(t);
+  const server = await getTestServer(t);
   return { server, ...(await createRentalWithTicket(server, leaseTerms)) };
 }
 

@@ -39,7 +39,7 @@ async function openSession(ctx, deviceId, user) {
 }
 
 // Prepared, because every request runs it. With `u.*`, a migration would invalidate the cached plan.
-export const userOfToken = ({ db, now }, token) =>
+export const findUserByToken = ({ db, now }, token) =>
   db.first(
     prepareStatement(sql`
     select u.id, u.email, u.name, u.role, u.notification_preferences, u.created_at,

@@ -4,7 +4,7 @@ import { inTransaction } from '../../context.js';
 import { invalid, notFound, signedOut } from '../../http/refusals.js';
 import { bearerToken, route } from '../../http/routes.js';
 import { filterQuery, idOut } from '../../http/shapes.js';
-import { userOfToken } from '../accounts/sessions.js';
+import { findUserByToken } from '../accounts/sessions.js';
 import { openFile } from './download.js';
 import { storeFile } from './files.js';
 import { prepareFile } from './prepare.js';
@@ -41,7 +41,7 @@ export const mediaRoutes = [
     transaction: false,
     run: async (ctx, request, reply) => {
       const token = bearerToken(request);
-      const reader = token ? await userOfToken(ctx, token) : null;
+      const reader = token ? await findUserByToken(ctx, token) : null;
       const prefersThumbnail = request.query.size === 'thumbnail';
       const file = await openFile(ctx, request.params.id, {
         readerId: reader?.id,

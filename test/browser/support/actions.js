@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { captionedPicture, pdfWith } from '../../../dev/acting/files.js';
+import { renderCaptionedImage, pdfWith } from '../../../dev/acting/files.js';
 import { installSession } from '../../../dev/browser-session.js';
 import { expect } from './fixtures.js';
 
@@ -56,7 +56,7 @@ export async function attachFiles(page, buttonName, files) {
 
 /** Attaches one generated JPEG through the "Choose photos" button. */
 export async function attachPhoto(page) {
-  const buffer = await captionedPicture('Photo');
+  const buffer = await renderCaptionedImage('Photo');
   await attachFiles(page, 'Choose photos', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 

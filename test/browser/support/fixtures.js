@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { test as baseTest, expect } from '@playwright/test';
-import { openWorld } from '../../support/world.js';
+import { startTestServer } from '../../support/test-server.js';
 
 export const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../../dist/web', import.meta.url));
 // Chromium logs every 4xx response and every offline request, which tests cause on purpose.
@@ -19,16 +19,16 @@ export function collectBrowserErrors(context, browserErrors) {
  * Playwright's `test` with these fixtures. A test fails on any console error or warning.
  *
  * - `server`: the real server on its own database, serving the production web build.
- * - `serverOptions`: options for `openWorld`, set with `test.use`.
+ * - `serverOptions`: options for `startTestServer`, set with `test.use`.
  * - `openPage(contextOptions)`: opens a page in a separate browser context, for a second user.
  */
 export const test = baseTest.extend({
   serverOptions: [{}, { option: true }],
 
   async server({ serverOptions }, provide) {
-    const server = await openWorld({
+    const server = await startTestServer({
       ...serverOptions,
-      settings: { webFolder: WEB_BUILD_DIRECTORY },
+      settings: { webDirectory: WEB_BUILD_DIRECTORY },
     });
     await provide({ ...server, url: await server.listen() });
     await server.close();

@@ -4,7 +4,7 @@ import { createMigratedDatabase } from '../databases.js';
 import { listJobs } from '../job-queue.js';
 import { startSmtpServer } from '../smtp-server.js';
 import { waitUntil } from '../wait-until.js';
-import { openWorld } from '../world.js';
+import { startTestServer } from '../test-server.js';
 import { startGatewayServer } from './gateway-server.js';
 import { createReleaseDirectory } from './release-directory.js';
 import { spawnServerProcess } from './server-process.js';
@@ -67,7 +67,7 @@ export async function openDeployment() {
     startServer,
     /** Calls `callback` with a temporary in-process server that has the stand-ins. Returns its result. */
     async withLocalServer(callback) {
-      const server = await openWorld({ databaseUrl, now: new Date().toISOString() });
+      const server = await startTestServer({ databaseUrl, now: new Date().toISOString() });
       try {
         const result = await callback(server);
         await server.finishWork();

@@ -1,6 +1,6 @@
 import { buildApp } from '../../../backend/app.js';
 import { contextOf } from '../../../backend/context.js';
-import { queriesOn } from '../../../backend/db/queries.js';
+import { createQueries } from '../../../backend/db/queries.js';
 import { runSchedule } from '../../../backend/workflows/scheduled-run.js';
 import { clientOf } from '../../../dev/acting/client.js';
 
@@ -11,7 +11,7 @@ import { clientOf } from '../../../dev/acting/client.js';
  */
 export async function createSandbox(server) {
   const connection = await server.database.pool.connect();
-  const queries = queriesOn(connection);
+  const queries = createQueries(connection);
   const withSavepoint = (callback) => queries.attempt(() => callback(queries));
   const now = server.clock.now();
   const services = {

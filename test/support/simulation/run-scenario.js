@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { openWorld } from '../world.js';
+import { startTestServer } from '../test-server.js';
 import * as chargeSteps from './charge-steps.js';
 import * as depositSteps from './deposit-steps.js';
 import * as leaseSteps from './lease-steps.js';
@@ -65,7 +65,7 @@ export async function runScenario({ firstLeases, steps }) {
     { type: 'checkReports', index: 0, daysBack: 0, rangeDayCount: 1000 },
     { type: 'checkReplay' },
   ];
-  const server = await openWorld({ now: START_DATE });
+  const server = await startTestServer({ now: START_DATE });
   try {
     const simulation = await createSimulation(server, START_DATE);
     const effectiveTypes = [];

@@ -3,7 +3,7 @@ import { after } from 'node:test';
 import { clientOf, signedIn } from '../../dev/acting/client.js';
 import { finishAllWork, moveClock, outboxOf } from '../../dev/controls.js';
 import { createDevelopmentLog } from '../../dev/log.js';
-import { openSite } from '../../dev/site.js';
+import { startDevServer } from '../../dev/site.js';
 import { createMigratedDatabase } from './databases.js';
 import { createServerReset } from './server-reset.js';
 
@@ -22,13 +22,13 @@ function assertNoLoggedErrors(loggedErrors) {
  * fails if the server logged an error, unless the test has taken it out of `loggedErrors`.
  * With `databaseUrl` it uses that existing database, and does not drop it.
  */
-export async function openWorld({ now = DEFAULT_NOW, databaseUrl, ...options } = {}) {
+export async function startTestServer({ now = DEFAULT_NOW, databaseUrl, ...options } = {}) {
   const ownDatabase = databaseUrl ? null : await createMigratedDatabase();
   const loggedErrors = [];
   const log = createDevelopmentLog('error', {
     write: (line) => loggedErrors.push(JSON.parse(line)),
   });
-  const site = await openSite({
+  const site = await startDevServer({
     databaseUrl: databaseUrl ?? ownDatabase.url,
     log,
     worker: { crontab: '' },
@@ -67,13 +67,13 @@ if (isNodeTestRunner) after(() => sharedServer?.close());
  * Returns a server with an empty database for the `node:test` test `t`. With `isolated`, or any
  * option other than `now`, it is a new server that closes when the test ends.
  */
-export async function worldFor(t, { now = DEFAULT_NOW, isolated = false, ...options } = {}) {
+export async function getTestServer(t, { now = DEFAULT_NOW, isolated = false, ...options } = {}) {
   if (isolated || !isNodeTestRunner || Object.keys(options).length > 0) {
-    const server = await openWorld({ now, ...options });
+    const server = await startTestServer({ now, ...options });
     t.after(server.close);
     return server;
   }
-  sharedServer ??= await openWorld();
+  sharedServer ??= await startTestServer();
   resetSharedServer ??= createServerReset(sharedServer);
   await sharedServer.clock.set(instantOf(now));
   t.after(async () => {
@@ -85,8 +85,8 @@ export async function worldFor(t, { now = DEFAULT_NOW, isolated = false, ...opti
 
 /** Returns two servers that share only their database, and close when the test `t` ends. */
 export async function createServerPair(t, options) {
-  const firstServer = await openWorld(options);
-  const secondServer = await openWorld({ ...options, databaseUrl: firstServer.database.url });
+  const firstServer = await startTestServer(options);
+  const secondServer = await startTestServer({ ...options, databaseUrl: firstServer.database.url });
   t.after(() => secondServer.close().finally(firstServer.close));
   return [firstServer, secondServer];
 }
