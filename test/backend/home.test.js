@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { enableAutopay, setCreditReporting } from '../support/rent-options.js';
 import { addUnit, leaseOut, rentedUnit } from '../support/rentals.js';
-import { createOrder } from '../support/work-orders.js';
 import { getTestServer } from '../support/test-server.js';
+import { createOrder } from '../support/work-orders.js';
 
 test("Home counts the month's rent on its last evening, when UTC is in the next month", async (t) => {
   const server = await getTestServer(t);

@@ -11,8 +11,8 @@ import { pdfWith } from '../../dev/acting/files.js';
 import { createDraftListing } from '../support/listings.js';
 import { usualTerms, vacantUnit } from '../support/rentals.js';
 import { addExpense, fetchReport } from '../support/reports.js';
-import { createOrder } from '../support/work-orders.js';
 import { startTestServer } from '../support/test-server.js';
+import { createOrder } from '../support/work-orders.js';
 
 let server, landlord, unit;
 

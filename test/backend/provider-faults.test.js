@@ -4,8 +4,8 @@ import { createSmtpSender, verifySmtpLogin } from '../../backend/providers/smtp.
 import { listJobs, waitForEmptyQueue } from '../support/job-queue.js';
 import { RUTH, SAM, booked, rentedUnit } from '../support/rentals.js';
 import { startSmtpServer } from '../support/smtp-server.js';
-import { waitUntil } from '../support/wait-until.js';
 import { getTestServer } from '../support/test-server.js';
+import { waitUntil } from '../support/wait-until.js';
 
 const SHORT_TIMEOUT_MS = 50;
 // More than one runner executes at a time.

@@ -7,8 +7,8 @@ import { clientOf } from '../../dev/acting/client.js';
 import { createStatementCounter } from '../../dev/statement-counter.js';
 import { createPublishedListing, submitApplication } from '../support/listings.js';
 import { ALDER_COURT, addUnit, leaseOut, vacantUnit } from '../support/rentals.js';
-import { createOrder } from '../support/work-orders.js';
 import { startTestServer } from '../support/test-server.js';
+import { createOrder } from '../support/work-orders.js';
 
 const LIST_ROUTES = routeTable.filter(({ method, url }) => method === 'GET' && !url.includes(':'));
 

@@ -5,8 +5,8 @@ import { contextOf, inTransaction } from '../../backend/context.js';
 import { createOrder as createOrderInTransaction } from '../../backend/features/work-orders/create.js';
 import { waitForLockWaiters } from '../support/database-faults.js';
 import { ALDER_COURT, vacantUnit } from '../support/rentals.js';
-import { createOrder, listOrderNumbers, setUpTicket } from '../support/work-orders.js';
 import { getTestServer } from '../support/test-server.js';
+import { createOrder, listOrderNumbers, setUpTicket } from '../support/work-orders.js';
 
 /**
  * Creates five orders on March 1 and moves to March 10. Order 1 is low, 2 is overdue, 3 is urgent

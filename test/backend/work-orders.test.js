@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { uploadPhoto } from '../support/media.js';
 import { addUnit, vacantUnit } from '../support/rentals.js';
+import { getTestServer } from '../support/test-server.js';
 import {
   LEAK_DESCRIPTION,
   LEAK_TITLE,
@@ -9,7 +10,6 @@ import {
   listOrderNumbers,
   setUpTicket,
 } from '../support/work-orders.js';
-import { getTestServer } from '../support/test-server.js';
 
 test("a tenant's ticket is open, numbered, titled and on their lease", async (t) => {
   const { landlord, lease, path } = await setUpTicket(t);
