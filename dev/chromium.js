@@ -26,5 +26,6 @@ function findChromium() {
 /** Returns Playwright's launch options for the installed Chromium. */
 export const getLaunchOptions = () => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  // The headless shell hints fonts by default, which makes text wider than in a real browser.
+  args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
 });
