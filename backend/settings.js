@@ -1,5 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import * as z from 'zod';
+import { WEB_BUILD_DIRECTORY } from './web/build-directory.js';
 
 /** A startup failure caused by the environment variable `name`. */
 export class SettingError extends Error {
@@ -71,6 +71,6 @@ export function readSettings(variables) {
     trustProxy: data.TRUST_PROXY ?? false,
     logLevel: data.LOG_LEVEL,
     shutdownTimeoutMs: data.SHUTDOWN_TIMEOUT_SECONDS * 1000,
-    webDirectory: fileURLToPath(new URL('../dist/web', import.meta.url)),
+    webDirectory: WEB_BUILD_DIRECTORY,
   };
 }

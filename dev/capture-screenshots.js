@@ -4,6 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { migrate } from '../backend/db/migrate.js';
+import { WEB_BUILD_DIRECTORY } from '../backend/web/build-directory.js';
 import { installSession } from './browser-session.js';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT, getLaunchOptions } from './chromium.js';
 import { signInAs } from './controls.js';
@@ -12,7 +13,6 @@ import { loadSampleOnce } from './sample/load.js';
 import { startDevServer } from './site.js';
 
 const DATABASE_NAME = 'gablebook_screenshots';
-const WEB_BUILD_DIRECTORY = path.resolve('dist/web');
 const OUTPUT_DIRECTORY = path.resolve('docs/images');
 const GAP_PIXELS = 24;
 // Badges and counts load without a spinner.

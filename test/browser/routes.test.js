@@ -1,10 +1,11 @@
 // Opens every route by deep link, and audits it in the phone and desktop layouts.
 import { readdirSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
+import { WEB_BUILD_DIRECTORY } from '../../backend/web/build-directory.js';
 import { installSession } from '../../dev/browser-session.js';
 import { DESKTOP_VIEWPORT } from '../../dev/chromium.js';
 import { startTestServer } from '../support/test-server.js';
-import { WEB_BUILD_DIRECTORY, collectBrowserErrors } from './support/fixtures.js';
+import { collectBrowserErrors } from './support/fixtures.js';
 import { createOversizedData } from './support/oversized-data.js';
 import { auditPage } from './support/page-audit.js';
 import { ROUTE_CASES } from './support/route-cases.js';

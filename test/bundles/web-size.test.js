@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { WEB_BUILD_DIRECTORY } from '../../dev/bench/support/web-build.js';
+import { WEB_BUILD_DIRECTORY } from '../../backend/web/build-directory.js';
 
 const MAX_FIRST_LOAD_BYTES = 750_000;
 

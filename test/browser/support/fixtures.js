@@ -1,8 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { test as baseTest, expect } from '@playwright/test';
+import { WEB_BUILD_DIRECTORY } from '../../../backend/web/build-directory.js';
 import { startTestServer } from '../../support/test-server.js';
 
-export const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../../dist/web', import.meta.url));
 // Chromium logs every 4xx response and every offline request, which tests cause on purpose.
 const IGNORED_CONSOLE_PATTERN = /^Failed to load resource/;
 
