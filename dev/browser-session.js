@@ -9,7 +9,7 @@ export async function installSession(page, origin, { user, deviceCredential }) {
     httpOnly: true,
   };
   await page.context().addCookies([cookie]);
-  await page.goto(`${origin}/favicon.ico`);
+  await page.goto(`${origin}/api/health`);
   await page.evaluate((account) => localStorage.setItem('account', JSON.stringify(account)), {
     user,
     isSignedIn: true,

@@ -1,8 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-/** Holds a screen's open sheet. `open(Component, props)` opens one, and `element` renders it. */
-export function useSheet() {
+/**
+ * Holds a screen's open sheet. `open(Component, props)` opens one, and `element` renders it. `props`
+ * are fixed when it opens, so values that may still be loading belong in `liveProps`.
+ */
+export function useSheet(liveProps) {
   const [activeSheet, setActiveSheet] = useState(null);
   // A screen stays mounted when it loses focus, and its sheet would cover the next screen.
   useFocusEffect(useCallback(() => () => setActiveSheet(null), []));
@@ -10,6 +13,8 @@ export function useSheet() {
   const closeSheet = () => setActiveSheet((current) => (current === activeSheet ? null : current));
   return {
     open: (Component, props) => setActiveSheet({ Component, props }),
-    element: activeSheet && <activeSheet.Component {...activeSheet.props} onClose={closeSheet} />,
+    element: activeSheet && (
+      <activeSheet.Component {...liveProps} {...activeSheet.props} onClose={closeSheet} />
+    ),
   };
 }

@@ -115,3 +115,13 @@ export async function signOpenDocument(page, typedName) {
 /** Lets the next request to `urlPattern` reach the server, and drops its response. */
 export const dropNextResponse = (page, urlPattern) =>
   page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+/** Blocks the requests to `urlPattern`, and returns the function that lets them continue. */
+export async function holdRequests(page, urlPattern) {
+  let releaseRequests;
+  const releasePromise = new Promise((resolve) => {
+    releaseRequests = resolve;
+  });
+  await page.route(urlPattern, (route) => releasePromise.then(() => route.continue()));
+  return releaseRequests;
+}

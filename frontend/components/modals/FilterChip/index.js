@@ -2,9 +2,10 @@ import { Chip } from '@/components/ui';
 import { useSheet } from '@/hooks/useSheet';
 import OptionSheet from '../OptionSheet';
 
-/** A chip that shows the selected option, and opens an `OptionSheet` of `options`. */
-export default function FilterChip({ title, options, value, onChange }) {
-  const sheet = useSheet();
+/** A chip that shows the selected option, and opens an `OptionSheet` with the same props. */
+export default function FilterChip(props) {
+  const { title, options, value } = props;
+  const sheet = useSheet(props);
   const label = options.find((option) => option.value === value)?.label ?? title;
   return (
     <>
@@ -12,7 +13,7 @@ export default function FilterChip({ title, options, value, onChange }) {
         label={label}
         aria-label={`${title}: ${label}`}
         icon="chevron-down"
-        onPress={() => sheet.open(OptionSheet, { title, options, value, onChange })}
+        onPress={() => sheet.open(OptionSheet)}
       />
       {sheet.element}
     </>

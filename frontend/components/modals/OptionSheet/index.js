@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { ChoiceRow, SearchBox, Text } from '@/components/ui';
+import { ChoiceRow, QueryBoundary, SearchBox, Text } from '@/components/ui';
 import Sheet from '../Sheet';
 import styles from './styles';
 
 const MIN_OPTIONS_FOR_SEARCH = 12;
 const MAX_VISIBLE_OPTIONS = 100;
 
-/** A searchable single-choice list of `options`, each `{value, label, detail}`. */
-export default function OptionSheet({ title, options, value, onChange, onClose }) {
+/**
+ * A searchable single-choice list of `options`, each `{value, label, detail}`. If they come from a
+ * `query`, its loading and error states are shown below them.
+ */
+export default function OptionSheet({ title, options, query, value, onChange, onClose }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = options.filter(({ label }) => label.toLowerCase().includes(search.toLowerCase()));
@@ -37,6 +40,7 @@ export default function OptionSheet({ title, options, value, onChange, onClose }
             />
           ))}
         </View>
+        {query && <QueryBoundary query={query} />}
         {matches.length === 0 && (
           <Text variant="small" style={styles.note}>
             {t('noMatches')}

@@ -6,7 +6,8 @@ import { listAllProperties } from '@/store/endpoints/properties';
 /** Selects a property id, or undefined for all. Archived properties still have history, so they are listed. */
 export default function PropertyChip({ value, extraOptions = [], onChange }) {
   const { t } = useTranslation('filters');
-  const properties = useScreenQuery(listAllProperties, { includeArchived: true }).data?.items ?? [];
+  const query = useScreenQuery(listAllProperties, { includeArchived: true });
+  const properties = query.data?.items ?? [];
   const options = [
     { value: undefined, label: t('allProperties') },
     ...properties.map(({ id, name, archivedOn }) => ({
@@ -16,5 +17,13 @@ export default function PropertyChip({ value, extraOptions = [], onChange }) {
     })),
     ...extraOptions,
   ];
-  return <FilterChip title={t('property')} options={options} value={value} onChange={onChange} />;
+  return (
+    <FilterChip
+      title={t('property')}
+      options={options}
+      query={query}
+      value={value}
+      onChange={onChange}
+    />
+  );
 }

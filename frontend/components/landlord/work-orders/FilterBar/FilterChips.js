@@ -66,10 +66,9 @@ function CategoryChip(props) {
 }
 
 function VendorChip(props) {
-  const vendors = useScreenQuery(listVendors).data?.items ?? [];
-  return (
-    <SelectChip options={vendors.map(({ name }) => ({ value: name, label: name }))} {...props} />
-  );
+  const query = useScreenQuery(listVendors);
+  const options = query.data?.items.map(({ name }) => ({ value: name, label: name })) ?? [];
+  return <SelectChip options={options} query={query} {...props} />;
 }
 
 function ToggleChip({ name, value, onChange }) {
