@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { get, set, useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { getChangedFields, pickFields } from './form/field-changes';
 import { replaceFilesWithIds, uploadFormFiles } from './form/form-files';
-import { getChangedFields, useDraft } from './form/useDraft';
+import { useDraft } from './form/useDraft';
 import { useMutationRunner } from './useMutationRunner';
 
 /**
@@ -13,12 +14,14 @@ import { useMutationRunner } from './useMutationRunner';
  *
  * - `defaultValues`: read once, on mount.
  * - `draftKey`: the key under which unsent changes are persisted on the device.
+ * - `isEdit`: `defaultValues` are a saved record's, which an older draft must not silently overwrite.
  * - `toInput(values)`: maps form values to the schema's input, where the two differ.
  */
 export function useInputForm({
   schema,
   defaultValues,
   draftKey,
+  isEdit = false,
   toInput = (values) => values,
   onSubmit,
 }) {
@@ -39,7 +42,7 @@ export function useInputForm({
     defaultValues: initialValues,
     resolver: (values) => toResolverResult(values, validateValues(values)),
   });
-  const draft = useDraft(draftKey, formMethods, initialValues, runner);
+  const draft = useDraft({ draftKey, isEdit, formMethods, initialValues, runner });
 
   /** An error that names no mounted field becomes `formError`, shown above the submit button. */
   function showErrors({ message, fields: fieldErrors = {} }) {
@@ -88,7 +91,7 @@ export function useInputForm({
   /** Returns the properties of `input` that the user changed, so a PATCH leaves the rest alone. */
   function pickChanges(input) {
     const changedNames = Object.keys(getChangedFields(formMethods.getValues(), initialValues));
-    return Object.fromEntries(changedNames.map((name) => [name, input[name]]));
+    return pickFields(input, changedNames);
   }
 
   const submit = () => submitWith(onSubmit);

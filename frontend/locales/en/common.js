@@ -42,5 +42,10 @@ export default {
     unreachable: "Gablebook can't be reached. Check your connection and try again.",
   },
   alreadySaved: 'Your earlier try had gone through, so this was not sent a second time.',
-  draft: { restored: 'We kept what you had typed.', discard: 'Discard' },
+  draft: {
+    restored: 'We kept what you had typed.',
+    discard: 'Discard',
+    conflict: 'This was changed after you left an edit unsaved. You see the latest version.',
+    restore: 'Use my edit',
+  },
 };

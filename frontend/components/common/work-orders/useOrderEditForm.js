@@ -1,11 +1,9 @@
 import { workOrderChange } from '@gablebook/rules/inputs/work-orders.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pickFields } from '@/hooks/form/field-changes';
 import { useInputForm } from '@/hooks/useInputForm';
 import { updateWorkOrder } from '@/store/endpoints/work-orders';
-
-const pickFields = (order, fieldNames) =>
-  Object.fromEntries(fieldNames.map((name) => [name, order[name]]));
 
 /** Returns the `updateWorkOrder` input for `changes`, which fails if those fields of `order` are stale. */
 export const buildGuardedUpdate = (order, changes) => ({
@@ -31,6 +29,7 @@ export function useOrderEditForm({
     schema,
     defaultValues: { ...pickFields(order, fieldNames), ...defaultValues },
     draftKey: `work-order:${order.id}:${fieldNames[0]}`,
+    isEdit: true,
     async onSubmit(input, mutate) {
       const { expected, ...update } = buildGuardedUpdate(order, form.pickChanges(input));
       try {

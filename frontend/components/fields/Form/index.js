@@ -14,6 +14,13 @@ export default function Form({ form, children }) {
             action={{ label: t('draft.discard'), onPress: form.draft.discard }}
           />
         )}
+        {form.draft.hasConflict && (
+          <Banner
+            tone="warning"
+            text={t('draft.conflict')}
+            action={{ label: t('draft.restore'), onPress: form.draft.restore }}
+          />
+        )}
         {children}
       </Stack>
     </FormContext>

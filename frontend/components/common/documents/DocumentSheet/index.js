@@ -25,6 +25,7 @@ export default function DocumentSheet({ leaseId, document, onClose }) {
       fileId: toFormFile(document?.fileUrl),
     },
     draftKey: `document:${mode}:${document?.id ?? leaseId}`,
+    isEdit: mode === 'edit',
     async onSubmit(input, mutate) {
       const { id } = await (mode === 'edit'
         ? mutate(updateDocument, { id: document.id, ...form.pickChanges(input) })

@@ -16,6 +16,7 @@ export default function ProfileSheet({ onClose }) {
     schema: profileInput,
     defaultValues: { name },
     draftKey: 'profile',
+    isEdit: true,
     async onSubmit(input, mutate) {
       await mutate(updateOwnProfile, input);
       await dispatch(reloadUser());

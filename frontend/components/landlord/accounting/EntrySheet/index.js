@@ -66,6 +66,7 @@ function EntryForm({ entryId, defaultValues, properties, onClose }) {
     schema: transactionInput,
     defaultValues,
     draftKey: `entry:${entryId ?? `new-${defaultValues.type}`}`,
+    isEdit: Boolean(entryId),
     async onSubmit(input, mutate) {
       if (entryId) await mutate(updateEntry, { id: entryId, ...form.pickChanges(input) });
       else await addEntry(input, mutate);

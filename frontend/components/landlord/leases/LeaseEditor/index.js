@@ -35,6 +35,7 @@ export default function LeaseEditor({
     schema: leaseInput,
     defaultValues,
     draftKey,
+    isEdit: Boolean(leaseId),
     toInput: toLeaseInput,
     async onSubmit(input, mutate) {
       const lease = await (leaseId

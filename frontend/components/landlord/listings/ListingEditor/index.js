@@ -33,6 +33,7 @@ export default function ListingEditor({ listing, defaultValues, ...screenProps }
     schema: listingInput,
     defaultValues,
     draftKey: `listing:${listing?.id ?? defaultValues.unitId}`,
+    isEdit: Boolean(listing),
     onSubmit: createSubmitHandler({ shouldPublish: !isPublished }),
   });
   const saveDraft = () => form.submitWith(createSubmitHandler({ shouldPublish: false }));

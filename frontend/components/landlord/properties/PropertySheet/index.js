@@ -18,6 +18,7 @@ export default function PropertySheet({ property, onClose }) {
     schema: propertyInput,
     defaultValues: property ?? EMPTY_PROPERTY,
     draftKey: `property:${property?.id ?? 'new'}`,
+    isEdit: Boolean(property),
     async onSubmit(input, mutate) {
       const { id } = await (property
         ? mutate(updateProperty, { id: property.id, ...form.pickChanges(input) })

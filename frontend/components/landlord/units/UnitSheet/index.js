@@ -20,6 +20,7 @@ export default function UnitSheet({ property, unit, onClose }) {
       label: isWholeHouse ? t('wholeHouse') : '',
     },
     draftKey: `unit:${(unit ?? property).id}`,
+    isEdit: Boolean(unit),
     toInput: (values) => ({ ...values, depositCents: values.depositCents ?? 0 }),
     async onSubmit(input, mutate) {
       await (unit

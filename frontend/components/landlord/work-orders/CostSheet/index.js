@@ -25,6 +25,7 @@ export default function CostSheet({ order, cost, openSheet, onClose }) {
     schema: cost ? costFields : costInput,
     defaultValues: cost ? toFormValues(cost) : { description: '', ...getNewCostValues(order) },
     draftKey: `work-order:${order.id}:cost:${cost?.id ?? 'new'}`,
+    isEdit: Boolean(cost),
     async onSubmit(input, mutate) {
       if (cost) await mutate(updateCost, { ...ids, ...form.pickChanges(input) });
       else await mutate(createCost, { id: order.id, ...input });
