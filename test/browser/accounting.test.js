@@ -15,7 +15,7 @@ import {
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
-test.use({ serverOptions: { now: '2027-03-01' } });
+test.use({ serverTime: '2027-03-01' });
 
 /** Books $1,000 of rent and a $300 repair in March, and $84.50 of supplies in February. */
 async function createBooks(server) {

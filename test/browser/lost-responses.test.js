@@ -12,7 +12,7 @@ import {
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
-test.use({ serverOptions: { now: '2027-03-01' } });
+test.use({ serverTime: '2027-03-01' });
 
 async function submitExpectingError(page, expectedMessage) {
   await pressButton(page, 'Save charge');

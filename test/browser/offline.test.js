@@ -14,7 +14,7 @@ import {
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
-test.use({ serverOptions: { now: '2027-03-01' } });
+test.use({ serverTime: '2027-03-01' });
 
 const NOTHING_SENT = "You're offline. Nothing was sent.";
 

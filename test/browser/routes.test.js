@@ -1,14 +1,13 @@
 // Opens every route by deep link, and audits it in the phone and desktop layouts.
 import { readdirSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
-import { WEB_BUILD_DIRECTORY } from '../../backend/web/build-directory.js';
 import { installSession } from '../../dev/browser-session.js';
 import { DESKTOP_VIEWPORT } from '../../dev/chromium.js';
-import { startTestServer } from '../support/test-server.js';
 import { collectBrowserErrors } from './support/fixtures.js';
 import { createOversizedData } from './support/oversized-data.js';
 import { auditPage } from './support/page-audit.js';
 import { ROUTE_CASES } from './support/route-cases.js';
+import { startWebServer } from './support/web-server.js';
 
 const APP_DIRECTORY = new URL('../../frontend/app', import.meta.url);
 const SMALL_PHONE_VIEWPORT = { width: 360, height: 740 };
@@ -17,8 +16,8 @@ const SMALL_PHONE_VIEWPORT = { width: 360, height: 740 };
 const test = baseTest.extend({
   shared: [
     async ({ browser }, provide) => {
-      const server = await startTestServer({ settings: { webDirectory: WEB_BUILD_DIRECTORY } });
-      const baseURL = await server.listen();
+      const server = await startWebServer();
+      const baseURL = server.url;
       const data = await createOversizedData(server);
       const browserErrors = [];
       const pagesByRole = {};

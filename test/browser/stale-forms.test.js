@@ -5,6 +5,7 @@ import {
   fillFields,
   followLink,
   getField,
+  getText,
   openAs,
   pressButton,
   pressRow,
@@ -12,7 +13,7 @@ import {
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
-test.use({ serverOptions: { now: '2027-03-01' } });
+test.use({ serverTime: '2027-03-01' });
 
 test('Pay Rent is preset to the current balance, not the one that Home showed', async ({
   page,
@@ -158,4 +159,41 @@ test("a new entry is not preset to the date of an earlier day's cached response"
   await pressButton(page, 'Add expense');
 
   await expect(getField(page, 'Date')).toHaveValue('');
+});
+
+/** Leaves an unsaved title on this device, saves `laterChanges` from another, and reopens the form. */
+async function reopenAbandonedListingEdit(page, server, laterChanges) {
+  const { landlord, listing } = await createListedUnit(server);
+  const path = `/listings/${listing.id}`;
+  await openAs(page, server, landlord, `${path}/edit`);
+  await fillFields(page, { Title: 'Abandoned title' });
+  await landlord.patch(path, laterChanges);
+  await page.reload();
+}
+
+test('an abandoned edit is not restored over a later edit of its field', async ({
+  page,
+  server,
+}) => {
+  await reopenAbandonedListingEdit(page, server, { title: 'Later title' });
+
+  await expect(getText(page, 'This was changed after you left an edit unsaved')).toBeVisible();
+  await expect(getField(page, 'Title')).toHaveValue('Later title');
+});
+
+test('"Use my edit" restores an abandoned edit that has a conflict', async ({ page, server }) => {
+  await reopenAbandonedListingEdit(page, server, { title: 'Later title' });
+
+  await pressButton(page, 'Use my edit');
+
+  await expect(getField(page, 'Title')).toHaveValue('Abandoned title');
+});
+
+test('an abandoned edit is restored after a later edit of another field', async ({
+  page,
+  server,
+}) => {
+  await reopenAbandonedListingEdit(page, server, { rentCents: 123_400 });
+
+  await expect(getField(page, 'Title')).toHaveValue('Abandoned title');
 });

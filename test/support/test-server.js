@@ -55,9 +55,27 @@ export async function startTestServer({ now = DEFAULT_NOW, databaseUrl, ...optio
   };
 }
 
-// Starting a server costs more than most tests do, so the tests of one file share one.
+/**
+ * Starts a server for a series of tests, because starting one costs more than most tests do. Each
+ * test calls `beginTest` first, and then `endTest`, which empties the database.
+ */
+export async function startSharedServer(options) {
+  const server = await startTestServer(options);
+  let resetServer = null;
+  return {
+    ...server,
+    async beginTest({ now = DEFAULT_NOW }) {
+      resetServer = createServerReset(server);
+      await server.clock.set(instantOf(now));
+    },
+    async endTest() {
+      await resetServer();
+      assertNoLoggedErrors(server.loggedErrors.splice(0));
+    },
+  };
+}
+
 let sharedServer = null;
-let resetSharedServer = null;
 
 // Playwright imports this module too, and there a `node:test` hook would start a second runner.
 const isNodeTestRunner = Boolean(process.env.NODE_TEST_CONTEXT);
@@ -67,19 +85,15 @@ if (isNodeTestRunner) after(() => sharedServer?.close());
  * Returns a server with an empty database for the `node:test` test `t`. With `isolated`, or any
  * option other than `now`, it is a new server that closes when the test ends.
  */
-export async function getTestServer(t, { now = DEFAULT_NOW, isolated = false, ...options } = {}) {
+export async function getTestServer(t, { now, isolated = false, ...options } = {}) {
   if (isolated || !isNodeTestRunner || Object.keys(options).length > 0) {
     const server = await startTestServer({ now, ...options });
     t.after(server.close);
     return server;
   }
-  sharedServer ??= await startTestServer();
-  resetSharedServer ??= createServerReset(sharedServer);
-  await sharedServer.clock.set(instantOf(now));
-  t.after(async () => {
-    await resetSharedServer();
-    assertNoLoggedErrors(sharedServer.loggedErrors.splice(0));
-  });
+  sharedServer ??= await startSharedServer();
+  await sharedServer.beginTest({ now });
+  t.after(sharedServer.endTest);
   return sharedServer;
 }
 

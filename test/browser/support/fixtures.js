@@ -1,6 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { WEB_BUILD_DIRECTORY } from '../../../backend/web/build-directory.js';
-import { startTestServer } from '../../support/test-server.js';
+import { startWebServer } from './web-server.js';
 
 // Chromium logs every 4xx response and every offline request, which tests cause on purpose.
 const IGNORED_CONSOLE_PATTERN = /^Failed to load resource/;
@@ -17,20 +16,29 @@ export function collectBrowserErrors(context, browserErrors) {
 /**
  * Playwright's `test` with these fixtures. A test fails on any console error or warning.
  *
- * - `server`: the real server on its own database, serving the production web build.
- * - `serverOptions`: options for `startTestServer`, set with `test.use`.
+ * - `server`: the real server with an empty database, serving the production web build.
+ * - `serverTime`: the date or instant at which the server's clock starts, set with `test.use`.
  * - `openPage(contextOptions)`: opens a page in a separate browser context, for a second user.
  */
 export const test = baseTest.extend({
-  serverOptions: [{}, { option: true }],
+  serverTime: [undefined, { option: true }],
 
-  async server({ serverOptions }, provide) {
-    const server = await startTestServer({
-      ...serverOptions,
-      settings: { webDirectory: WEB_BUILD_DIRECTORY },
-    });
-    await provide({ ...server, url: await server.listen() });
-    await server.close();
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
+    async ({}, provide) => {
+      const server = await startWebServer();
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  // Browser contexts depend on this through `baseURL`, so they are closed before the reset.
+  async server({ workerServer, serverTime }, provide) {
+    await workerServer.beginTest({ now: serverTime });
+    await provide(workerServer);
+    await workerServer.waitUntilIdle();
+    await workerServer.endTest();
   },
 
   baseURL: ({ server }, provide) => provide(server.url),
@@ -47,10 +55,10 @@ export const test = baseTest.extend({
     await provide(context);
   },
 
-  async openPage({ browser, browserErrors }, provide) {
+  async openPage({ browser, baseURL, browserErrors }, provide) {
     const contexts = [];
     await provide(async (contextOptions) => {
-      const context = await browser.newContext(contextOptions);
+      const context = await browser.newContext({ baseURL, ...contextOptions });
       contexts.push(context);
       collectBrowserErrors(context, browserErrors);
       return context.newPage();
