@@ -2,7 +2,7 @@
 // means `data` belongs to the previous input, and `cachedAt` is set when it is from the offline cache.
 // A query runs only while its screen is focused, and refetches when the screen regains focus.
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 const POLLING_INTERVAL_MS = 2000;
 
@@ -37,19 +37,44 @@ export function usePolledQuery(endpoint, input, isPending) {
   return useScreenQuery(endpoint, input, { pollingInterval });
 }
 
+/**
+ * Returns a `fetchNextPage` that waits for a refetch in flight. RTK Query ignores a call made
+ * during one, and a list reports that it has reached its end only once.
+ */
+function useNextPageFetcher({
+  fetchNextPage,
+  hasNextPage,
+  isFetching,
+  isFetchingNextPage,
+  isUninitialized,
+}) {
+  const isDeferredRef = useRef(false);
+  const isIdle = !isFetching && !isUninitialized;
+  useEffect(() => {
+    if (!isIdle || !isDeferredRef.current) return;
+    isDeferredRef.current = false;
+    if (hasNextPage) fetchNextPage();
+  }, [isIdle, hasNextPage, fetchNextPage]);
+
+  return () => {
+    if (!hasNextPage || isFetchingNextPage) return;
+    if (isIdle) fetchNextPage();
+    else isDeferredRef.current = true;
+  };
+}
+
 /** `data` holds the items of all loaded pages, and `firstPage` the first response body. */
 export function usePagedQuery(endpoint, input, options) {
   const result = endpoint.useInfiniteQuery(input, useQueryOptions(options));
   const query = toQuery(result);
   const pages = query.data?.pages;
-  const canFetchNextPage = result.hasNextPage && !result.isFetching && !result.isUninitialized;
   return {
     ...query,
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
     firstPage: pages?.[0],
     cachedAt: pages?.[0].cachedAt,
     hasNextPage: result.hasNextPage,
-    fetchNextPage: () => canFetchNextPage && result.fetchNextPage(),
+    fetchNextPage: useNextPageFetcher(result),
   };
 }
 

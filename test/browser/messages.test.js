@@ -6,11 +6,14 @@ import {
   followLink,
   getField,
   getText,
+  holdRequests,
   openAs,
   openTab,
   pressButton,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+
+const MESSAGE_LIST_PATTERN = '**/api/leases/*/messages';
 
 test('an open thread shows a reply and the read mark without a reload', async ({
   page,
@@ -91,16 +94,38 @@ test('a draft sent from Home is gone from the Messages tab', async ({ page, serv
   await expect(getField(page, 'Message')).toHaveValue('');
 });
 
-test('scrolling up a long thread loads its earlier messages', async ({ page, server }) => {
+/** Opens a thread of 55 messages, whose first page ends at "Line 6." */
+async function openLongThread(page, server) {
   const { landlord, tenant, lease } = await rentedUnit(server);
   for (let number = 1; number <= 55; number += 1)
     await landlord.post(`/leases/${lease.id}/messages`, { body: `Line ${number}.` });
   await openAs(page, server, tenant, '/chat');
   await expect(getText(page, 'Line 55.')).toBeInViewport();
+}
 
+async function scrollUpUntilVisible(page, text) {
   await page.getByRole('log').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -5000);
-    await expect(getText(page, 'Line 1.')).toBeInViewport({ timeout: 200 });
+    await expect(getText(page, text)).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100], timeout: 30_000 });
+}
+
+test('scrolling up a long thread loads its earlier messages', async ({ page, server }) => {
+  await openLongThread(page, server);
+
+  await scrollUpUntilVisible(page, 'Line 1.');
+
+  await expect(page.getByRole('button', { name: 'Show earlier' })).toBeHidden();
+});
+
+test('earlier messages requested during a refetch load after it', async ({ page, server }) => {
+  await openLongThread(page, server);
+  const releaseRequests = await holdRequests(page, MESSAGE_LIST_PATTERN);
+  await page.waitForRequest(MESSAGE_LIST_PATTERN);
+  await scrollUpUntilVisible(page, 'Line 6.');
+
+  releaseRequests();
+
+  await expect(getText(page, 'Line 5.')).toBeVisible();
 });
