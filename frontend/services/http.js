@@ -6,7 +6,12 @@ import { isOnline } from './connection';
 /** The web app shares the API's origin. A phone build reads it from `EXPO_PUBLIC_API_URL`. */
 export const SERVER_ORIGIN = Platform.OS === 'web' ? '' : process.env.EXPO_PUBLIC_API_URL;
 
-export const http = axios.create({ baseURL: `${SERVER_ORIGIN}/api`, timeout: 20_000 });
+export const http = axios.create({
+  baseURL: `${SERVER_ORIGIN}/api`,
+  timeout: 20_000,
+  // Requests carry a bearer token. Otherwise axios delays each one to read an XSRF cookie.
+  withXSRFToken: false,
+});
 
 /** Request errors are plain `{status, code, message, fields}` objects, so Redux can store them. */
 const createNetworkError = (code) => ({

@@ -12,7 +12,7 @@ import { getReport } from '@/store/endpoints/reports';
 export default function ReportsScreen() {
   const { t } = useTranslation('reports');
   const isWide = useIsWide();
-  const params = useReportParams();
+  const [params, setParams] = useReportParams();
   const query = useScreenQuery(getReport, params);
   const { actions, sheetElement } = useExportActions(query);
   return (
@@ -21,7 +21,7 @@ export default function ReportsScreen() {
       subtitle={query.data && describeScope(query.data)}
       actions={actions}
     >
-      <ReportToolbar params={params} today={query.data?.today} />
+      <ReportToolbar params={params} today={query.data?.today} onChange={setParams} />
       <ReportBody query={query} />
       {sheetElement}
     </ScreenFrame>

@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Badge, Icon, Text, Touchable } from '@/components/ui';
-import { goToTab } from '@/services/navigation';
+import { Badge, Icon, Text } from '@/components/ui';
 import { gradient, space } from '@/styles/theme';
+import SectionLink from '../SectionLink';
 import { MORE_SECTION } from '../sections';
 import { useBadgeCounts } from '../useBadgeCounts';
 import styles from './styles';
@@ -28,14 +28,7 @@ export default function TabBar({ sections, routeName }) {
           const isSelected = tab === selectedTab;
           const tone = isSelected ? 'good' : 'secondary';
           return (
-            <Touchable
-              key={tab.name}
-              href={`/${tab.name}`}
-              navigate={goToTab}
-              aria-current={isSelected ? 'page' : undefined}
-              accessibilityState={{ selected: isSelected }}
-              style={styles.tab}
-            >
+            <SectionLink key={tab.name} name={tab.name} isSelected={isSelected} style={styles.tab}>
               <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={22} tone={tone} />
               <Text
                 variant="tiny"
@@ -47,7 +40,7 @@ export default function TabBar({ sections, routeName }) {
                 {t([`short.${tab.name}`, tab.name])}
               </Text>
               <Badge count={badgeCounts[tab.badgeField]} style={styles.badge} />
-            </Touchable>
+            </SectionLink>
           );
         })}
       </View>

@@ -1,13 +1,12 @@
 import { toCalendarDate } from '@gablebook/rules/calendar.js';
 import { DATE_RANGE_PRESETS } from '@gablebook/rules/date-ranges.js';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import DateRangeChip, { parseRange } from '@/components/common/filters/DateRangeChip';
 import PropertyChip from '@/components/common/filters/PropertyChip';
 import { Segments, useColumnStyle } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
-import { REPORT_NAMES } from '../useReportParams';
+import { REPORT_NAMES } from '@/store/endpoints/reports';
 import styles from './styles';
 
 const DEFAULT_RANGES = {
@@ -21,17 +20,17 @@ function getDisplayedRange({ name, from, to }, today) {
   return range.from || range.to ? range : DEFAULT_RANGES[name](today);
 }
 
-// The dates are reset, because another report's `from` would hide older debts in delinquency.
-const selectReport = (report) =>
-  router.setParams({ report, from: undefined, to: undefined, by: undefined });
-
-export default function ReportToolbar({ params, today = toCalendarDate(new Date()) }) {
+/** Calls `onChange` with the URL parameters that changed. */
+export default function ReportToolbar({ params, today = toCalendarDate(new Date()), onChange }) {
   const { t } = useTranslation('reports');
   const isWide = useIsWide();
   const options = REPORT_NAMES.map((value) => ({
     value,
     label: t(`${isWide ? 'titles' : 'shortTitles'}.${value}`),
   }));
+  // The dates are reset, because another report's `from` would hide older debts in delinquency.
+  const selectReport = (report) =>
+    onChange({ report, from: undefined, to: undefined, by: undefined });
   return (
     <View style={[useColumnStyle(), styles.toolbar, isWide && styles.wideToolbar]}>
       <View style={isWide && styles.wideTabs}>
@@ -54,11 +53,11 @@ export default function ReportToolbar({ params, today = toCalendarDate(new Date(
           value={getDisplayedRange(params, today)}
           today={today}
           allowUnbounded={params.name === 'delinquency'}
-          onChange={(range) => router.setParams(range)}
+          onChange={onChange}
         />
         <PropertyChip
           value={params.propertyId}
-          onChange={(propertyId) => router.setParams({ propertyId })}
+          onChange={(propertyId) => onChange({ propertyId })}
         />
       </ScrollView>
     </View>
