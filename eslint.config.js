@@ -56,6 +56,14 @@ module.exports = defineConfig([
         },
       ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-router',
+          importNames: ['useFocusEffect'],
+          message: "It re-renders its caller on every navigation. Use @react-navigation/native's.",
+        },
+      ],
       'prefer-const': 'error',
     },
   },

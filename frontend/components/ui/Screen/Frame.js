@@ -1,5 +1,6 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,15 @@ import styles from './styles';
 import { useColumnStyle, useBottomInset } from './useScrollProps';
 
 /** A screen's header and footer around `children`, which supply their own scroll view. */
-export default function Frame({ narrow, footer, hideHeader, pageTitle, children, ...header }) {
+export default function Frame(props) {
+  return <MemoizedLayout {...props} isFocused={useIsFocused()} />;
+}
+
+// A screen renders when it loses focus, because its queries stop. Skipping its content then lets
+// the next screen start sooner.
+const MemoizedLayout = memo(Layout, (previousProps, { isFocused }) => !isFocused);
+
+function Layout({ narrow, footer, hideHeader, pageTitle, isFocused, children, ...header }) {
   const { top, left, right } = useSafeAreaInsets();
   const column = useColumnStyle(narrow);
   const bottomInset = useBottomInset();

@@ -1,13 +1,12 @@
 import { View } from 'react-native';
-import { space } from '@/styles/theme';
-import styles from './styles';
+import styles, { gapStyles } from './styles';
 
 /** A flex container with a gap: vertical by default, horizontal with `row`. */
 export default function Stack({ gap = 'ms', row, wrap, spread, grow, style, ...rest }) {
   return (
     <View
       style={[
-        { gap: space[gap] },
+        gapStyles[gap],
         row && styles.row,
         wrap && styles.wrap,
         spread && styles.spread,

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { space } from '@/styles/theme';
 
 export default StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
@@ -6,3 +7,7 @@ export default StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   grow: { flex: 1 },
 });
+
+export const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);

@@ -1,16 +1,15 @@
 import { Text as NativeText } from 'react-native';
-import { getToneColor, typeScale } from '@/styles/theme';
-import styles from './styles';
+import { typeScale } from '@/styles/theme';
+import styles, { toneStyles } from './styles';
 
 /** `variant` is a key of `typeScale`. `tone` is a key of `tones` or `color`. */
 export default function Text({ variant = 'body', tone, align, style, ...rest }) {
-  const tint = tone && { color: getToneColor(tone) };
   // Display sizes would overflow the layout at the largest system font scale.
   const maxFontScale = typeScale[variant].fontSize > 20 ? 1.2 : 1.8;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
-      style={[styles.base, styles[variant], tint, align && styles[align], style]}
+      style={[styles.base, styles[variant], toneStyles[tone], align && styles[align], style]}
       {...rest}
     />
   );
