@@ -57,3 +57,31 @@ test("after a deep link, the app's Back opens the parent screen", async ({ page,
 
   await expectTitle(page, 'Alder Court');
 });
+
+/** Opens the property list and one property in turn, which adds two stack screens each round. */
+async function buildLongHistory(page, server, roundCount) {
+  const { landlord } = await vacantUnit(server);
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await openAs(page, server, landlord, '/reports?report=delinquency');
+  for (let round = 0; round < roundCount; round += 1) {
+    await openTab(page, 'Properties');
+    await followLink(page, 'Alder Court');
+    await expectTitle(page, 'Alder Court');
+  }
+}
+
+test('a long history keeps only its latest screens mounted', async ({ page, server }) => {
+  await buildLongHistory(page, server, 6);
+
+  await expect(page.getByRole('main', { includeHidden: true })).toHaveCount(5);
+});
+
+test("the browser's Back remounts the older screens of a long history", async ({
+  page,
+  server,
+}) => {
+  await buildLongHistory(page, server, 4);
+
+  const earlierRounds = Array(3).fill(['Alder Court', 'Properties']).flat();
+  await expectBackToVisit(page, ['Properties', ...earlierRounds, 'Delinquency']);
+});

@@ -8,6 +8,7 @@ import { color } from '@/styles/theme';
 import AccessGuard from '../AccessGuard';
 import PushListener from '../PushListener';
 import Sidebar from '../Sidebar';
+import { useIsDeepInStack } from '../useIsDeepInStack';
 import styles from './styles';
 
 const NAVIGATION_THEME = {
@@ -15,11 +16,15 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, primary: color.accent, background: color.page },
 };
 
-function renderGuardedScreen({ route, children }) {
+function StackScreenLayout({ route, children }) {
+  const isDeepInStack = useIsDeepInStack();
   // A tab navigator guards its own screens. Unmounting it would discard the open tab and its params.
   if (route.name.endsWith('(tabs)')) return children;
+  if (isDeepInStack) return null;
   return <AccessGuard group={/^\((\w+)\)/.exec(route.name)?.[1]}>{children}</AccessGuard>;
 }
+
+const renderScreenLayout = (props) => <StackScreenLayout {...props} />;
 
 export default function AppNavigator() {
   const user = useUser();
@@ -33,7 +38,7 @@ export default function AppNavigator() {
     <ThemeProvider value={NAVIGATION_THEME}>
       <View style={styles.container}>
         {hasSidebar && <Sidebar userRole={role} />}
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderGuardedScreen} />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
         {usesPush && <PushListener />}
       </View>
     </ThemeProvider>

@@ -6,6 +6,7 @@ import { useUser } from '@/hooks/useUser';
 import AccessGuard from '../AccessGuard';
 import { SECTIONS_BY_ROLE } from '../sections';
 import TabBar from '../TabBar';
+import { useIsDeepInStack } from '../useIsDeepInStack';
 
 // On by default only on a phone. Without it, inactive tabs stay in a browser's focus order.
 if (Platform.OS === 'web') enableScreens();
@@ -16,7 +17,8 @@ const BACK_BEHAVIOR = Platform.select({ web: 'fullHistory', default: 'history' }
 /** The tab navigator of `userRole`. On a wide screen the sidebar replaces its tab bar. */
 export default function RoleTabs({ userRole }) {
   const user = useUser();
-  const hasTabBar = !useIsWide() && user?.role === userRole;
+  const isDeepInStack = useIsDeepInStack();
+  const hasTabBar = !useIsWide() && !isDeepInStack && user?.role === userRole;
   const sections = SECTIONS_BY_ROLE[userRole];
   const renderTabBar = ({ state }) =>
     hasTabBar && <TabBar sections={sections} routeName={state.routes[state.index].name} />;
@@ -24,7 +26,9 @@ export default function RoleTabs({ userRole }) {
     <Tabs
       backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <AccessGuard group={userRole}>{children}</AccessGuard>}
+      screenLayout={({ children }) =>
+        !isDeepInStack && <AccessGuard group={userRole}>{children}</AccessGuard>
+      }
       tabBar={renderTabBar}
     >
       <Tabs.Screen name={sections[0].name} />
