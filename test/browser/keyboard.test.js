@@ -86,6 +86,19 @@ test('Space toggles a switch and selects a radio button', async ({ page, server 
   }
 });
 
+test('the arrow keys move the focus within a group of options, and wrap', async ({
+  page,
+  server,
+}) => {
+  const { landlord } = await vacantUnit(server);
+  await openAs(page, server, landlord, '/reports');
+
+  await page.getByRole('tab', { name: 'Rent roll' }).press('ArrowLeft');
+  await expect(page.getByRole('tab', { name: 'Delinquency' })).toBeFocused();
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByRole('tab', { name: 'Rent roll' })).toBeFocused();
+});
+
 test('Space toggles a checkbox', async ({ page, server }) => {
   const { landlord, lease } = await rentedUnit(server);
   await server.travelTo('2027-03-10');

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable } from 'react-native';
+import { createKeyHandler } from './key-handler';
 import styles from './styles';
-
-// react-native-web presses only buttons with the Space key.
-const SPACE_KEY_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /**
  * A pressable with pressed and hover feedback. With `href` it calls `navigate(href)`, and is an
@@ -26,19 +24,13 @@ export default function Touchable({
     navigate(href);
   }
 
-  function handleKeyDown(event) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!disabled && !event.repeat) handlePress(event);
-  }
-
   return (
     <Pressable
       role={role}
       href={href}
       disabled={disabled}
       onPress={handlePress}
-      onKeyDown={SPACE_KEY_ROLES.includes(role) ? handleKeyDown : undefined}
+      onKeyDown={createKeyHandler({ role, disabled, onPress: handlePress })}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

@@ -1,0 +1,2 @@
+/** A phone's system handles a hardware keyboard itself. */
+export const createKeyHandler = () => undefined;
