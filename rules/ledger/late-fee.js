@@ -8,10 +8,14 @@ export function lateFeeCents(lease, chargeCents = lease.rentCents) {
   return Math.min(fee, chargeCents);
 }
 
-/** Nobody could pay before the lease was active, so grace that ran out by then starts over. */
-export function lastDayOfGrace(lease, dueOn) {
-  const usual = plusDays(dueOn, lease.graceDays);
-  return usual < lease.activatedOn ? plusDays(lease.activatedOn, lease.graceDays) : usual;
+/**
+ * Nobody could pay `rent` before the lease was active, or before an early end had moved its due date.
+ * Grace that ran out by then starts over.
+ */
+export function getGraceEndDate(lease, rent) {
+  const payableFrom = rent.rescheduledOn ?? lease.activatedOn;
+  const usualEnd = plusDays(rent.dueOn, lease.graceDays);
+  return usualEnd < payableFrom ? plusDays(payableFrom, lease.graceDays) : usualEnd;
 }
 
 /**
@@ -19,7 +23,7 @@ export function lastDayOfGrace(lease, dueOn) {
  * The result depends only on stored facts, not on the clock, and may be in the future.
  */
 export function findLateFeeDate(lease, rent, charges) {
-  const graceEnd = lastDayOfGrace(lease, rent.dueOn);
+  const graceEnd = getGraceEndDate(lease, rent);
   const shortOn = findShortfallDate([rent], listSharesWithinGrace([rent], graceEnd), graceEnd);
   const arrearsOn = shortOn && findArrearsDate(rent, charges, graceEnd);
   return arrearsOn && laterOf(shortOn, arrearsOn);

@@ -168,3 +168,18 @@ test('an end date outside the term is refused', async (t) => {
   await assertRefused(tenancy, () => tenancy.endLease('2027-02-28'), 'ends_before_start');
   await assertRefused(tenancy, () => tenancy.endLease('2028-03-01'), 'ends_after_term');
 });
+
+test('grace restarts for a last rent that a backdated end makes due in the past', async (t) => {
+  const { server, endLease, receive, charged } = await createTenancy(t, {
+    today: '2027-03-15',
+    dueDay: 15,
+  });
+  await receive(100_000);
+  await server.travelTo('2027-04-12');
+
+  await endLease('2027-04-03');
+  await server.travelTo('2027-04-30');
+
+  assert.deepEqual((await charged('rent')).at(-1), ['2027-04-03', 10_000]);
+  assert.deepEqual(await charged('late_fee'), [['2027-04-18', 5000]]);
+});

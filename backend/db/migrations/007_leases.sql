@@ -28,6 +28,8 @@ create table leases (
   file_id uuid references media,
   document_id uuid references documents,
   activated_on date,
+  -- The day on which an early end was last entered.
+  shortened_on date,
   -- True for an active renewal until it has started and taken over from the lease before it.
   awaits_takeover boolean not null default false,
   created_at timestamptz not null,

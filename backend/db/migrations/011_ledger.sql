@@ -12,6 +12,8 @@ create table charges (
   -- Set on scheduled rent alone.
   period_start date,
   period_end date,
+  -- The lease's `shortened_on` when the rent was created.
+  rescheduled_on date,
   -- Set on an automatic late fee alone: the rent that it is for.
   rent_charge_id uuid references charges,
   work_order_id uuid,

@@ -1,6 +1,6 @@
 import { earlierOf, plusDays } from '@gablebook/rules/calendar.js';
 import { unreservedCents } from '@gablebook/rules/ledger/charge.js';
-import { lastDayOfGrace } from '@gablebook/rules/ledger/late-fee.js';
+import { getGraceEndDate } from '@gablebook/rules/ledger/late-fee.js';
 import { MIN_PAYMENT_CENTS } from '@gablebook/rules/money.js';
 import { forecastAutopayCents } from './catch-up.js';
 import { iterateUnchargedRents, listRentCharges } from './rents.js';
@@ -30,7 +30,7 @@ function listRemindersFrom(ledger, fromOn) {
     .flatMap((rent) => [
       { ...rent, kind: 'upcoming', sendOn: plusDays(rent.dueOn, -ADVANCE_NOTICE_DAYS) },
       { ...rent, kind: 'due', sendOn: rent.dueOn },
-      { ...rent, kind: 'overdue', sendOn: plusDays(lastDayOfGrace(ledger.lease, rent.dueOn), 1) },
+      { ...rent, kind: 'overdue', sendOn: plusDays(getGraceEndDate(ledger.lease, rent), 1) },
     ])
     .filter(({ sendOn }) => sendOn >= fromOn)
     .concat(listAutopayNoticesFrom(ledger, fromOn));

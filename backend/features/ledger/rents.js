@@ -27,7 +27,8 @@ export function findNextRentDate(ledger, fromOn) {
   return null;
 }
 
-export const enterRent = (ledger, rent) => enterCharge(ledger, { kind: 'rent', ...rent });
+export const enterRent = (ledger, rent) =>
+  enterCharge(ledger, { kind: 'rent', rescheduledOn: ledger.lease.shortenedOn, ...rent });
 
 export function addDueRent(ledger, day) {
   const rent = findNextRent(ledger);

@@ -24,6 +24,7 @@ export const chargeRow = (ledger, charge) => ({
   note: charge.note ?? null,
   periodStart: charge.periodStart ?? null,
   periodEnd: charge.periodEnd ?? null,
+  rescheduledOn: charge.rescheduledOn ?? null,
   rentChargeId: charge.rentChargeId ?? null,
   workOrderId: charge.workOrderId ?? null,
   voidReason: charge.voidReason ?? null,

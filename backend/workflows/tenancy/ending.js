@@ -10,7 +10,8 @@ import { refused } from '../../http/refusals.js';
 /** Makes `endOn` the lease's last day, unless it ends sooner. Answers the lease as it then is. */
 export async function cutLeaseShort(ctx, lease, endOn) {
   if (lease.lastDay <= endOn) return lease;
-  const changes = { endOn, monthToMonth: false, status: endOn < lease.today ? 'ended' : 'active' };
+  const status = endOn < lease.today ? 'ended' : 'active';
+  const changes = { endOn, status, monthToMonth: false, shortenedOn: lease.today };
   await ctx.db.update('leases', lease.id, changes);
   return { ...lease, ...changes, lastDay: endOn };
 }
