@@ -1,9 +1,8 @@
-/** Returns the whitespace-separated terms of `search`, which may be null. */
-export const splitSearchTerms = (search) => search?.match(/\S+/g) ?? [];
+import { sql } from './sql.js';
 
-/**
- * Returns an ILIKE pattern that matches text containing `term`. An apostrophe becomes a wildcard,
- * because iOS keyboards type a curly one and other keyboards a straight one.
- */
+/** Returns the whitespace-separated terms of `search`, which may be null. */
+export const splitSearchTerms = (search) => search?.normalize().match(/\S+/g) ?? [];
+
+/** Returns a LIKE pattern for a `fold_text` column that contains `term`. Wildcards in `term` are escaped. */
 export const toContainsPattern = (term) =>
-  `%${term.replace(/[\\%_]/g, '\\$&').replace(/['’]/g, '_')}%`;
+  sql`('%' || regexp_replace(fold_text(${term}), '[\\\\%_]', '\\\\\\&', 'g') || '%')`;

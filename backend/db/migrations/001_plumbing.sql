@@ -1,6 +1,12 @@
 create extension if not exists btree_gin;
 create extension if not exists btree_gist;
 create extension if not exists pg_trgm;
+create extension if not exists unaccent;
+
+-- Removes case and accents, and straightens the curly apostrophe of iOS keyboards. Searched columns
+-- store the result, because LIKE on it is several times faster than ILIKE on the original.
+create function fold_text(input text) returns text language sql immutable strict parallel safe
+  return lower(unaccent('unaccent', input));
 
 -- Sorts unit 2 before unit 10.
 create collation natural_order (provider = icu, locale = 'en-u-kn-true');

@@ -10,6 +10,7 @@ create table leases (
   status text not null check (status in ('draft', 'sent', 'active', 'ended')),
   -- Copied from lease_tenants, since joining names at read time doubles the rent roll's time.
   tenant_names text not null,
+  folded_names text generated always as (fold_text(tenant_names)) stored,
   start_on date not null,
   end_on date not null check (end_on >= start_on),
   month_to_month boolean not null,

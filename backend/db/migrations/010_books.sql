@@ -12,6 +12,7 @@ create table transactions (
   date date not null,
   receipt_id uuid references media,
   note text,
+  folded_note text generated always as (fold_text(note)) stored,
   created_at timestamptz not null,
   -- Only a payment that came back is booked below zero.
   check (amount_cents > 0 or (amount_cents < 0 and payment_id is not null))
@@ -25,8 +26,8 @@ create unique index on transactions (payment_id, category, (amount_cents > 0))
 -- A search term is an OR over several columns, which avoids a full scan only if each has an index.
 create index on transactions (owner_id, category);
 create index on transactions (owner_id, abs(amount_cents));
-create index on transactions using gin (owner_id, note gin_trgm_ops)
-  with (gin_pending_list_limit = 512) where note is not null;
+create index on transactions using gin (owner_id, folded_note gin_trgm_ops)
+  with (gin_pending_list_limit = 512) where folded_note is not null;
 
 create table daily_sums (
   owner_id uuid not null,

@@ -1,5 +1,3 @@
-create extension if not exists unaccent;
-
 create table work_orders (
   id uuid primary key,
   owner_id uuid not null references users,
@@ -64,7 +62,7 @@ create index on work_orders using gin (owner_id, search_text gin_trgm_ops) with 
 -- Lower-case words without accents or punctuation. The result holds no LIKE wildcard.
 create function normalize_search_words(input text) returns text language sql immutable
   return trim(regexp_replace(
-    replace(lower(unaccent('unaccent', input)), '''', ''), '[[:punct:][:space:]]+', ' ', 'g'));
+    replace(fold_text(input), '''', ''), '[[:punct:][:space:]]+', ' ', 'g'));
 
 -- The surrounding spaces let a LIKE pattern anchor on the start or end of any word.
 create function set_work_order_search_text() returns trigger language plpgsql as $$

@@ -18,15 +18,19 @@ export async function buildSearchConditions(ctx, search) {
 /**
  * Returns `{term, pattern, propertyIds, leaseIds}` per term. The ids are an array literal, or null.
  * This is a separate query, because PostgreSQL uses no index for an OR that contains a subquery.
+ * `offset 0` makes it compute each pattern once rather than for every row.
  */
 const findMatchingIds = ({ db, user }, terms) =>
   db.all(sql`
     select term, pattern,
-      (select array_agg(id)::text from properties where owner_id = ${user.id} and name ilike pattern) as property_ids,
+      (select array_agg(id)::text from properties where owner_id = ${user.id} and folded_name like pattern) as property_ids,
       (select array_agg(id)::text from leases
-        where owner_id = ${user.id} and (tenant_names ilike pattern or unit_id in (
-          select id from units where owner_id = ${user.id} and lower(label) = lower(term)))) as lease_ids
-    from unnest(${terms}::text[], ${terms.map(toContainsPattern)}::text[]) as terms (term, pattern)`);
+        where owner_id = ${user.id} and (folded_names like pattern or unit_id in (
+          select id from units where owner_id = ${user.id} and folded_label = folded_term))) as lease_ids
+    from (
+      select term, fold_text(term) as folded_term, ${toContainsPattern(sql`term`)} as pattern
+      from unnest(${terms}::text[]) as term offset 0
+    ) terms`);
 
 function buildTermCondition({ term, pattern, propertyIds, leaseIds }) {
   const categories = CATEGORIES.filter((category) =>
@@ -38,5 +42,5 @@ function buildTermCondition({ term, pattern, propertyIds, leaseIds }) {
     ${propertyIds ? sql`t.property_id = any(${propertyIds}) or` : empty}
     ${leaseIds ? sql`t.lease_id = any(${leaseIds}) or` : empty}
     ${cents <= MAX_CENTS ? sql`abs(t.amount_cents) = ${cents} or` : empty}
-    t.note ilike ${pattern})`;
+    t.folded_note like ${pattern})`;
 }

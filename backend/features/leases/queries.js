@@ -1,7 +1,7 @@
 import { ENDS_SOON_DAYS } from '@gablebook/rules/reports/rent-roll.js';
 import { lockLandlord } from '../../db/locks.js';
 import { NEWEST_FIRST, pageOf } from '../../db/pages.js';
-import { empty, latestToday, matching, propertyToday, raw, sql } from '../../db/sql.js';
+import { empty, join, latestToday, matching, propertyToday, raw, sql } from '../../db/sql.js';
 import { splitSearchTerms, toContainsPattern } from '../../db/text-search.js';
 import { found } from '../../http/refusals.js';
 import { fileUrl } from '../media/files.js';
@@ -67,11 +67,20 @@ export async function lockLease(ctx, id) {
   return getLease(ctx, id);
 }
 
-/** Returns the `and …` condition that the tenants of `l`, `p.name` or `u.label` contain each term. */
-export function buildLeaseSearchCondition(search) {
+/** Returns the `and …` conditions that the tenants, property or unit of `l` contain each term. */
+export function buildLeaseSearchCondition({ user }, search) {
   const patterns = splitSearchTerms(search).map(toContainsPattern);
   if (patterns.length === 0) return empty;
-  return sql`and concat_ws(' ', l.tenant_names, p.name, u.label) ilike all(${patterns})`;
+  const ownerCondition =
+    user.role === 'landlord'
+      ? sql`owner_id = ${user.id}`
+      : sql`owner_id in (select owner_id from leases l where ${isVisibleLease({ user })})`;
+  const conditions = patterns.map(
+    (pattern) => sql`and (l.folded_names like ${pattern}
+      or l.property_id in (select id from properties where ${ownerCondition} and folded_name like ${pattern})
+      or l.unit_id in (select id from units where ${ownerCondition} and folded_label like ${pattern}))`,
+  );
+  return join(conditions, ' ');
 }
 
 export async function listLeases(ctx, { limit, cursor, search, tenantId, ...filters }) {
@@ -79,7 +88,7 @@ export async function listLeases(ctx, { limit, cursor, search, tenantId, ...filt
     ? sql`and l.id in (select lease_id from lease_tenants where user_id = ${tenantId})`
     : empty;
   const query = sql`${selectLeases(ctx)}
-    where ${isVisibleLease(ctx)} ${matching('l', filters)} ${tenantCondition} ${buildLeaseSearchCondition(search)}`;
+    where ${isVisibleLease(ctx)} ${matching('l', filters)} ${tenantCondition} ${buildLeaseSearchCondition(ctx, search)}`;
   const { items, nextCursor } = await pageOf(ctx.db, query, NEWEST_FIRST, { limit, cursor });
   return { items: items.map(present), nextCursor };
 }

@@ -31,7 +31,7 @@ const selectThreads = (ctx) => sql`
 export async function listThreads(ctx, { search, ...pageOptions }) {
   const query = sql`
     ${selectThreads(ctx)} and (${selectLastSeq(ctx)} > 0 or l.status in ('sent', 'active'))
-    ${buildLeaseSearchCondition(search)}`;
+    ${buildLeaseSearchCondition(ctx, search)}`;
   const page = await pageOf(ctx.db, query, LATEST_FIRST, pageOptions);
   return { ...page, items: await addActivity(ctx, page.items) };
 }

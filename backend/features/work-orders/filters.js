@@ -40,7 +40,7 @@ function applyFlag(flag, condition) {
 function buildSearchCondition(search) {
   const orderNumber = /^# ?(\d{1,9})$/.exec(search)?.[1];
   if (orderNumber) return sql`w.number = ${orderNumber}`;
-  const terms = splitSearchTerms(search.normalize()).filter((term) => /[\p{L}\p{N}]/u.test(term));
+  const terms = splitSearchTerms(search).filter((term) => /[\p{L}\p{N}]/u.test(term));
   if (terms.length === 0) return sql`false`;
   return join(
     terms.map((term) => sql`w.search_text like ${buildTermPattern(term)}`),
