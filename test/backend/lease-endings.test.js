@@ -169,17 +169,29 @@ test('an end date outside the term is refused', async (t) => {
   await assertRefused(tenancy, () => tenancy.endLease('2028-03-01'), 'ends_after_term');
 });
 
-test('grace restarts for a last rent that a backdated end makes due in the past', async (t) => {
-  const { server, endLease, receive, charged } = await createTenancy(t, {
-    today: '2027-03-15',
-    dueDay: 15,
-  });
-  await receive(100_000);
-  await server.travelTo('2027-04-12');
+/** Ends a lease on April 12 as of April 3, which moves April's rent from the 15th to the 3rd. */
+async function createBackdatedEnding(t) {
+  const tenancy = await createTenancy(t, { today: '2027-03-15', dueDay: 15 });
+  await tenancy.receive(100_000);
+  await tenancy.server.travelTo('2027-04-12');
+  await tenancy.endLease('2027-04-03');
+  return tenancy;
+}
 
-  await endLease('2027-04-03');
+test('grace restarts for a last rent that a backdated end makes due in the past', async (t) => {
+  const { server, charged } = await createBackdatedEnding(t);
+
   await server.travelTo('2027-04-30');
 
   assert.deepEqual((await charged('rent')).at(-1), ['2027-04-03', 10_000]);
   assert.deepEqual(await charged('late_fee'), [['2027-04-18', 5000]]);
+});
+
+test('the overdue reminder for such a rent follows its restarted grace', async (t) => {
+  const { server, landlord } = await createBackdatedEnding(t);
+
+  await server.travelTo('2027-04-18');
+
+  const [{ kind, sendOn }] = (await landlord.get('/reminders')).items;
+  assert.deepEqual({ kind, sendOn }, { kind: 'overdue', sendOn: '2027-04-18' });
 });

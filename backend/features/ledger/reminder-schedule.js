@@ -58,7 +58,12 @@ function listAutopayNoticesFrom(ledger, fromOn) {
  */
 function listUnpaidRents(ledger, untilOn) {
   const rents = listRentCharges(ledger)
-    .map((rent) => ({ chargeId: rent.id, dueOn: rent.dueOn, amountCents: unreservedCents(rent) }))
+    .map((rent) => ({
+      chargeId: rent.id,
+      dueOn: rent.dueOn,
+      rescheduledOn: rent.rescheduledOn,
+      amountCents: unreservedCents(rent),
+    }))
     .filter(({ amountCents }) => amountCents >= MIN_PAYMENT_CENTS);
   for (const { dueOn, amountCents } of iterateUnchargedRents(ledger)) {
     rents.push({ chargeId: null, dueOn, amountCents });
