@@ -1,10 +1,10 @@
+import { formatShortPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import ListingEditor from '@/components/landlord/listings/ListingEditor';
 import { Screen } from '@/components/ui';
 import { useFreshQuery } from '@/hooks/useFreshQuery';
 import { useQueryParams } from '@/hooks/useQueryParams';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { joinParts } from '@/services/formatting';
 import { getUnit } from '@/store/endpoints/properties';
 
 export default function NewListingScreen() {
@@ -26,7 +26,7 @@ export default function NewListingScreen() {
   return (
     <ListingEditor
       defaultValues={defaultValues}
-      subtitle={joinParts(unit.propertyName, unit.label)}
+      subtitle={formatShortPlace({ ...unit, unitLabel: unit.label })}
       {...headerProps}
     />
   );

@@ -1,4 +1,4 @@
-import { placeName } from '@gablebook/rules/place.js';
+import { formatShortPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import TicketForm from '@/components/tenant/repairs/TicketForm';
 import { EmptyState, Screen } from '@/components/ui';
@@ -21,7 +21,9 @@ export default function NewTicketScreen() {
     );
   }
   // A lease and its signed renewal are both active on the same unit.
-  const labelsByUnitId = new Map(activeLeases.map((lease) => [lease.unitId, placeName(lease)]));
+  const labelsByUnitId = new Map(
+    activeLeases.map((lease) => [lease.unitId, formatShortPlace(lease)]),
+  );
   return (
     <TicketForm
       unitOptions={[...labelsByUnitId].map(([value, label]) => ({ value, label }))}

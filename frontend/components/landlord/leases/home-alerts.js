@@ -1,12 +1,12 @@
 import { formatMoney } from '@gablebook/rules/money.js';
-import { placeName } from '@gablebook/rules/place.js';
+import { formatShortPlace } from '@gablebook/rules/place.js';
 import { t } from 'i18next';
 import { joinParts } from '@/services/formatting';
 
 const toAlert = (lease, rowProps) => ({
   id: lease.id,
   tone: 'warning',
-  detail: joinParts(placeName(lease), lease.tenantNames),
+  detail: joinParts(formatShortPlace(lease), lease.tenantNames),
   ...rowProps,
 });
 

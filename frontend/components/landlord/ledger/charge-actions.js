@@ -10,7 +10,7 @@ import CreditSheet from './CreditSheet';
 /** Returns the menu items that correct `charge`. */
 export function getChargeActions(charge, today, openSheet) {
   if (charge.status === 'void') return [];
-  const subtitle = joinParts(getChargeTitle(charge, today), formatMoney(charge.amountCents));
+  const subtitle = joinParts(formatMoney(charge.amountCents), getChargeTitle(charge, today));
   const confirmVoid = () =>
     openSheet(ConfirmSheet, {
       danger: true,

@@ -1,8 +1,8 @@
+import { formatShortPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/fields';
 import { Grid } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { joinParts } from '@/services/formatting';
 import { listAllProperties } from '@/store/endpoints/properties';
 
 /** A picker of `units`. With `isFilteredByProperty`, a property picker precedes it. */
@@ -26,7 +26,7 @@ export default function UnitFields({ form, units, isFilteredByProperty }) {
       label={t('unit')}
       options={units.map(({ id, propertyName, label }) => ({
         value: id,
-        label: isFilteredByProperty ? label : joinParts(propertyName, label),
+        label: isFilteredByProperty ? label : formatShortPlace({ propertyName, unitLabel: label }),
       }))}
       onValueChange={copyUnitAmounts}
     />

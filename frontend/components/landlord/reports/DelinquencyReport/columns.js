@@ -7,7 +7,7 @@ import { t } from 'i18next';
 import { Text } from '@/components/ui';
 import { joinParts } from '@/services/formatting';
 import { EMPTY_CELL } from '../report-text';
-import { createScreenColumns, createUnitNameGetter } from '../table-columns';
+import { createScreenColumns, getUnitColumnOverrides } from '../table-columns';
 
 const AGING_KEYS = AGING_COLUMNS.map(({ key }) => key);
 const KIND_KEYS = KIND_COLUMNS.map(({ key }) => key);
@@ -57,7 +57,7 @@ export const createColumns = (report) =>
     unitLabel: {
       width: report.propertyId ? 56 : 120,
       dropOrder: 4,
-      getValue: createUnitNameGetter(report),
+      ...getUnitColumnOverrides(report),
     },
     daysLate: { dropOrder: 3 },
     totalCents: { width: 84, getTone: () => 'danger' },

@@ -2,7 +2,7 @@ import { formatDate } from '@gablebook/rules/date-text.js';
 import { RENT_ROLL_COLUMNS } from '@gablebook/rules/reports/rent-roll.js';
 import { t } from 'i18next';
 import { EMPTY_CELL } from '../report-text';
-import { createScreenColumns, createUnitNameGetter } from '../table-columns';
+import { createScreenColumns, getUnitColumnOverrides } from '../table-columns';
 import OccupancyPill from './OccupancyPill';
 
 export const SORT_KEYS = ['unitLabel', 'balanceCents', 'rentCents', 'endOn', 'tenantNames'];
@@ -40,7 +40,7 @@ const getDebtTone = (cents) => (cents > 0 ? 'danger' : undefined);
 
 export const createColumns = (report) =>
   createScreenColumns(RENT_ROLL_COLUMNS, {
-    unitLabel: { width: report.propertyId ? 64 : 166, getValue: createUnitNameGetter(report) },
+    unitLabel: { width: report.propertyId ? 64 : 166, ...getUnitColumnOverrides(report) },
     status: { width: 108, dropOrder: 2, renderCell: (row) => <OccupancyPill row={row} /> },
     tenantNames: { dropOrder: 6 },
     endOn: {

@@ -1,4 +1,4 @@
-import { placeName } from '@gablebook/rules/place.js';
+import { formatShortPlace } from '@gablebook/rules/place.js';
 import { Sheet } from '@/components/modals';
 import { Button, KeyValue, Stack } from '@/components/ui';
 import { EMPTY_CELL, formatCell } from '../report-text';
@@ -25,7 +25,12 @@ export default function RowDetailsSheet({ row, columns, actions, onClose }) {
     </Stack>
   );
   return (
-    <Sheet title={placeName(row)} subtitle={row.tenantNames} footer={footer} onClose={onClose}>
+    <Sheet
+      title={formatShortPlace(row)}
+      subtitle={row.tenantNames}
+      footer={footer}
+      onClose={onClose}
+    >
       <Stack gap="sm">
         {columns
           .filter(

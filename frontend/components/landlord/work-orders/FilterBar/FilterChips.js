@@ -1,10 +1,10 @@
+import { formatShortPlace } from '@gablebook/rules/place.js';
 import { WORK_ORDER_CATEGORIES } from '@gablebook/rules/work-orders/order.js';
 import { useTranslation } from 'react-i18next';
 import PropertyChip from '@/components/common/filters/PropertyChip';
 import { FilterChip } from '@/components/modals';
 import { Button, Chip, Stack } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { joinParts } from '@/services/formatting';
 import { getUnit } from '@/store/endpoints/properties';
 import { listVendors } from '@/store/endpoints/work-orders';
 import { getPriorityOptions } from '../order-text';
@@ -90,7 +90,7 @@ function UnitChip({ value, onChange }) {
   const { t } = useTranslation('workOrders');
   const unit = useScreenQuery(getUnit, { id: value }, { skip: !value }).data;
   if (!value || !unit) return null;
-  const label = joinParts(unit.propertyName, unit.label);
+  const label = formatShortPlace({ ...unit, unitLabel: unit.label });
   return (
     <Chip
       selected
