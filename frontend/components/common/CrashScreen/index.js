@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui';
 import styles from './styles';
 
-/** The router's error boundary, shown when rendering throws. */
+/** Shown when rendering throws. */
 export default function CrashScreen({ retry }) {
   const { t } = useTranslation();
   return (

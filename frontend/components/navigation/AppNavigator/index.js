@@ -7,6 +7,7 @@ import { isPushSupported } from '@/services/push';
 import { color } from '@/styles/theme';
 import AccessGuard from '../AccessGuard';
 import PushListener from '../PushListener';
+import ScreenErrorBoundary from '../ScreenErrorBoundary';
 import Sidebar from '../Sidebar';
 import { useIsDeepInStack } from '../useIsDeepInStack';
 import styles from './styles';
@@ -21,7 +22,11 @@ function StackScreenLayout({ route, children }) {
   // A tab navigator guards its own screens. Unmounting it would discard the open tab and its params.
   if (route.name.endsWith('(tabs)')) return children;
   if (isDeepInStack) return null;
-  return <AccessGuard group={/^\((\w+)\)/.exec(route.name)?.[1]}>{children}</AccessGuard>;
+  return (
+    <AccessGuard group={/^\((\w+)\)/.exec(route.name)?.[1]}>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </AccessGuard>
+  );
 }
 
 const renderScreenLayout = (props) => <StackScreenLayout {...props} />;

@@ -4,6 +4,7 @@ import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useUser } from '@/hooks/useUser';
 import AccessGuard from '../AccessGuard';
+import ScreenErrorBoundary from '../ScreenErrorBoundary';
 import { SECTIONS_BY_ROLE } from '../sections';
 import TabBar from '../TabBar';
 import { useIsDeepInStack } from '../useIsDeepInStack';
@@ -27,7 +28,11 @@ export default function RoleTabs({ userRole }) {
       backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) =>
-        !isDeepInStack && <AccessGuard group={userRole}>{children}</AccessGuard>
+        !isDeepInStack && (
+          <AccessGuard group={userRole}>
+            <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+          </AccessGuard>
+        )
       }
       tabBar={renderTabBar}
     >
