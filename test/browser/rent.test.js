@@ -95,3 +95,16 @@ test('an offline payment is applied only to the selected charges', async ({ page
   await expect(getText(page, 'Check 1042')).toBeVisible();
   expect(await booked(landlord)).toEqual({ late_fee: 5000 });
 });
+
+test('a failed payment leads back to Pay Rent', async ({ page, server }) => {
+  const { tenant, pay } = await rentedUnit(server);
+  await server.travelTo('2027-03-01');
+  await server.setProviders({ payments: 'fail' });
+  const payment = await pay(100_000);
+  await server.finishWork();
+  await openAs(page, server, tenant, `/payments/${payment.id}`);
+
+  await followLink(page, 'Try again');
+
+  await expect(page.getByRole('button', { name: 'Pay $1,000.00' })).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { PAYMENT_STATUS_STYLES } from '@/components/common/ledger/payment-status';
 import { getPaymentMethodText } from '@/components/common/ledger/payment-text';
@@ -18,14 +18,27 @@ export default function PaymentResultScreen() {
       back="/portal"
       title={t('ledger:payment')}
       query={query}
-      footer={<Button label={t('done')} onPress={() => goBack('/portal')} />}
+      footer={
+        <Button
+          variant={query.data?.status === 'failed' ? 'secondary' : 'primary'}
+          label={t('done')}
+          onPress={() => goBack('/portal')}
+        />
+      }
     >
-      {({ status, amountCents, paidOn, method, methodLabel }) => (
+      {({ status, leaseId, amountCents, paidOn, method, methodLabel }) => (
         <>
           <EmptyState
             {...PAYMENT_STATUS_STYLES[status]}
             title={t(`result.${status}.title`)}
             text={t(`result.${status}.text`)}
+            action={
+              status === 'failed' && {
+                label: t('tryAgain'),
+                href: `/pay/${leaseId}`,
+                navigate: router.replace,
+              }
+            }
           />
           <Card>
             <KeyValue label={t('amount')} cents={amountCents} />
