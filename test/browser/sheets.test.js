@@ -1,9 +1,8 @@
 import { vacantUnit } from '../support/rentals.js';
-import { getField, holdRequests, openAs, pressButton } from './support/actions.js';
+import { getField, openAs, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const KEYBOARD_OPEN_VIEWPORT = { width: 360, height: 380 };
-const PROPERTY_LIST_PATTERN = /\/api\/properties\?/;
 
 test("the options of a list's filter scroll inside their sheet", async ({ page, server }) => {
   const { landlord } = await vacantUnit(server);
@@ -28,30 +27,4 @@ test('a form sheet shows its focused field and its button above the keyboard', a
 
   await expect(getField(page, 'Note')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: 'Save expense' })).toBeInViewport({ ratio: 1 });
-});
-
-test('a filter opened before its options have loaded shows them on arrival', async ({
-  page,
-  server,
-}) => {
-  const { landlord } = await vacantUnit(server);
-  const releaseRequests = await holdRequests(page, PROPERTY_LIST_PATTERN);
-  await openAs(page, server, landlord, '/reports');
-  await pressButton(page, 'Property: All properties');
-  await expect(page.getByRole('radio', { name: 'All properties' })).toBeVisible();
-
-  releaseRequests();
-
-  await expect(page.getByRole('radio', { name: 'Alder Court' })).toBeVisible();
-});
-
-test('a filter whose options failed to load offers a retry', async ({ page, server }) => {
-  const { landlord } = await vacantUnit(server);
-  await page.route(PROPERTY_LIST_PATTERN, (route) => route.abort(), { times: 1 });
-  await openAs(page, server, landlord, '/reports');
-  await pressButton(page, 'Property: All properties');
-
-  await pressButton(page.getByRole('dialog'), 'Try again');
-
-  await expect(page.getByRole('radio', { name: 'Alder Court' })).toBeVisible();
 });

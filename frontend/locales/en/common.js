@@ -19,6 +19,7 @@ export default {
   tryAgain: 'Try again',
   goHome: 'Go to Home',
   loadFailed: "This couldn't be loaded",
+  optionsFailed: "The choices couldn't be loaded.",
   today: 'Today',
   dayAndTime: '{{day}}, {{time}}',
   datePattern: 'MM/DD/YYYY',

@@ -2,14 +2,25 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Banner, Icon, Text, Touchable } from '@/components/ui';
 import { color } from '@/styles/theme';
 import FieldLayout from '../FieldLayout';
 import { useField } from '../useField';
 import styles from './styles';
 
-/** The native picker for `options`, each `{value, label}`. `emptyLabel` labels the null option. */
-export default function SelectField({ name, label, hint, options, emptyLabel, onValueChange }) {
+/**
+ * The native picker for `options`, each `{value, label}`. `emptyLabel` labels the null option. If the
+ * options come from a `query`, its failure is shown with a retry button.
+ */
+export default function SelectField({
+  name,
+  label,
+  hint,
+  options,
+  query,
+  emptyLabel,
+  onValueChange,
+}) {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(name);
   const choices =
@@ -55,6 +66,13 @@ export default function SelectField({ name, label, hint, options, emptyLabel, on
           </View>
         )}
       </View>
+      {query?.error && !query.data && (
+        <Banner
+          tone="warning"
+          text={t('optionsFailed')}
+          action={{ label: t('retry'), onPress: query.refetch }}
+        />
+      )}
     </FieldLayout>
   );
 }

@@ -40,7 +40,11 @@ export default function OptionSheet({ title, options, query, value, onChange, on
             />
           ))}
         </View>
-        {query && <QueryBoundary query={query} />}
+        {query && (
+          <View style={styles.status}>
+            <QueryBoundary query={query} />
+          </View>
+        )}
         {matches.length === 0 && (
           <Text variant="small" style={styles.note}>
             {t('noMatches')}

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import FileField from '@/components/common/FileField';
 import { DateField, MoneyField, SegmentsField, SelectField, TextField } from '@/components/fields';
-import { FormSheet } from '@/components/modals';
-import { Grid } from '@/components/ui';
+import { FormSheet, Sheet } from '@/components/modals';
+import { Grid, QueryBoundary } from '@/components/ui';
 import { useToast } from '@/contexts/toasts';
 import { getPresetDate } from '@/hooks/form/preset-date';
 import { useInputForm } from '@/hooks/useInputForm';
@@ -19,8 +19,15 @@ const LEDGER_CATEGORIES = ['rent', 'late_fee', 'security_deposit'];
 
 /** Edits `entry`, or without it creates one that is preset from the list's `filters`. */
 export default function EntrySheet({ entry, filters, onClose }) {
+  const { t } = useTranslation('navigation');
   const portfolio = usePortfolio();
-  if (portfolio.isLoading) return null;
+  if (!portfolio.query.data) {
+    return (
+      <Sheet icon="wallet-outline" title={t('accounting')} onClose={onClose}>
+        <QueryBoundary query={portfolio.query} />
+      </Sheet>
+    );
+  }
   const defaultValues = entry
     ? { ...entry, receiptId: toFormFile(entry.receiptUrl) }
     : getNewEntryValues(filters, portfolio);
@@ -34,7 +41,7 @@ export default function EntrySheet({ entry, filters, onClose }) {
   );
 }
 
-function getNewEntryValues(filters, { properties, today, cachedAt }) {
+function getNewEntryValues(filters, { properties, today, query: { cachedAt } }) {
   const property =
     properties.length === 1
       ? properties[0]

@@ -6,7 +6,7 @@ import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { listAllProperties } from '@/store/endpoints/properties';
 
 /** A picker of `units`. With `isFilteredByProperty`, a property picker precedes it. */
-export default function UnitFields({ form, units, isFilteredByProperty }) {
+export default function UnitFields({ form, units, unitsQuery, isFilteredByProperty }) {
   const { t } = useTranslation('units');
   const propertiesQuery = useScreenQuery(listAllProperties, undefined, {
     skip: !isFilteredByProperty,
@@ -28,6 +28,7 @@ export default function UnitFields({ form, units, isFilteredByProperty }) {
         value: id,
         label: isFilteredByProperty ? label : formatShortPlace({ propertyName, unitLabel: label }),
       }))}
+      query={unitsQuery}
       onValueChange={copyUnitAmounts}
     />
   );
@@ -38,6 +39,7 @@ export default function UnitFields({ form, units, isFilteredByProperty }) {
         name="propertyId"
         label={t('filters:property')}
         options={properties.map(({ id, name }) => ({ value: id, label: name }))}
+        query={propertiesQuery}
         onValueChange={() => form.setValue('unitId', null)}
       />
       {unitField}

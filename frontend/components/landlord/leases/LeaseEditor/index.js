@@ -50,7 +50,9 @@ export default function LeaseEditor({
   });
   const isRenewal = Boolean(defaultValues.previousLeaseId);
   const [propertyId, unitId] = form.watch(['propertyId', 'unitId']);
-  const propertyUnits = usePropertyUnits(hasMoreUnits ? propertyId : null);
+  const { units: propertyUnits, query: unitsQuery } = usePropertyUnits(
+    hasMoreUnits ? propertyId : null,
+  );
   const selectableUnits = hasMoreUnits ? propertyUnits : units;
   const { today } = selectableUnits.find(({ id }) => id === unitId) ?? units[0];
 
@@ -65,7 +67,12 @@ export default function LeaseEditor({
       <Form form={form}>
         {children}
         {!isRenewal && (
-          <UnitFields form={form} units={selectableUnits} isFilteredByProperty={hasMoreUnits} />
+          <UnitFields
+            form={form}
+            units={selectableUnits}
+            unitsQuery={unitsQuery}
+            isFilteredByProperty={hasMoreUnits}
+          />
         )}
         <TenantFields form={form} />
         <TermFields form={form} today={today} isRenewal={isRenewal} isSaved={Boolean(leaseId)} />

@@ -28,6 +28,7 @@ export default function SettlementSheet({ lease, onAddCharge, onClose }) {
       title={t('settlement.title')}
       subtitle={lease.tenantNames}
       submitLabel={t('settlement.submit')}
+      isLoading={!query.data}
       onClose={onClose}
     >
       <QueryBoundary query={query}>

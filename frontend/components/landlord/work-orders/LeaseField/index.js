@@ -7,7 +7,8 @@ import { listAllLeases } from '@/store/endpoints/leases';
 /** Selects the signed lease of `unitId` whose tenants can see the order. */
 export default function LeaseField({ unitId }) {
   const { t } = useTranslation('workOrders');
-  const leases = useScreenQuery(listAllLeases, { unitId }).data?.items ?? [];
+  const query = useScreenQuery(listAllLeases, { unitId });
+  const leases = query.data?.items ?? [];
   const signedLeases = leases.filter((lease) => lease.unitId === unitId && lease.activatedOn);
 
   function getLeaseLabel({ tenantNames: names, status, startOn, endOn, today }) {
@@ -21,6 +22,7 @@ export default function LeaseField({ unitId }) {
       label={t('sharing.label')}
       hint={t('sharing.hint')}
       emptyLabel={t('sharing.nobody')}
+      query={query}
       options={signedLeases.map((lease) => ({ value: lease.id, label: getLeaseLabel(lease) }))}
     />
   );

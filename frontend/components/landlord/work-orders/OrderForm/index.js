@@ -49,7 +49,7 @@ export default function OrderForm({ properties, propertyId, unitId = null }) {
 function LocationFields({ form, properties }) {
   const { t } = useTranslation('workOrders');
   const [propertyId, unitId] = useWatch({ control: form.control, name: ['propertyId', 'unitId'] });
-  const units = usePropertyUnits(propertyId);
+  const { units, query: unitsQuery } = usePropertyUnits(propertyId);
   // Without its option, a picker would show a preselected unit as "Whole property".
   const unitOptions =
     unitId && units.length === 0
@@ -70,6 +70,7 @@ function LocationFields({ form, properties }) {
           label={t('form.unit')}
           emptyLabel={t('form.wholeProperty')}
           options={unitOptions}
+          query={unitsQuery}
           onValueChange={() => clearFields('leaseId')}
         />
       </Grid>
