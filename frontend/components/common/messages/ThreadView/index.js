@@ -28,8 +28,6 @@ export default function ThreadView({ thread, back }) {
   const leaseId = thread.id;
   const query = usePagedQuery(listMessages, { leaseId }, { pollingInterval: POLLING_INTERVAL_MS });
   const latestOwnMessage = query.data?.find(({ senderId }) => senderId === user.id);
-  // A thread can be mounted as a tab and as a stack screen. Remounting on focus reloads their shared draft.
-  const composerKey = String(useIsFocused());
   useMarkRead(leaseId, query);
 
   const renderMessage = ({ item }) => (
@@ -46,7 +44,7 @@ export default function ThreadView({ thread, back }) {
       back={back}
       title={getThreadTitle(thread, user)}
       subtitle={getThreadSubtitle(thread)}
-      footer={<Composer key={composerKey} leaseId={leaseId} />}
+      footer={<RemountingComposer leaseId={leaseId} />}
     >
       <VirtualList
         inverted
@@ -67,6 +65,11 @@ export default function ThreadView({ thread, back }) {
       />
     </ScreenFrame>
   );
+}
+
+/** A thread can be mounted as a tab and as a stack screen. Remounting on focus reloads their shared draft. */
+function RemountingComposer({ leaseId }) {
+  return <Composer key={String(useIsFocused())} leaseId={leaseId} />;
 }
 
 function ThreadStatus({ query, unjoinedNames }) {
