@@ -22,6 +22,9 @@ const test = baseTest.extend({
     const { url } = await deployment.startServer({ PUBLIC_URL: 'http://127.0.0.1' });
     await provide({ url, rental });
   },
+
+  // The shared context resolves paths against the shared server.
+  page: async ({ openPage }, provide) => provide(await openPage()),
 });
 
 async function createRentalWithApplication(server) {

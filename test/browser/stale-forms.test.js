@@ -145,9 +145,10 @@ test("a new entry is preset to today in its property's time zone", async ({ page
 });
 
 test("a new entry is not preset to the date of an earlier day's cached response", async ({
-  page,
+  openPage,
   server,
 }) => {
+  const page = await openPage();
   const { landlord } = await vacantUnit(server);
   await page.clock.setSystemTime('2027-03-01T16:00:00Z');
   await openAs(page, server, landlord, '/accounting');

@@ -31,7 +31,11 @@ let templateReady;
 
 async function createDatabase(template) {
   const name = `${PREFIX}_${randomUUID().slice(0, 8)}`;
-  await administer((admin) => admin.query(`create database ${name} template ${template}`));
+  await administer(async (admin) => {
+    await admin.query(`create database ${name} template ${template}`);
+    // No test crashes PostgreSQL itself, so a commit need not wait for the disk.
+    await admin.query(`alter database ${name} set synchronous_commit = off`);
+  });
   return { url: siblingUrl(name), drop: () => dropDatabase(name) };
 }
 

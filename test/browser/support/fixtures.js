@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { resetPage } from './page-reset.js';
 import { startWebServer } from './web-server.js';
 
 // Chromium logs every 4xx response and every offline request, which tests cause on purpose.
@@ -18,7 +19,8 @@ export function collectBrowserErrors(context, browserErrors) {
  *
  * - `server`: the real server with an empty database, serving the production web build.
  * - `serverTime`: the date or instant at which the server's clock starts, set with `test.use`.
- * - `openPage(contextOptions)`: opens a page in a separate browser context, for a second user.
+ * - `openPage(contextOptions)`: opens a page in a new browser context, for a second user or for
+ *   state that cannot be reset, such as `page.clock`.
  */
 export const test = baseTest.extend({
   serverTime: [undefined, { option: true }],
@@ -33,7 +35,7 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
-  // Browser contexts depend on this through `baseURL`, so they are closed before the reset.
+  // Pages depend on this through `baseURL`, so the app is unloaded before the reset.
   async server({ workerServer, serverTime }, provide) {
     await workerServer.beginTest({ now: serverTime });
     await provide(workerServer);
@@ -43,17 +45,34 @@ export const test = baseTest.extend({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
-  async browserErrors({}, provide) {
-    const browserErrors = [];
-    await provide(browserErrors);
-    expect(browserErrors).toEqual([]);
+  // A reused page has the app's bundle compiled, which is otherwise much of a test's time.
+  workerBrowser: [
+    async ({ browser, workerServer }, provide) => {
+      const context = await browser.newContext({ baseURL: workerServer.url });
+      const errors = [];
+      collectBrowserErrors(context, errors);
+      await provide({ page: await context.newPage(), errors });
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  browserErrors: [
+    async ({ workerBrowser }, provide) => {
+      await provide(workerBrowser.errors);
+      expect(workerBrowser.errors.splice(0)).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  async page({ workerBrowser, baseURL, viewport }, provide) {
+    const { page } = workerBrowser;
+    await page.setViewportSize(viewport);
+    await provide(page);
+    await resetPage(page, baseURL);
   },
 
-  async context({ context, browserErrors }, provide) {
-    collectBrowserErrors(context, browserErrors);
-    await provide(context);
-  },
+  context: ({ page }, provide) => provide(page.context()),
 
   async openPage({ browser, baseURL, browserErrors }, provide) {
     const contexts = [];

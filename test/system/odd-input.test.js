@@ -1,4 +1,4 @@
-// For a longer search: FUZZ_SEED=2 FUZZ_RUNS=50 node --test test/backend/odd-input.test.js
+// For a longer search: FUZZ_SEED=2 FUZZ_RUNS=50 node --test test/system/odd-input.test.js
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { addDays } from 'date-fns/addDays';
