@@ -1,6 +1,6 @@
 import { leasesWithIds } from '../features/leases/queries.js';
 import { catchUpLedgers } from '../features/ledger/change.js';
-import { ledgersWithWorkDue } from '../features/ledger/queries.js';
+import { listLedgersWithWorkDue } from '../features/ledger/queries.js';
 import { runInLandlordBatches } from '../jobs/batches.js';
 import { leasesRunOut, markEnded } from './tenancy/ending.js';
 import { renewalsStarting, transferToRenewals } from './tenancy/takeover.js';
@@ -11,7 +11,7 @@ export const startRenewals = async (ctx) =>
   runInLandlordBatches(ctx, await renewalsStarting(ctx), onLeases(transferToRenewals));
 
 export const runLedgers = async (ctx) =>
-  runInLandlordBatches(ctx, await ledgersWithWorkDue(ctx), onLeases(catchUpLedgers));
+  runInLandlordBatches(ctx, await listLedgersWithWorkDue(ctx), onLeases(catchUpLedgers));
 
 export const endLeases = async (ctx) =>
   runInLandlordBatches(ctx, await leasesRunOut(ctx), markEnded);

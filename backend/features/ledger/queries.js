@@ -1,6 +1,7 @@
 import { pageOf } from '../../db/pages.js';
-import { empty, latestToday, matching, propertyToday, sql } from '../../db/sql.js';
+import { empty, matching, propertyToday, sql } from '../../db/sql.js';
 import { found } from '../../http/refusals.js';
+import { findLatestLocalDate } from '../properties/local-date.js';
 
 const isVisibleRow = ({ user }) =>
   user.role === 'landlord'
@@ -39,9 +40,11 @@ export function listPayments(ctx, { limit, cursor, chargeId, ...filters }) {
   return pageOf(ctx.db, query, PAYMENT_ORDER, { limit, cursor });
 }
 
-/** The leases, of any landlord, whose ledger has work that is due. */
-export const ledgersWithWorkDue = ({ db, now }) =>
-  db.all(sql`
+/** Returns the leases, of any landlord, whose ledger has work that is due. */
+export async function listLedgersWithWorkDue(ctx) {
+  const latestDate = await findLatestLocalDate(ctx);
+  return ctx.db.all(sql`
     select o.id, o.owner_id
     from ledger_outlooks o join properties p on p.id = o.property_id
-    where o.next_work_on <= ${latestToday(now)} and o.next_work_on <= ${propertyToday(now)}`);
+    where o.next_work_on <= ${latestDate} and o.next_work_on <= ${propertyToday(ctx.now)}`);
+}

@@ -1,11 +1,12 @@
 import { plusDays } from '@gablebook/rules/calendar.js';
-import { latestToday, propertyToday, sql } from '../../db/sql.js';
+import { propertyToday, sql } from '../../db/sql.js';
 import { runInLandlordBatches } from '../../jobs/batches.js';
 import { leasesWithIds } from '../leases/queries.js';
 import { loadLedgers } from '../ledger/load.js';
 import { findNextReminderDate, listRemindersOn } from '../ledger/reminder-schedule.js';
 import { loadChannelsByUser } from '../notices/channels.js';
 import { notify } from '../notices/notify.js';
+import { findLatestLocalDate } from '../properties/local-date.js';
 import { listAutopays } from './autopay-state.js';
 import { buildReminderNotices } from './reminder-notices.js';
 
@@ -15,10 +16,11 @@ import { buildReminderNotices } from './reminder-notices.js';
  */
 export async function sendReminders(ctx) {
   const today = propertyToday(ctx.now);
+  const latestDate = await findLatestLocalDate(ctx);
   const dueLeases = await ctx.db.all(sql`
     select o.id, o.owner_id
     from ledger_outlooks o join properties p on p.id = o.property_id
-    where o.next_reminder_on <= ${latestToday(ctx.now)} and o.next_reminder_on <= ${today}
+    where o.next_reminder_on <= ${latestDate} and o.next_reminder_on <= ${today}
       and (o.next_work_on is null or o.next_work_on > ${today})`);
   await runInLandlordBatches(ctx, dueLeases, sendReminderBatch);
 }
