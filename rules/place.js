@@ -2,21 +2,13 @@
 export const placeName = ({ propertyName, unitLabel }) =>
   [propertyName, unitLabel].filter(Boolean).join(' · ');
 
-const MAX_NAME_LENGTH = 24;
-const ABBREVIATED_PART_LENGTH = 10;
+const LONG_NAME_LENGTH = 28;
 
-/** Keeps both ends, because properties often differ only in the last word. */
-function abbreviateName(name) {
-  const characters = [...name];
-  if (characters.length <= MAX_NAME_LENGTH) return name;
-  return [characters.slice(0, ABBREVIATED_PART_LENGTH), characters.slice(-ABBREVIATED_PART_LENGTH)]
-    .map((part) => part.join('').trim())
-    .join('…');
-}
-
-/** Like `placeName`, for text with a line limit, where a long property name would hide the unit. */
-export const formatShortPlace = ({ propertyName, unitLabel }) =>
-  placeName({ propertyName: unitLabel ? abbreviateName(propertyName) : propertyName, unitLabel });
+/** Like `placeName`, for text with a line limit. The unit precedes a property name that could hide it. */
+export const formatClampedPlace = ({ propertyName, unitLabel }) =>
+  unitLabel && propertyName.length > LONG_NAME_LENGTH
+    ? `${unitLabel} · ${propertyName}`
+    : placeName({ propertyName, unitLabel });
 
 export const addressLine = ({ street, city, state, zip }) => `${street}, ${city}, ${state} ${zip}`;
 

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import LedgerView from '@/components/common/ledger/LedgerView';
@@ -12,7 +12,7 @@ export default function LedgerScreen() {
   const { t } = useTranslation('ledger');
   const { id } = useLocalSearchParams();
   const query = useScreenQuery(getLease, { id });
-  const subtitle = query.data && joinParts(formatShortPlace(query.data), query.data.tenantNames);
+  const subtitle = query.data && joinParts(formatClampedPlace(query.data), query.data.tenantNames);
   const leaseAction = useUser().role === 'landlord' && {
     icon: 'document-text-outline',
     label: t('leases:lease'),

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import AnswersCard from '@/components/landlord/applications/AnswersCard';
@@ -46,7 +46,7 @@ export default function ApplicationScreen() {
         narrow
         back="/applications"
         title={t('application')}
-        subtitle={application && formatShortPlace(application)}
+        subtitle={application && formatClampedPlace(application)}
         actions={[
           canDelete && {
             icon: 'trash-outline',

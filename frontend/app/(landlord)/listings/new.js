@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import ListingEditor from '@/components/landlord/listings/ListingEditor';
 import { Screen } from '@/components/ui';
@@ -26,7 +26,7 @@ export default function NewListingScreen() {
   return (
     <ListingEditor
       defaultValues={defaultValues}
-      subtitle={formatShortPlace({ ...unit, unitLabel: unit.label })}
+      subtitle={formatClampedPlace({ ...unit, unitLabel: unit.label })}
       {...headerProps}
     />
   );

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import LedgerView from '@/components/common/ledger/LedgerView';
 import LeaseScope from '@/components/tenant/LeaseScope';
@@ -9,7 +9,7 @@ export default function TenantPaymentsScreen() {
   const { t } = useTranslation('navigation');
   const { query, leases, lease } = useTenantLease();
   return (
-    <Screen title={t('payments')} subtitle={lease && formatShortPlace(lease)} query={query}>
+    <Screen title={t('payments')} subtitle={lease && formatClampedPlace(lease)} query={query}>
       {() => (
         <LeaseScope leases={leases} lease={lease}>
           <LedgerView lease={lease} />

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import DeletionBanner from '@/components/common/settings/DeletionBanner';
 import LeaseScope from '@/components/tenant/LeaseScope';
@@ -18,7 +18,7 @@ export default function TenantHomeScreen() {
     <Screen
       pageTitle={t('navigation:portal')}
       title={t('greeting', { name: getFirstName(user.name) })}
-      eyebrow={lease && formatShortPlace(lease)}
+      eyebrow={lease && formatClampedPlace(lease)}
       actions={[inboxAction]}
       query={query}
     >

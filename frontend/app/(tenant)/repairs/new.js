@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import TicketForm from '@/components/tenant/repairs/TicketForm';
 import { EmptyState, Screen } from '@/components/ui';
@@ -22,7 +22,7 @@ export default function NewTicketScreen() {
   }
   // A lease and its signed renewal are both active on the same unit.
   const labelsByUnitId = new Map(
-    activeLeases.map((lease) => [lease.unitId, formatShortPlace(lease)]),
+    activeLeases.map((lease) => [lease.unitId, formatClampedPlace(lease)]),
   );
   return (
     <TicketForm

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { t } from 'i18next';
 import { joinParts } from '@/services/formatting';
 
@@ -10,7 +10,7 @@ export function getThreadTitle(thread, user) {
 
 export const getThreadSubtitle = ({ leaseStatus, ...thread }) =>
   joinParts(
-    formatShortPlace(thread),
+    formatClampedPlace(thread),
     leaseStatus !== 'active' && t(`messages:leaseStatus.${leaseStatus}`),
   );
 

@@ -1,12 +1,12 @@
 import { formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { t } from 'i18next';
 import { joinParts } from '@/services/formatting';
 
 const toAlert = (lease, rowProps) => ({
   id: lease.id,
   tone: 'warning',
-  detail: joinParts(formatShortPlace(lease), lease.tenantNames),
+  detail: joinParts(formatClampedPlace(lease), lease.tenantNames),
   ...rowProps,
 });
 

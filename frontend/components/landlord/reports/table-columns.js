@@ -2,7 +2,7 @@
 // `formatValue(row)`, `getTone(row)`, `renderCell(row)`, `dropOrder` and `isHiddenWhenZero`.
 import { getCellValue } from '@gablebook/rules/columns.js';
 import { compareNames, groupBy } from '@gablebook/rules/lists.js';
-import { formatShortPlace, placeName } from '@gablebook/rules/place.js';
+import { formatClampedPlace, placeName } from '@gablebook/rules/place.js';
 
 const DEFAULT_WIDTHS = { text: 116, money: 96, date: 112, number: 64 };
 
@@ -17,7 +17,7 @@ export const createScreenColumns = (columns, overrides) =>
 
 /** Returns the overrides that add the property to the unit column, unless `report` has only one. */
 export const getUnitColumnOverrides = (report) =>
-  report.propertyId ? {} : { getValue: placeName, formatValue: formatShortPlace };
+  report.propertyId ? {} : { getValue: placeName, formatValue: formatClampedPlace };
 
 export const isNumericColumn = ({ type }) => type === 'money' || type === 'number';
 

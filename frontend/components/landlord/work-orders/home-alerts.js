@@ -1,5 +1,5 @@
 import { formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { t } from 'i18next';
 import { getOrderRowProps } from '@/components/common/work-orders/appearance';
 import { joinParts } from '@/services/formatting';
@@ -10,7 +10,7 @@ function getOrderAlert(order) {
   const detail = joinParts(
     order.priority === 'urgent' && t('workOrders:priority.urgent'),
     order.daysOverdue > 0 && describeTarget(order),
-    formatShortPlace(order),
+    formatClampedPlace(order),
   );
   return { id: order.id, ...getOrderRowProps(order, detail) };
 }

@@ -1,5 +1,5 @@
 import { getLeasePhase } from '@gablebook/rules/lease-terms.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export default function LeaseScope({ leases, lease, children }) {
         start: formatShortDate(option.startOn, option.today),
         end: formatShortDate(option.endOn, option.today),
       }),
-      option.unitId !== currentUnitId && formatShortPlace(option),
+      option.unitId !== currentUnitId && formatClampedPlace(option),
     ),
   }));
   return (

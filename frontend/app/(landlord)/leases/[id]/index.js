@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import LeaseDocuments from '@/components/common/documents/LeaseDocuments';
@@ -40,7 +40,7 @@ export default function LeaseScreen() {
       <Screen
         back="/leases"
         title={t('lease')}
-        subtitle={lease && formatShortPlace(lease)}
+        subtitle={lease && formatClampedPlace(lease)}
         actions={isDraft ? draftActions : []}
         footer={isDraft && <DraftActions lease={lease} openSheet={sheet.open} />}
         query={query}

@@ -1,6 +1,6 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
 import { formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import LeaseEditor from '@/components/landlord/leases/LeaseEditor';
@@ -21,7 +21,7 @@ export default function RenewLeaseScreen() {
   return (
     <LeaseEditor
       title={title}
-      subtitle={formatShortPlace(lease)}
+      subtitle={formatClampedPlace(lease)}
       units={[{ id: lease.unitId, today: lease.today }]}
       defaultValues={getRenewalValues(lease, ledger)}
       draftKey={`lease:renewal:${id}`}

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import ListingEditor from '@/components/landlord/listings/ListingEditor';
@@ -21,7 +21,7 @@ export default function EditListingScreen() {
     <ListingEditor
       listing={listing}
       defaultValues={defaultValues}
-      subtitle={formatShortPlace(listing)}
+      subtitle={formatClampedPlace(listing)}
       {...headerProps}
     />
   );

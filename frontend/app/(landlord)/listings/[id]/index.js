@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import ListingOverview from '@/components/landlord/listings/ListingOverview';
@@ -41,7 +41,7 @@ export default function ListingScreen() {
       <Screen
         back={backHref}
         title={t('listing')}
-        subtitle={listing && formatShortPlace(listing)}
+        subtitle={listing && formatClampedPlace(listing)}
         actions={actions}
         query={query}
       >

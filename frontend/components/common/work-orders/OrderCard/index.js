@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { Card, IconSquare, Stack, Text, Touchable } from '@/components/ui';
@@ -22,7 +22,7 @@ export default function OrderCard({ order, note, noteTone, children }) {
             {order.title}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            {joinParts(`#${order.number}`, formatShortPlace(order))}
+            {joinParts(`#${order.number}`, formatClampedPlace(order))}
           </Text>
           {Boolean(note) && (
             <Text variant="caption" tone={noteTone} numberOfLines={3}>

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Icon, Row, RowGroup, Stack, Text } from '@/components/ui';
@@ -21,7 +21,7 @@ function EntryRow({ entry, today }) {
       <Row
         {...TYPE_STYLES[entry.type]}
         title={t(`categories:${entry.category}`)}
-        detail={joinParts(formatShortPlace(entry), description)}
+        detail={joinParts(formatClampedPlace(entry), description)}
         lines={2}
         href={`/accounting/${entry.id}`}
       >

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import ApplicationStatusPill from '@/components/common/applications/ApplicationStatusPill';
 import { Row, RowGroup, Text } from '@/components/ui';
@@ -22,7 +22,7 @@ export default function ApplicationRow({ application }) {
     <RowGroup>
       <Row
         title={application.fullName}
-        detail={`${formatShortPlace(application)}\n${origin}`}
+        detail={`${formatClampedPlace(application)}\n${origin}`}
         lines={3}
         href={`/applications/${application.id}`}
       >

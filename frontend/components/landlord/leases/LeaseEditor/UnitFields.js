@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/fields';
 import { Grid } from '@/components/ui';
@@ -26,7 +26,9 @@ export default function UnitFields({ form, units, unitsQuery, isFilteredByProper
       label={t('unit')}
       options={units.map(({ id, propertyName, label }) => ({
         value: id,
-        label: isFilteredByProperty ? label : formatShortPlace({ propertyName, unitLabel: label }),
+        label: isFilteredByProperty
+          ? label
+          : formatClampedPlace({ propertyName, unitLabel: label }),
       }))}
       query={unitsQuery}
       onValueChange={copyUnitAmounts}

@@ -1,6 +1,6 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
 import { formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import { Row, Text } from '@/components/ui';
 import LeaseStatusPill from '../LeaseStatusPill';
@@ -14,7 +14,7 @@ export default function LeaseRow({ lease, showUnit }) {
   return (
     <Row
       title={lease.tenantNames}
-      detail={showUnit ? `${formatShortPlace(lease)}\n${term}` : term}
+      detail={showUnit ? `${formatClampedPlace(lease)}\n${term}` : term}
       lines={3}
       href={`/leases/${lease.id}`}
     >

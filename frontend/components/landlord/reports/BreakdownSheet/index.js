@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Sheet } from '@/components/modals';
@@ -17,7 +17,7 @@ export default function BreakdownSheet({ rows, formatValue, getPressProps, onClo
     return (
       <Row
         lines={3}
-        title={formatShortPlace(row)}
+        title={formatClampedPlace(row)}
         detail={row.tenantNames}
         href={href}
         onPress={handlePress}

@@ -1,6 +1,6 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
 import { formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { DELINQUENCY_COLUMNS } from '@gablebook/rules/reports/delinquency.js';
 import { router } from 'expo-router';
 import { memo, useMemo } from 'react';
@@ -81,7 +81,7 @@ export default memo(function DelinquencyReport({ report }) {
             <DebtCard
               row={row}
               today={report.today}
-              detail={formatShortPlace(row)}
+              detail={formatClampedPlace(row)}
               actions={getActions(row)}
               onOpenDetails={() => openDetails(row)}
               {...getPressProps(row)}

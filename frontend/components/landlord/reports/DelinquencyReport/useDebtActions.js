@@ -1,5 +1,5 @@
 import { formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet } from '@/components/modals';
@@ -27,7 +27,7 @@ export function useDebtActions(sheet) {
     sheet.open(ConfirmSheet, {
       icon: 'notifications-outline',
       title: t('sendReminder'),
-      subtitle: formatShortPlace(row),
+      subtitle: formatClampedPlace(row),
       text: t('reminderText', { tenants: row.tenantNames }),
       confirmLabel: t('send'),
       async onConfirm(mutate) {

@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { Sheet } from '@/components/modals';
 import { Button, KeyValue, Stack } from '@/components/ui';
 import { EMPTY_CELL, formatCell } from '../report-text';
@@ -26,7 +26,7 @@ export default function RowDetailsSheet({ row, columns, actions, onClose }) {
   );
   return (
     <Sheet
-      title={formatShortPlace(row)}
+      title={formatClampedPlace(row)}
       subtitle={row.tenantNames}
       footer={footer}
       onClose={onClose}

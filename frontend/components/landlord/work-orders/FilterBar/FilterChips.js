@@ -1,4 +1,4 @@
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { WORK_ORDER_CATEGORIES } from '@gablebook/rules/work-orders/order.js';
 import { useTranslation } from 'react-i18next';
 import PropertyChip from '@/components/common/filters/PropertyChip';
@@ -90,7 +90,7 @@ function UnitChip({ value, onChange }) {
   const { t } = useTranslation('workOrders');
   const unit = useScreenQuery(getUnit, { id: value }, { skip: !value }).data;
   if (!value || !unit) return null;
-  const label = formatShortPlace({ ...unit, unitLabel: unit.label });
+  const label = formatClampedPlace({ ...unit, unitLabel: unit.label });
   return (
     <Chip
       selected

@@ -1,7 +1,7 @@
 import { formatDate } from '@gablebook/rules/date-text.js';
 import { autopayInput } from '@gablebook/rules/inputs/rent-options.js';
 import { MIN_PAYMENT_CENTS, formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, Sheet } from '@/components/modals';
 import { Banner, QueryBoundary, Text } from '@/components/ui';
@@ -43,7 +43,7 @@ function AutopayForm({ lease, methods, defaultMethodRef, onClose }) {
       form={form}
       icon="repeat-outline"
       title={t('title')}
-      subtitle={formatShortPlace(lease)}
+      subtitle={formatClampedPlace(lease)}
       submitLabel={t(lease.autopay.active ? 'setup.save' : 'setup.action')}
       onClose={onClose}
     >

@@ -1,6 +1,6 @@
 import { paymentInput } from '@gablebook/rules/inputs/ledger.js';
 import { formatMoney } from '@gablebook/rules/money.js';
-import { formatShortPlace } from '@gablebook/rules/place.js';
+import { formatClampedPlace } from '@gablebook/rules/place.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import BalanceCard from '@/components/common/ledger/BalanceCard';
@@ -45,7 +45,7 @@ export default function PayRentForm({ lease, methods }) {
       narrow
       back="/portal"
       title={t('payRent')}
-      subtitle={formatShortPlace(lease)}
+      subtitle={formatClampedPlace(lease)}
       footer={<FormButtons form={form} label={submitLabel} />}
     >
       <Form form={form}>
