@@ -2,7 +2,7 @@
 import { checkChange, pickItem, sendWrite } from './simulation.js';
 import * as charges from './tally/charges.js';
 import { addDays } from './tally/dates.js';
-import { findNextRent } from './tally/leases.js';
+import { addRent, findNextRent } from './tally/leases.js';
 
 /** A charge has an `id` once the server has created it, which a skipped schedule delays. */
 function pickOpenCharge({ leases, today }, index) {
@@ -72,7 +72,7 @@ export async function createNextRent(simulation, step) {
   });
   if (!response) return false;
 
-  charges.addCharge(lease, { kind: 'rent', ...rent });
+  addRent(lease, rent);
   await checkChange(simulation, lease);
   return true;
 }

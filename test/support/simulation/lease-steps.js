@@ -83,7 +83,7 @@ export async function endLease(simulation, step) {
   if (!response) return false;
 
   if (step.creditUnusedDays) creditUnusedDays(lease, endOn, today);
-  leases.endLease(lease, endOn);
+  leases.endLease(lease, endOn, today);
   await checkChange(simulation, lease);
   return true;
 }

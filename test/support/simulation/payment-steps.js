@@ -1,9 +1,9 @@
 // Each step sends requests, and applies the accepted ones to the tally. It returns true if it did.
 import { checkChange, pickItem, sendWrite } from './simulation.js';
 import * as autopay from './tally/autopay.js';
-import { addCharge, getPayableCents, sumPayableCents } from './tally/charges.js';
+import { getPayableCents, sumPayableCents } from './tally/charges.js';
 import { addDays } from './tally/dates.js';
-import { findNextRent } from './tally/leases.js';
+import { addRent, findNextRent } from './tally/leases.js';
 import * as payments from './tally/payments.js';
 import { getLastDay } from './tally/rent.js';
 
@@ -91,7 +91,7 @@ export async function recordPayment(simulation, step) {
   });
   if (!response) return false;
 
-  if (nextRent) charges.push(addCharge(lease, { kind: 'rent', ...nextRent }));
+  if (nextRent) charges.push(addRent(lease, nextRent));
   const payment = {
     ...fields,
     id: response.id,

@@ -12,7 +12,7 @@ export function getFeeCents({ lateFeeType, lateFeeValue, rentCents }, rent) {
 export function findFeeDate(lease, rent) {
   const usualGraceEnd = addDays(rent.dueOn, lease.graceDays);
   const graceEnd =
-    usualGraceEnd < lease.activatedOn ? addDays(lease.activatedOn, lease.graceDays) : usualGraceEnd;
+    usualGraceEnd < rent.knownOn ? addDays(rent.knownOn, lease.graceDays) : usualGraceEnd;
   const reversalDates = lease.payments
     .map(({ endedOn }) => endedOn)
     .filter((day) => day > graceEnd);

@@ -24,6 +24,7 @@ export function createLease(terms, previous, today) {
     ...terms,
     billFrom: isBilledFromStart ? terms.startOn : today,
     activatedOn: today,
+    termSetOn: today,
     alreadyHeldCents: terms.depositHeld ? newDepositCents : 0,
     chain,
     charges: [],
@@ -33,7 +34,7 @@ export function createLease(terms, previous, today) {
   chain.push(lease);
   if (previous) {
     previous.renewal = lease;
-    endLease(previous, getEarliest(getLastDay(previous), addDays(lease.startOn, -1)));
+    endLease(previous, getEarliest(getLastDay(previous), addDays(lease.startOn, -1)), today);
   }
   if (newDepositCents > 0 && !terms.depositHeld) {
     const dueOn = getLatest(lease.startOn, today);
@@ -42,7 +43,13 @@ export function createLease(terms, previous, today) {
   return lease;
 }
 
-export const endLease = (lease, endOn) => Object.assign(lease, { endOn, monthToMonth: false });
+export function endLease(lease, endOn, today) {
+  if (endOn < getLastDay(lease)) lease.termSetOn = today;
+  Object.assign(lease, { endOn, monthToMonth: false });
+}
+
+export const addRent = (lease, rent) =>
+  addCharge(lease, { kind: 'rent', knownOn: lease.termSetOn, ...rent });
 
 export const listRentCharges = (lease) => lease.charges.filter(({ days }) => days);
 
@@ -72,8 +79,7 @@ export function updateLease(lease, today) {
 }
 
 function updateCharges(lease, dates) {
-  for (const rent of listUnchargedRents(lease, dates.throughDate))
-    addCharge(lease, { kind: 'rent', ...rent });
+  for (const rent of listUnchargedRents(lease, dates.throughDate)) addRent(lease, rent);
   for (const rent of listRentCharges(lease)) {
     if (isAfterEnd(lease, rent)) cancelRent(rent, dates.today);
   }
