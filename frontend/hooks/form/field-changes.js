@@ -8,8 +8,13 @@ export const getChangedFields = (values, initialValues) =>
     Object.entries(values).filter(([name, value]) => !isEqual(value, initialValues[name])),
   );
 
-/** True if a field of `changes` now has a saved value that is neither its base value nor the change. */
-export const hasConflict = ({ changes, baseValues }, savedValues) =>
-  Object.keys(getChangedFields(changes, savedValues)).some(
+/** Returns the `changes` whose field has since been saved with a third value: neither base nor change. */
+export function findConflicts({ changes, baseValues }, savedValues) {
+  const conflictingNames = Object.keys(getChangedFields(changes, savedValues)).filter(
     (name) => !isEqual(baseValues[name], savedValues[name]),
   );
+  return {
+    changes: pickFields(changes, conflictingNames),
+    baseValues: pickFields(baseValues, conflictingNames),
+  };
+}

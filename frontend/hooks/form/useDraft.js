@@ -1,8 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { readStoredValue, removeStoredValue, writeStoredValue } from '@/services/device-storage';
-import { getChangedFields, hasConflict, pickFields } from './field-changes';
+import { findConflicts, getChangedFields, pickFields } from './field-changes';
 import { deleteFormFiles } from './form-files';
+
+const NO_CONFLICTS = { changes: {}, baseValues: {} };
 
 const getUserId = (store) => store.getState().session.user?.id;
 const isEmpty = (changes) => Object.keys(changes).length === 0;
@@ -10,56 +12,72 @@ const isEmpty = (changes) => Object.keys(changes).length === 0;
 /**
  * Persists a form's values under `draftKey` until they are submitted or discarded. Only changed
  * fields are stored, so restoring a draft cannot revert a later edit to a different field. With
- * `isEdit`, a draft whose own fields were edited later is held back until `restore` is called.
+ * `isEdit`, a field that was itself edited later keeps its saved value until `applyConflicts`.
  */
 export function useDraft({ draftKey, isEdit, formMethods, initialValues, runner }) {
   const { getFieldState, getValues, setValue, reset, subscribe } = formMethods;
   const [isRestored, setIsRestored] = useState(false);
-  const [conflictingDraft, setConflictingDraft] = useState(null);
+  const [hasConflicts, setHasConflicts] = useState(false);
+  const conflictsRef = useRef(NO_CONFLICTS);
   const store = useStore();
   const [ownerId] = useState(() => getUserId(store));
   const storageKey = draftKey && `draft:${ownerId}:${draftKey}`;
 
+  const setConflicts = useCallback((conflicts) => {
+    conflictsRef.current = conflicts;
+    setHasConflicts(!isEmpty(conflicts.changes));
+  }, []);
+
   const save = useCallback(async () => {
     // A submit can fail because the session has ended, after the stored data was cleared.
     if (!storageKey || getUserId(store) !== ownerId) return;
-    const changes = getChangedFields(getValues(), initialValues);
-    const changedNames = Object.keys(changes);
-    const baseValues = pickFields(initialValues, changedNames);
-    const touchedNames = changedNames.filter((name) => getFieldState(name).isTouched);
-    const keyState = runner.getKeyState();
+    const conflicts = conflictsRef.current;
+    const formChanges = getChangedFields(getValues(), initialValues);
+    const changedNames = Object.keys(formChanges);
+    const draft = {
+      changes: { ...conflicts.changes, ...formChanges },
+      baseValues: { ...conflicts.baseValues, ...pickFields(initialValues, changedNames) },
+      touchedNames: changedNames.filter((name) => getFieldState(name).isTouched),
+      keyState: runner.getKeyState(),
+    };
     // Once submitted, even an unchanged form has an idempotency key that a retry must reuse.
-    if (isEmpty(changes) && !keyState.isAttempted) await removeStoredValue(storageKey);
-    else await writeStoredValue(storageKey, { changes, baseValues, touchedNames, keyState });
+    if (isEmpty(draft.changes) && !draft.keyState.isAttempted) await removeStoredValue(storageKey);
+    else await writeStoredValue(storageKey, draft);
   }, [storageKey, store, ownerId, getFieldState, getValues, initialValues, runner]);
-
-  const applyChanges = useCallback(
-    ({ changes, touchedNames }) => {
-      for (const [name, value] of Object.entries(changes))
-        setValue(name, value, { shouldDirty: true, shouldTouch: touchedNames.includes(name) });
-      setConflictingDraft(null);
-      setIsRestored(!isEmpty(changes));
-    },
-    [setValue],
-  );
 
   useEffect(() => {
     if (!storageKey) return undefined;
     readStoredValue(storageKey).then((draft) => {
       if (!draft) return;
-      if (isEdit && hasConflict(draft, initialValues)) {
-        setConflictingDraft(draft);
-      } else {
-        runner.restoreKeyState(draft.keyState);
-        applyChanges(draft);
+      runner.restoreKeyState(draft.keyState);
+      if (isEdit) setConflicts(findConflicts(draft, initialValues));
+      for (const [name, value] of Object.entries(draft.changes)) {
+        if (name in conflictsRef.current.changes) continue;
+        setValue(name, value, {
+          shouldDirty: true,
+          shouldTouch: draft.touchedNames.includes(name),
+        });
       }
+      setIsRestored(!isEmpty(draft.changes));
     });
     return subscribe({ formState: { values: true }, callback: save });
-  }, [storageKey, isEdit, initialValues, subscribe, applyChanges, save, runner]);
+  }, [storageKey, isEdit, initialValues, subscribe, setValue, setConflicts, save, runner]);
+
+  function applyConflicts() {
+    for (const [name, value] of Object.entries(conflictsRef.current.changes))
+      setValue(name, value, { shouldDirty: true, shouldTouch: true });
+    setConflicts(NO_CONFLICTS);
+  }
 
   async function clear() {
+    const conflictingValues = conflictsRef.current.changes;
     setIsRestored(false);
-    await Promise.all([deleteFormFiles(getValues()), storageKey && removeStoredValue(storageKey)]);
+    setConflicts(NO_CONFLICTS);
+    await Promise.all([
+      deleteFormFiles(getValues()),
+      deleteFormFiles(conflictingValues),
+      storageKey && removeStoredValue(storageKey),
+    ]);
   }
 
   async function discard() {
@@ -68,12 +86,5 @@ export function useDraft({ draftKey, isEdit, formMethods, initialValues, runner 
     reset(initialValues);
   }
 
-  return {
-    isRestored,
-    hasConflict: Boolean(conflictingDraft),
-    restore: () => applyChanges(conflictingDraft),
-    save,
-    clear,
-    discard,
-  };
+  return { isRestored, hasConflicts, applyConflicts, save, clear, discard };
 }

@@ -46,7 +46,7 @@ export default {
   draft: {
     restored: 'We kept what you had typed.',
     discard: 'Discard',
-    conflict: 'This was changed after you left an edit unsaved. You see the latest version.',
+    conflict: 'Some of it has been changed elsewhere since, and shows that change.',
     restore: 'Use my edit',
   },
 };

@@ -14,11 +14,11 @@ export default function Form({ form, children }) {
             action={{ label: t('draft.discard'), onPress: form.draft.discard }}
           />
         )}
-        {form.draft.hasConflict && (
+        {form.draft.hasConflicts && (
           <Banner
             tone="warning"
             text={t('draft.conflict')}
-            action={{ label: t('draft.restore'), onPress: form.draft.restore }}
+            action={{ label: t('draft.restore'), onPress: form.draft.applyConflicts }}
           />
         )}
         {children}

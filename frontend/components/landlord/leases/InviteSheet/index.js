@@ -14,7 +14,6 @@ export default function InviteSheet({ lease, tenant, onClose }) {
     schema: inviteInput,
     defaultValues: { leaseId: lease.id, partyId: tenant.id, email: tenant.email ?? '' },
     draftKey: `invite:${tenant.id}`,
-    isEdit: true,
     async onSubmit(input, mutate) {
       await mutate(createInvite, input);
       showToast(t('invite.toast', { email: input.email }));
