@@ -21,7 +21,7 @@ const LEDGER_CATEGORIES = ['rent', 'late_fee', 'security_deposit'];
 export default function EntrySheet({ entry, filters, onClose }) {
   const { t } = useTranslation('navigation');
   const portfolio = usePortfolio();
-  if (!portfolio.query.data) {
+  if (!entry && !portfolio.query.data) {
     return (
       <Sheet icon="wallet-outline" title={t('accounting')} onClose={onClose}>
         <QueryBoundary query={portfolio.query} />
@@ -35,7 +35,7 @@ export default function EntrySheet({ entry, filters, onClose }) {
     <EntryForm
       entryId={entry?.id}
       defaultValues={defaultValues}
-      properties={portfolio.properties}
+      portfolio={portfolio}
       onClose={onClose}
     />
   );
@@ -57,7 +57,13 @@ function getNewEntryValues(filters, { properties, today, query: { cachedAt } }) 
   };
 }
 
-function EntryForm({ entryId, defaultValues, properties, onClose }) {
+/** Until the properties have loaded, an entry's own property is the only option. */
+function getPropertyOptions({ properties, query }, { propertyId, propertyName }) {
+  if (!query.data && propertyId) return [{ value: propertyId, label: propertyName }];
+  return properties.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+function EntryForm({ entryId, defaultValues, portfolio, onClose }) {
   const { t } = useTranslation('accounting');
   const showToast = useToast();
 
@@ -117,7 +123,8 @@ function EntryForm({ entryId, defaultValues, properties, onClose }) {
           name="propertyId"
           label={t('fields.property')}
           emptyLabel={t('noProperty')}
-          options={properties.map(({ id, name }) => ({ value: id, label: name }))}
+          options={getPropertyOptions(portfolio, defaultValues)}
+          query={portfolio.query}
         />
       )}
       <TextField name="note" label={t('fields.note')} />
