@@ -81,7 +81,7 @@ test('the overdue reminder names the unpaid remainder, the late fee and the tota
 test('the overdue reminder of a lease without a late fee names none', async (t) => {
   const { server } = await createRental(t, { lateFeeValue: 0 });
   await server.travelTo('2027-03-07');
-  assert.doesNotMatch(await getLastText(server), /fee/);
+  assert.doesNotMatch(await getLastText(server), /\bfee\b/);
 });
 
 test('reminders whose day passed during downtime are dropped', async (t) => {

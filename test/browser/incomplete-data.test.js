@@ -21,12 +21,12 @@ test('a filter opened before its options have loaded shows them on arrival', asy
   server,
 }) => {
   const { landlord } = await vacantUnit(server);
-  const releaseRequests = await holdRequests(page, PROPERTY_LIST_PATTERN);
+  const heldRequests = await holdRequests(page, PROPERTY_LIST_PATTERN);
   await openAs(page, server, landlord, '/reports');
   await pressButton(page, 'Property: All properties');
   await expect(page.getByRole('radio', { name: 'All properties' })).toBeVisible();
 
-  releaseRequests();
+  heldRequests.release();
 
   await expect(page.getByRole('radio', { name: 'Alder Court' })).toBeVisible();
 });

@@ -121,11 +121,11 @@ test('scrolling up a long thread loads its earlier messages', async ({ page, ser
 
 test('earlier messages requested during a refetch load after it', async ({ page, server }) => {
   await openLongThread(page, server);
-  const releaseRequests = await holdRequests(page, MESSAGE_LIST_PATTERN);
-  await page.waitForRequest(MESSAGE_LIST_PATTERN);
+  const heldRequests = await holdRequests(page, MESSAGE_LIST_PATTERN);
+  await expect.poll(heldRequests.getCount).toBeGreaterThan(0);
   await scrollUpUntilVisible(page, 'Line 6.');
 
-  releaseRequests();
+  heldRequests.release();
 
   await expect(getText(page, 'Line 5.')).toBeVisible();
 });

@@ -116,12 +116,17 @@ export async function signOpenDocument(page, typedName) {
 export const dropNextResponse = (page, urlPattern) =>
   page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
-/** Blocks the requests to `urlPattern`, and returns the function that lets them continue. */
+/** Blocks the requests to `urlPattern` until `release` is called. `getCount` returns how many arrived. */
 export async function holdRequests(page, urlPattern) {
-  let releaseRequests;
+  let requestCount = 0;
+  let release;
   const releasePromise = new Promise((resolve) => {
-    releaseRequests = resolve;
+    release = resolve;
   });
-  await page.route(urlPattern, (route) => releasePromise.then(() => route.continue()));
-  return releaseRequests;
+  await page.route(urlPattern, async (route) => {
+    requestCount += 1;
+    await releasePromise;
+    await route.continue();
+  });
+  return { release, getCount: () => requestCount };
 }

@@ -12,8 +12,12 @@ const DIRECTORY_URLS = ['../../rules/', '../../backend/'].map(
  */
 export async function importShard(shardIndex) {
   const fileUrls = DIRECTORY_URLS.flatMap((directoryUrl) =>
-    readdirSync(directoryUrl).map((fileName) => new URL(fileName, directoryUrl)),
+    readdirSync(directoryUrl)
+      .filter((fileName) => fileName.endsWith('.test.js'))
+      .map((fileName) => new URL(fileName, directoryUrl)),
   );
   const shardUrls = fileUrls.filter((fileUrl, index) => index % SHARD_COUNT === shardIndex);
-  await Promise.all(shardUrls.map((fileUrl) => import(fileUrl)));
+  // Static imports register all tests in a fixed order before the first one runs.
+  const source = shardUrls.map((fileUrl) => `import ${JSON.stringify(fileUrl)};`).join('\n');
+  await import(`data:text/javascript,${encodeURIComponent(source)}`);
 }
