@@ -46,7 +46,7 @@ export default {
   draft: {
     restored: 'We kept what you had typed.',
     discard: 'Discard',
-    conflict: 'Some of it has been changed elsewhere since, and shows that change.',
+    conflict: 'Some of it has been changed elsewhere since. You see the newer version.',
     restore: 'Use my edit',
   },
 };
