@@ -31,7 +31,9 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={showToast}>
-      <OutletContext value={{ toastElement, outletIds, setOutletIds }}>{children}</OutletContext>
+      <OutletContext value={{ toastElement, setToast, outletIds, setOutletIds }}>
+        {children}
+      </OutletContext>
       {outletIds.length === 0 && toastElement}
     </ToastContext>
   );
@@ -39,13 +41,16 @@ export function ToastProvider({ children }) {
 
 /** Renders the toast inside a modal, which would otherwise cover it. The last mounted outlet wins. */
 export function ToastOutlet() {
-  const { toastElement, outletIds, setOutletIds } = useContext(OutletContext);
+  const { toastElement, setToast, outletIds, setOutletIds } = useContext(OutletContext);
   const id = useId();
 
   useEffect(() => {
     setOutletIds((ids) => [...ids, id]);
     return () => setOutletIds((ids) => ids.filter((otherId) => otherId !== id));
   }, [id, setOutletIds]);
+
+  // An earlier toast's button, such as Undo, could cover the modal's submit button.
+  useEffect(() => setToast((toast) => (toast?.action ? null : toast)), [setToast]);
 
   return outletIds.at(-1) === id && toastElement;
 }

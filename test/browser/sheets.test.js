@@ -1,4 +1,5 @@
 import { vacantUnit } from '../support/rentals.js';
+import { createRentalWithTicket } from '../support/work-orders.js';
 import { getField, openAs, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -27,4 +28,18 @@ test('a form sheet shows its focused field and its button above the keyboard', a
 
   await expect(getField(page, 'Note')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: 'Save expense' })).toBeInViewport({ ratio: 1 });
+});
+
+test('opening a sheet dismisses an earlier toast that has a button', async ({ page, server }) => {
+  const { landlord, path } = await createRentalWithTicket(server);
+  await openAs(page, server, landlord, path);
+  await pressButton(page, 'Start work');
+  const undoButton = page.getByRole('button', { name: 'Undo' });
+  await expect(undoButton).toBeVisible();
+
+  await pressButton(page, 'Mark completed');
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+  // The toast would expire by itself within the default timeout.
+  await expect(undoButton).toBeHidden({ timeout: 3000 });
 });
