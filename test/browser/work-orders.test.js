@@ -142,3 +142,19 @@ test('a long list renders only the rows near the viewport', async ({ page, serve
   }).toPass({ intervals: [100] });
   await expect(getText(page, '#20 ·')).toHaveCount(0);
 });
+
+test('a list renders more than its first rows in a browser that is never idle', async ({
+  openPage,
+  server,
+}) => {
+  const { landlord, unit } = await vacantUnit(server);
+  for (let index = 0; index < 12; index += 1) await createOrder(landlord, unit);
+  const page = await openPage();
+  await page.addInitScript(() => {
+    window.requestIdleCallback = () => 1;
+  });
+
+  await openAs(page, server, landlord, '/work-orders');
+
+  await expect(page.getByRole('article')).toHaveCount(12);
+});
